@@ -1,0 +1,7 @@
+import { type Instant, instant } from './instant';
+
+export interface Clock {
+  now(): Instant;
+}
+
+export const systemClock: Clock = { now: () => instant(Date.now()) };

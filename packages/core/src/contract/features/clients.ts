@@ -1,0 +1,30 @@
+import { Client, ClientChanges, NewClient } from '../../clients/client';
+import { problemKind } from '../problem-kind';
+import type { Routes } from '../route';
+
+export const clientRoutes = {
+  createClient: {
+    method: 'POST',
+    path: '/v1/clients',
+    summary: 'Add a client.',
+    body: NewClient,
+    answer: Client,
+  },
+  getClient: {
+    method: 'GET',
+    path: '/v1/clients/:id',
+    summary: 'One client.',
+    answer: Client,
+  },
+  changeClient: {
+    method: 'PATCH',
+    path: '/v1/clients/:id',
+    summary: 'Change the given fields of a client. Null clears a field.',
+    body: ClientChanges,
+    answer: Client,
+  },
+} as const satisfies Routes;
+
+export const clientProblems = {
+  client_not_found: problemKind(404, 'Ce client n’existe pas, ou a été supprimé.'),
+};

@@ -1,0 +1,5 @@
+import type { Routes } from '../route';
+
+export const declarationRoutes = {} as const satisfies Routes;
+
+export const declarationProblems = {};

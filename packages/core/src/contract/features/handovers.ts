@@ -1,0 +1,5 @@
+import type { Routes } from '../route';
+
+export const handoverRoutes = {} as const satisfies Routes;
+
+export const handoverProblems = {};

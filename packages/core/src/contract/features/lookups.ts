@@ -1,0 +1,5 @@
+import type { Routes } from '../route';
+
+export const lookupRoutes = {} as const satisfies Routes;
+
+export const lookupProblems = {};

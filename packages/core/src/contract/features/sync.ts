@@ -1,0 +1,25 @@
+import { z } from 'zod';
+import { Change } from '../../sync/records';
+import type { Routes } from '../route';
+
+const ChangePage = z.object({
+  changes: z.array(Change),
+  /** The `after` of the next call. */
+  cursor: z.string(),
+  hasMore: z.boolean(),
+  /** How many changes there are in all. Given when the page is the first, to show progress. */
+  total: z.int().nullable(),
+});
+export type ChangePage = z.infer<typeof ChangePage>;
+
+export const syncRoutes = {
+  listChanges: {
+    method: 'GET',
+    path: '/v1/changes',
+    summary: 'The driver’s records that changed after a cursor, in pages. No cursor means all.',
+    query: z.object({ after: z.string().max(100).optional() }),
+    answer: ChangePage,
+  },
+} as const satisfies Routes;
+
+export const syncProblems = {};

@@ -1,0 +1,73 @@
+import { z } from 'zod';
+import { Instant } from '../calendar/instant';
+import { LIMITS } from '../contract/limits';
+import { Id } from '../identifiers/id';
+import { Phone } from '../identifiers/phone';
+import { Price, PriceBasis } from '../money/price';
+import { line, orNull, paragraphs } from '../text/text-fields';
+import { VatRate } from '../vat/vat-rate';
+
+export const OrderStatus = z.enum([
+  'draft',
+  'confirmed',
+  'handed_pending',
+  'handed_accepted',
+  'handed_refused',
+  'done',
+  'invoiced',
+  'cancelled',
+]);
+export type OrderStatus = z.infer<typeof OrderStatus>;
+
+/** Kept only when it is exact: a suggestion that the driver picked, never a town's centre. */
+export const Coordinates = z.object({
+  lat: z.number().min(-90).max(90),
+  lng: z.number().min(-180).max(180),
+});
+export type Coordinates = z.infer<typeof Coordinates>;
+
+/** Priced on the order's basis, and at the ride's rate unless it has its own. */
+export const Extra = z.object({
+  label: line(LIMITS.name, 'Nommez ce supplément.'),
+  quantity: z.number().positive().max(10_000).multipleOf(0.01),
+  unitPrice: Price,
+  vatRate: VatRate.nullish(),
+});
+export type Extra = z.infer<typeof Extra>;
+
+export const OrderFields = z.object({
+  clientId: Id,
+  kind: z.enum(['transfer', 'hourlyHire']),
+  pickup: line(LIMITS.address, 'Indiquez le lieu de prise en charge.'),
+  pickupCoordinates: orNull(Coordinates),
+  stops: z.array(line(LIMITS.address)).max(LIMITS.stopsPerOrder),
+  dropoff: orNull(line(LIMITS.address)),
+  dropoffCoordinates: orNull(Coordinates),
+  scheduledAt: Instant,
+  durationMinutes: orNull(z.int().positive().max(LIMITS.durationMinutes)),
+  passengers: z.int().min(1).max(LIMITS.passengers),
+  distanceMeters: orNull(z.int().nonnegative().max(LIMITS.distanceMeters)),
+  fare: Price,
+  priceBasis: PriceBasis,
+  vatRate: orNull(VatRate),
+  extras: z.array(Extra).max(LIMITS.extrasPerOrder),
+  passengerName: orNull(line(LIMITS.name)),
+  passengerPhone: orNull(Phone),
+  clientReference: orNull(line(LIMITS.reference)),
+  /** Of the passenger's flight or train. */
+  travelNumber: orNull(line(LIMITS.reference)),
+  notes: orNull(paragraphs(LIMITS.notes)),
+});
+
+export const BookingOrder = OrderFields.extend({
+  id: Id,
+  /** `BC-2027-0001`. Null, like `receivedAt`, until the order has reached the server. */
+  number: z.string().nullable(),
+  status: OrderStatus,
+  bookedAt: Instant,
+  receivedAt: Instant.nullable(),
+  cancellationFee: Price.nullable(),
+  /** The one live invoice that bills this order, deposits aside. */
+  invoiceId: Id.nullable(),
+});
+export type BookingOrder = z.infer<typeof BookingOrder>;
