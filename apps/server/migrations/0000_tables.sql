@@ -1,0 +1,122 @@
+CREATE SEQUENCE "public"."revisions" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1;--> statement-breakpoint
+CREATE TABLE "changes" (
+	"owner_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	CONSTRAINT "changes_owner_id_kind_id_pk" PRIMARY KEY("owner_id","kind","id")
+);
+--> statement-breakpoint
+CREATE TABLE "drivers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"time_zone" text DEFAULT 'Europe/Paris' NOT NULL,
+	"premium_until" timestamp with time zone,
+	"epoch" uuid DEFAULT gen_random_uuid() NOT NULL,
+	CONSTRAINT "drivers_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "idempotency_keys" (
+	"owner_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"fingerprint" text NOT NULL,
+	"answer" json NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "idempotency_keys_owner_id_key_pk" PRIMARY KEY("owner_id","key")
+);
+--> statement-breakpoint
+CREATE TABLE "clients" (
+	"owner_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"name" text NOT NULL,
+	"phone" text,
+	"email" text,
+	"address" jsonb,
+	"siret" text,
+	"legal_form" text,
+	"vat_number" text,
+	"contact_name" text,
+	"billing_email" text,
+	"payment_terms_days" integer NOT NULL,
+	"reminds_automatically" boolean NOT NULL,
+	"language" text NOT NULL,
+	"siret_verified" boolean NOT NULL,
+	"siret_checked_at" timestamp with time zone,
+	"vat_valid" boolean,
+	"deleted_at" timestamp with time zone,
+	CONSTRAINT "clients_owner_id_id_pk" PRIMARY KEY("owner_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "counters" (
+	"owner_id" uuid NOT NULL,
+	"series" text NOT NULL,
+	"year" integer NOT NULL,
+	"last_sequence" integer NOT NULL,
+	CONSTRAINT "counters_owner_id_series_year_pk" PRIMARY KEY("owner_id","series","year")
+);
+--> statement-breakpoint
+CREATE TABLE "profiles" (
+	"owner_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"email" text NOT NULL,
+	"time_zone" text NOT NULL,
+	"legal_name" text NOT NULL,
+	"trade_name" text,
+	"legal_form" text NOT NULL,
+	"siret" text NOT NULL,
+	"share_capital" bigint,
+	"rcs_city" text,
+	"address" jsonb NOT NULL,
+	"phone" text NOT NULL,
+	"vtc_registration" text,
+	"vat_number" text,
+	"vat_rate" integer NOT NULL,
+	"vat_regimes" jsonb NOT NULL,
+	"vat_on_debits" boolean NOT NULL,
+	"price_basis" text NOT NULL,
+	"per_km_rate" bigint NOT NULL,
+	"min_fare" bigint NOT NULL,
+	"hourly_rate" bigint,
+	"waiting_rate" bigint,
+	"iban" text NOT NULL,
+	"carriage_terms" text NOT NULL,
+	"insurance" jsonb,
+	"mediator" jsonb,
+	"vehicle" jsonb,
+	CONSTRAINT "profiles_owner_id_id_pk" PRIMARY KEY("owner_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"owner_id" uuid NOT NULL,
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"generation" integer DEFAULT 0 NOT NULL,
+	"refreshed_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"email" text PRIMARY KEY NOT NULL,
+	"digest" text NOT NULL,
+	"attempts" integer NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rate_windows" (
+	"key" text PRIMARY KEY NOT NULL,
+	"used" integer NOT NULL,
+	"ends_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "changes" ADD CONSTRAINT "changes_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "clients" ADD CONSTRAINT "clients_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "counters" ADD CONSTRAINT "counters_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "profiles" ADD CONSTRAINT "profiles_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "changes_owner_id_revision_index" ON "changes" USING btree ("owner_id","revision");--> statement-breakpoint
+CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "sessions_owner_id_index" ON "sessions" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "sessions_refreshed_at_index" ON "sessions" USING btree ("refreshed_at");--> statement-breakpoint
+CREATE INDEX "sign_in_codes_expires_at_index" ON "sign_in_codes" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "rate_windows_ends_at_index" ON "rate_windows" USING btree ("ends_at");

@@ -1,0 +1,27 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+import pg from 'pg';
+
+/** Drizzle's wrapper quotes the query's parameters, which hold client data: log what it wraps. */
+export function rootFault(fault: unknown): unknown {
+  return fault instanceof DrizzleQueryError ? fault.cause : fault;
+}
+
+function postgresError(fault: unknown): pg.DatabaseError | undefined {
+  const root = rootFault(fault);
+  return root instanceof pg.DatabaseError ? root : undefined;
+}
+
+const LOCK_NOT_AVAILABLE = '55P03';
+const DEADLOCK_DETECTED = '40P01';
+const UNIQUE_VIOLATION = '23505';
+
+export function isLockContention(fault: unknown): boolean {
+  const code = postgresError(fault)?.code;
+  return code === LOCK_NOT_AVAILABLE || code === DEADLOCK_DETECTED;
+}
+
+/** A record was created under an id that its driver has already used. */
+export function isIdTaken(fault: unknown): boolean {
+  const error = postgresError(fault);
+  return error?.code === UNIQUE_VIOLATION && Boolean(error.constraint?.endsWith('_owner_id_id_pk'));
+}

@@ -1,0 +1,33 @@
+import { Client } from '@vtc/core/clients/client';
+import { boolean, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { instantColumn } from '../../database/columns';
+import { ownedRecords } from '../../database/owned-records';
+import { owner } from '../../database/tables';
+
+export const clients = pgTable(
+  'clients',
+  {
+    ...owner,
+    id: uuid().notNull(),
+    type: text().$type<Client['type']>().notNull(),
+    name: text().notNull(),
+    phone: text(),
+    email: text(),
+    address: jsonb().$type<Client['address']>(),
+    siret: text(),
+    legalForm: text(),
+    vatNumber: text(),
+    contactName: text(),
+    billingEmail: text(),
+    paymentTermsDays: integer().notNull(),
+    remindsAutomatically: boolean().notNull(),
+    language: text().$type<Client['language']>().notNull(),
+    siretVerified: boolean().notNull(),
+    siretCheckedAt: instantColumn(),
+    vatValid: boolean(),
+    deletedAt: instantColumn(),
+  },
+  (table) => [primaryKey({ columns: [table.ownerId, table.id] })],
+);
+
+export const clientRecords = ownedRecords(Client, clients);

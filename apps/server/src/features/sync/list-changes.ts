@@ -1,0 +1,54 @@
+import type { ChangePage } from '@vtc/core/contract/features/sync';
+import type { Change, RecordKind } from '@vtc/core/sync/records';
+import { gt } from 'drizzle-orm';
+import { uniq } from 'es-toolkit';
+import invariant from 'tiny-invariant';
+import type { DriverRead } from '../../database/driver-scope';
+import { owned } from '../../database/owned-records';
+import { changes } from '../../database/tables';
+import type { Feeds } from '../feature';
+
+const PAGE_SIZE = 500;
+
+type Stamp = Pick<Change, 'kind' | 'id'>;
+
+async function loadKind(
+  read: DriverRead,
+  feeds: Feeds,
+  kind: RecordKind,
+  stamps: Stamp[],
+): Promise<Change[]> {
+  const feed = feeds[kind];
+  invariant(feed, `a feature feeds ${kind} records`);
+  const ids = stamps.filter((stamp) => stamp.kind === kind).map(({ id }) => id);
+  const records = new Map((await feed.findAll(read, ids)).map((record) => [record.id, record]));
+  return ids.map((id) => ({ kind, id, record: records.get(id) ?? null }));
+}
+
+/**
+ * Records are read after their stamps, so one may be newer than the cursor says. It then comes
+ * again on a later page, which is harmless.
+ */
+export async function listChanges(
+  read: DriverRead,
+  feeds: Feeds,
+  cursor = '',
+): Promise<ChangePage> {
+  const [, epoch, revision] = /^(.+)\.(\d{1,15})$/.exec(cursor) ?? [];
+  const after = epoch === read.driver.epoch ? Number(revision) : 0;
+  const stamps = await read.db
+    .select({ kind: changes.kind, id: changes.id, revision: changes.revision })
+    .from(changes)
+    .where(owned(read, changes, gt(changes.revision, after)))
+    .orderBy(changes.revision)
+    .limit(PAGE_SIZE);
+
+  const kinds = uniq(stamps.map(({ kind }) => kind));
+  const byKind = await Promise.all(kinds.map((kind) => loadKind(read, feeds, kind, stamps)));
+  return {
+    changes: byKind.flat(),
+    cursor: `${read.driver.epoch}.${stamps.at(-1)?.revision ?? after}`,
+    hasMore: stamps.length === PAGE_SIZE,
+    total: after === 0 ? await read.db.$count(changes, owned(read, changes)) : null,
+  };
+}

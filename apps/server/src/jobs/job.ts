@@ -1,0 +1,31 @@
+import { sql } from 'drizzle-orm';
+import type { Context } from '../context';
+import type { Db } from '../database/database';
+
+/** Work done after a commit. It is retried while it throws, so it must be safe to run twice. */
+export interface Job<Payload = never> {
+  name: string;
+  run(context: Context, payload: Payload): Promise<void>;
+}
+
+/** Timed work. It looks for what the clock says is due, so it catches up after any downtime. */
+export interface Sweep {
+  name: string;
+  every: 'minute' | 'hour';
+  run(context: Context): Promise<void>;
+}
+
+/**
+ * Inside a transaction, the job exists only if it commits. A payload holds ids, never client data.
+ * Jobs that wait under one `key` are merged into one.
+ */
+export async function queueJob<Payload>(
+  { db }: { db: Db },
+  job: Job<Payload>,
+  payload: NoInfer<Payload>,
+  key: string | null = null,
+): Promise<void> {
+  await db.execute(
+    sql`select 1 from graphile_worker.add_job(${job.name}, ${JSON.stringify(payload)}::json, job_key => ${key})`,
+  );
+}

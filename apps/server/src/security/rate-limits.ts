@@ -1,0 +1,63 @@
+import { addMinutes, minutesBetween } from '@vtc/core/calendar/instant';
+import type { Refusal } from '@vtc/core/contract/problems';
+import { lte, sql } from 'drizzle-orm';
+import { err, ok, type Result } from 'neverthrow';
+import invariant from 'tiny-invariant';
+import type { Context } from '../context';
+import type { Sweep } from '../jobs/job';
+import { rateWindows } from './tables';
+
+/** Limits by network address are wide, as a mobile operator puts many phones behind one address. */
+export const RATE_LIMITS = {
+  signInCodesPerEmail: { most: 5, minutes: 15 },
+  signInCodesPerAddress: { most: 100, minutes: 15 },
+  signInAttemptsPerEmail: { most: 20, minutes: 60 },
+  publicRequestsPerAddress: { most: 1_200, minutes: 1 },
+  requestsPerDriver: { most: 3_000, minutes: 1 },
+  lookupsPerDriver: { most: 240, minutes: 1 },
+  uploadsPerDriver: { most: 60, minutes: 60 },
+  exportsPerDriver: { most: 60, minutes: 60 },
+  mailingsPerDriver: { most: 300, minutes: 24 * 60 },
+  receiptsPerDriver: { most: 60, minutes: 60 },
+  referralCodesPerDriver: { most: 20, minutes: 60 },
+  invitationsPerDriver: { most: 20, minutes: 24 * 60 },
+};
+export type RateLimits = typeof RATE_LIMITS;
+
+/** Counts one use in the database, where every server sees it. */
+export async function spendAllowance(
+  { db, clock, signer, rateLimits }: Context,
+  limit: keyof RateLimits,
+  subject: string,
+): Promise<Result<void, Refusal<'too_many_requests'>>> {
+  const { most, minutes } = rateLimits[limit];
+  const now = clock.now();
+  const isOver = lte(rateWindows.endsAt, now);
+  const [window] = await db
+    .insert(rateWindows)
+    .values({
+      key: signer.digest(`${limit}:${subject}`),
+      used: 1,
+      endsAt: addMinutes(now, minutes),
+    })
+    .onConflictDoUpdate({
+      target: rateWindows.key,
+      set: {
+        used: sql`case when ${isOver} then 1 else ${rateWindows.used} + 1 end`,
+        endsAt: sql`case when ${isOver} then excluded.ends_at else ${rateWindows.endsAt} end`,
+      },
+    })
+    .returning();
+  invariant(window, 'an upsert returns its row');
+  if (window.used <= most) return ok();
+  const retryAfterSeconds = Math.ceil(minutesBetween(now, window.endsAt) * 60);
+  return err({ code: 'too_many_requests', retryAfterSeconds });
+}
+
+export const forgetEndedRateWindows: Sweep = {
+  name: 'forget-ended-rate-windows',
+  every: 'hour',
+  async run({ db, clock }) {
+    await db.delete(rateWindows).where(lte(rateWindows.endsAt, clock.now()));
+  },
+};
