@@ -49,6 +49,23 @@ CREATE TABLE "clients" (
 	CONSTRAINT "clients_owner_id_id_pk" PRIMARY KEY("owner_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "device_tokens" (
+	"owner_id" uuid NOT NULL,
+	"token" text NOT NULL,
+	"platform" text NOT NULL,
+	"registered_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "device_tokens_owner_id_token_pk" PRIMARY KEY("owner_id","token"),
+	CONSTRAINT "device_tokens_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
+CREATE TABLE "pushes" (
+	"owner_id" uuid NOT NULL,
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"token" text NOT NULL,
+	"notification" jsonb NOT NULL,
+	"queued_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "counters" (
 	"owner_id" uuid NOT NULL,
 	"series" text NOT NULL,
@@ -111,11 +128,15 @@ CREATE TABLE "rate_windows" (
 ALTER TABLE "changes" ADD CONSTRAINT "changes_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clients" ADD CONSTRAINT "clients_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pushes" ADD CONSTRAINT "pushes_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pushes" ADD CONSTRAINT "pushes_owner_id_token_device_tokens_owner_id_token_fk" FOREIGN KEY ("owner_id","token") REFERENCES "public"."device_tokens"("owner_id","token") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "counters" ADD CONSTRAINT "counters_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "changes_owner_id_revision_index" ON "changes" USING btree ("owner_id","revision");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "pushes_owner_id_token_index" ON "pushes" USING btree ("owner_id","token");--> statement-breakpoint
 CREATE INDEX "sessions_owner_id_index" ON "sessions" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "sessions_refreshed_at_index" ON "sessions" USING btree ("refreshed_at");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_expires_at_index" ON "sign_in_codes" USING btree ("expires_at");--> statement-breakpoint
