@@ -49,6 +49,41 @@ CREATE TABLE "clients" (
 	CONSTRAINT "clients_owner_id_id_pk" PRIMARY KEY("owner_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "document_duplicates" (
+	"owner_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"pdf_hash" text NOT NULL,
+	"xml_hash" text NOT NULL,
+	"rendered_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "document_duplicates_owner_id_id_pdf_hash_pk" PRIMARY KEY("owner_id","id","pdf_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "documents" (
+	"owner_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"number" text NOT NULL,
+	"retain_until" date NOT NULL,
+	"snapshot" json NOT NULL,
+	"logo_hash" text,
+	"pdf_hash" text,
+	"xml_hash" text,
+	CONSTRAINT "documents_owner_id_id_pk" PRIMARY KEY("owner_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "archived_logos" (
+	"owner_id" uuid NOT NULL,
+	"hash" text NOT NULL,
+	"image" "bytea" NOT NULL,
+	CONSTRAINT "archived_logos_owner_id_hash_pk" PRIMARY KEY("owner_id","hash")
+);
+--> statement-breakpoint
+CREATE TABLE "logos" (
+	"owner_id" uuid NOT NULL,
+	"hash" text NOT NULL,
+	"image" "bytea" NOT NULL,
+	CONSTRAINT "logos_owner_id_pk" PRIMARY KEY("owner_id")
+);
+--> statement-breakpoint
 CREATE TABLE "device_tokens" (
 	"owner_id" uuid NOT NULL,
 	"token" text NOT NULL,
@@ -128,6 +163,8 @@ CREATE TABLE "rate_windows" (
 ALTER TABLE "changes" ADD CONSTRAINT "changes_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clients" ADD CONSTRAINT "clients_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "document_duplicates" ADD CONSTRAINT "document_duplicates_owner_id_id_documents_owner_id_id_fk" FOREIGN KEY ("owner_id","id") REFERENCES "public"."documents"("owner_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "logos" ADD CONSTRAINT "logos_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pushes" ADD CONSTRAINT "pushes_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pushes" ADD CONSTRAINT "pushes_owner_id_token_device_tokens_owner_id_token_fk" FOREIGN KEY ("owner_id","token") REFERENCES "public"."device_tokens"("owner_id","token") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -136,6 +173,9 @@ ALTER TABLE "profiles" ADD CONSTRAINT "profiles_owner_id_drivers_id_fk" FOREIGN 
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "changes_owner_id_revision_index" ON "changes" USING btree ("owner_id","revision");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "documents_retain_until_index" ON "documents" USING btree ("retain_until");--> statement-breakpoint
+CREATE INDEX "documents_owner_id_logo_hash_index" ON "documents" USING btree ("owner_id","logo_hash") WHERE logo_hash is not null;--> statement-breakpoint
+CREATE INDEX "documents_pending_index" ON "documents" USING btree ("owner_id") WHERE pdf_hash is null;--> statement-breakpoint
 CREATE INDEX "pushes_owner_id_token_index" ON "pushes" USING btree ("owner_id","token");--> statement-breakpoint
 CREATE INDEX "sessions_owner_id_index" ON "sessions" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "sessions_refreshed_at_index" ON "sessions" USING btree ("refreshed_at");--> statement-breakpoint

@@ -1,1 +1,8 @@
-export type FileStore = object;
+/** Files under keys such as `owner/{id}/invoices/{number}.pdf`. A failing volume throws. */
+export interface FileStore {
+  read(key: string): Promise<Buffer | undefined>;
+  /** All or nothing, and durable once it returns. */
+  write(key: string, content: Uint8Array): Promise<void>;
+  /** Does nothing if the file is already gone. */
+  delete(key: string): Promise<void>;
+}

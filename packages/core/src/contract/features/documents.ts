@@ -1,5 +1,27 @@
-import type { Routes } from '../route';
+import { z } from 'zod';
+import { problemKind } from '../problem-kind';
+import { Download, type Routes } from '../route';
 
-export const documentRoutes = {} as const satisfies Routes;
+/** A booking proof has no Factur-X file. */
+const DocumentLinks = z.object({ pdf: z.string(), facturx: z.string().optional() });
+export type DocumentLinks = z.infer<typeof DocumentLinks>;
 
-export const documentProblems = {};
+export const documentRoutes = {
+  getDocumentLinks: {
+    method: 'GET',
+    path: '/v1/documents/:id/links',
+    summary: 'Short-lived links to the files of an invoice, a credit note or an order’s proof.',
+    answer: DocumentLinks,
+  },
+  downloadDocument: {
+    method: 'GET',
+    path: '/v1/document-files/:token',
+    summary: 'The PDF or the Factur-X XML behind a signed link.',
+    access: 'public',
+    answer: Download,
+  },
+} as const satisfies Routes;
+
+export const documentProblems = {
+  document_not_found: problemKind(404, 'Ce document est introuvable.'),
+};
