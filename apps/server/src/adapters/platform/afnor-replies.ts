@@ -1,0 +1,61 @@
+import { Instant } from '@vtc/core/calendar/instant';
+import { uniq } from 'es-toolkit';
+import { z } from 'zod';
+import type { Acknowledgement, PlatformFailure } from '../../ports/approved-platform';
+
+export const UNAVAILABLE: PlatformFailure = { code: 'unavailable' };
+
+const NOT_COMPLIANT = 'Le fichier n’a pas passé les contrôles de la plateforme';
+const TOO_LARGE = 'Le fichier est trop volumineux';
+
+// Error codes and messages are each platform's own, and often English, so the status decides.
+const FINAL_STATUSES = new Map([
+  [400, NOT_COMPLIANT],
+  [403, 'Votre entreprise n’est pas encore inscrite auprès de la plateforme'],
+  [404, 'La plateforme ne retrouve pas votre entreprise ou cet envoi'],
+  [413, TOO_LARGE],
+  [422, NOT_COMPLIANT],
+]);
+
+const REASONS = new Map([
+  ['AlreadyExistingFlow', 'La plateforme a déjà reçu ce fichier'],
+  ['ChecksumMismatch', 'Le fichier a été abîmé pendant l’envoi'],
+  ['FileSizeExceeded', TOO_LARGE],
+  ['InvalidSchema', 'Le format du fichier n’est pas accepté'],
+  ['InvoiceLCAmountError', 'Le montant encaissé ne correspond pas à la facture'],
+]);
+
+export function failureOf(status: number): PlatformFailure {
+  const reason = FINAL_STATUSES.get(status);
+  return reason ? { code: 'rejected', reason } : UNAVAILABLE;
+}
+
+export const PostedFlow = z.object({ flowId: z.string(), submittedAt: Instant });
+export type PostedFlow = z.infer<typeof PostedFlow>;
+
+export const FlowPage = z.object({
+  results: z.array(PostedFlow).default([]),
+  nextCursor: z.string().nullish(),
+});
+
+const STATUSES = { Pending: 'pending', Ok: 'accepted', Error: 'rejected' } as const;
+
+export const CheckedFlow = PostedFlow.extend({
+  acknowledgement: z.object({
+    status: z.enum(['Pending', 'Ok', 'Error']),
+    details: z.array(z.object({ reasonCode: z.string() })).default([]),
+  }),
+}).transform(({ submittedAt, acknowledgement: { status, details } }): Acknowledgement => {
+  const reasons = uniq(details.flatMap(({ reasonCode }) => REASONS.get(reasonCode) ?? []));
+  const reason = status === 'Error' ? reasons.join(' – ') || NOT_COMPLIANT : null;
+  return { submittedAt, status: STATUSES[status], reason };
+});
+
+const DirectoryLine = z.object({
+  addressingIdentifier: z.string(),
+  siret: z.string().nullish(),
+  directoryLineStatus: z.string(),
+});
+export type DirectoryLine = z.infer<typeof DirectoryLine>;
+
+export const DirectoryPage = z.object({ results: z.array(DirectoryLine).default([]) });

@@ -1,0 +1,46 @@
+import { randomUUID } from 'node:crypto';
+import { err, ok, ResultAsync } from 'neverthrow';
+import type { z } from 'zod';
+import type { PlatformAnswer } from '../../ports/approved-platform';
+import { readJson, type ServiceReply } from '../http';
+import { failureOf, UNAVAILABLE } from './afnor-replies';
+import type { authorizedCalls } from './authorized-calls';
+
+/** One of the platform's two APIs, called for one organization. A body makes the call a POST. */
+export interface AfnorService {
+  call(path: string, body?: object): PlatformAnswer<ServiceReply>;
+  json<Body>(shape: z.ZodType<Body>, path: string, body?: object): PlatformAnswer<Body>;
+}
+
+interface ServiceOptions {
+  send: ReturnType<typeof authorizedCalls>;
+  organizationId: string;
+  timeoutMs: number;
+}
+
+export function afnorService(url: string, options: ServiceOptions): AfnorService {
+  const { send, organizationId, timeoutMs } = options;
+
+  function call(path: string, body?: object): PlatformAnswer<ServiceReply> {
+    const isForm = body instanceof FormData;
+    const reply = send(url + path, {
+      method: body ? 'POST' : 'GET',
+      headers: {
+        'request-id': randomUUID(),
+        'organization-id': organizationId,
+        ...(body && !isForm && { 'content-type': 'application/json' }),
+      },
+      body: isForm ? body : JSON.stringify(body),
+      timeoutMs,
+    });
+    return new ResultAsync(reply)
+      .mapErr(() => UNAVAILABLE)
+      .andThen((answer) => (answer.status < 300 ? ok(answer) : err(failureOf(answer.status))));
+  }
+
+  return {
+    call,
+    json: (shape, path, body) =>
+      call(path, body).andThen((reply) => readJson(reply, shape).mapErr(() => UNAVAILABLE)),
+  };
+}
