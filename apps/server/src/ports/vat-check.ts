@@ -1,1 +1,6 @@
-export type VatCheck = object;
+import type { Result } from 'neverthrow';
+
+export interface VatCheck {
+  /** Takes a number of the European Union, with its prefix. */
+  validate(vatNumber: string): Promise<Result<boolean, 'unavailable'>>;
+}
