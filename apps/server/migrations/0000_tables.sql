@@ -109,6 +109,41 @@ CREATE TABLE "counters" (
 	CONSTRAINT "counters_owner_id_series_year_pk" PRIMARY KEY("owner_id","series","year")
 );
 --> statement-breakpoint
+CREATE TABLE "orders" (
+	"owner_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"number" text,
+	"status" text NOT NULL,
+	"client_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"pickup" text NOT NULL,
+	"pickup_coordinates" jsonb,
+	"stops" jsonb NOT NULL,
+	"dropoff" text,
+	"dropoff_coordinates" jsonb,
+	"scheduled_at" timestamp with time zone NOT NULL,
+	"previous_times" jsonb NOT NULL,
+	"booked_at" timestamp with time zone NOT NULL,
+	"received_at" timestamp with time zone NOT NULL,
+	"duration_minutes" integer,
+	"passengers" integer NOT NULL,
+	"distance_meters" integer,
+	"fare" bigint NOT NULL,
+	"price_basis" text NOT NULL,
+	"vat_rate" integer,
+	"extras" jsonb NOT NULL,
+	"cancellation_fee" bigint,
+	"passenger_name" text,
+	"passenger_phone" text,
+	"client_reference" text,
+	"travel_number" text,
+	"notes" text,
+	"subcontracted" boolean NOT NULL,
+	"invoice_id" uuid,
+	CONSTRAINT "orders_owner_id_id_pk" PRIMARY KEY("owner_id","id"),
+	CONSTRAINT "orders_ownerId_number_unique" UNIQUE("owner_id","number")
+);
+--> statement-breakpoint
 CREATE TABLE "profiles" (
 	"owner_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -169,6 +204,8 @@ ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_owner_id_drivers_id_fk
 ALTER TABLE "pushes" ADD CONSTRAINT "pushes_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pushes" ADD CONSTRAINT "pushes_owner_id_token_device_tokens_owner_id_token_fk" FOREIGN KEY ("owner_id","token") REFERENCES "public"."device_tokens"("owner_id","token") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "counters" ADD CONSTRAINT "counters_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_owner_id_client_id_clients_owner_id_id_fk" FOREIGN KEY ("owner_id","client_id") REFERENCES "public"."clients"("owner_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "changes_owner_id_revision_index" ON "changes" USING btree ("owner_id","revision");--> statement-breakpoint
@@ -177,6 +214,8 @@ CREATE INDEX "documents_retain_until_index" ON "documents" USING btree ("retain_
 CREATE INDEX "documents_owner_id_logo_hash_index" ON "documents" USING btree ("owner_id","logo_hash") WHERE logo_hash is not null;--> statement-breakpoint
 CREATE INDEX "documents_pending_index" ON "documents" USING btree ("owner_id") WHERE pdf_hash is null;--> statement-breakpoint
 CREATE INDEX "pushes_owner_id_token_index" ON "pushes" USING btree ("owner_id","token");--> statement-breakpoint
+CREATE INDEX "orders_owner_id_client_id_index" ON "orders" USING btree ("owner_id","client_id");--> statement-breakpoint
+CREATE INDEX "orders_owner_id_scheduled_at_index" ON "orders" USING btree ("owner_id","scheduled_at");--> statement-breakpoint
 CREATE INDEX "sessions_owner_id_index" ON "sessions" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "sessions_refreshed_at_index" ON "sessions" USING btree ("refreshed_at");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_expires_at_index" ON "sign_in_codes" USING btree ("expires_at");--> statement-breakpoint

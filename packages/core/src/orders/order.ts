@@ -45,7 +45,10 @@ export const OrderFields = z.object({
   dropoffCoordinates: orNull(Coordinates),
   scheduledAt: Instant,
   durationMinutes: orNull(z.int().positive().max(LIMITS.durationMinutes)),
-  passengers: z.int().min(1).max(LIMITS.passengers),
+  passengers: z
+    .int('Indiquez le nombre de passagers.')
+    .min(1, 'Il faut au moins un passager.')
+    .max(LIMITS.passengers, `${LIMITS.passengers} passagers au plus.`),
   distanceMeters: orNull(z.int().nonnegative().max(LIMITS.distanceMeters)),
   fare: Price,
   priceBasis: PriceBasis,
@@ -58,15 +61,20 @@ export const OrderFields = z.object({
   travelNumber: orNull(line(LIMITS.reference)),
   notes: orNull(paragraphs(LIMITS.notes)),
 });
+export type OrderFields = z.infer<typeof OrderFields>;
 
 export const BookingOrder = OrderFields.extend({
   id: Id,
-  /** `BC-2027-0001`. Null, like `receivedAt`, until the order has reached the server. */
+  /** `BC-2027-0001`. Null for a draft, and until the order has reached the server. */
   number: z.string().nullable(),
   status: OrderStatus,
   bookedAt: Instant,
   receivedAt: Instant.nullable(),
+  /** The pickup times that `scheduledAt` has replaced, oldest first. */
+  previousTimes: z.array(Instant),
   cancellationFee: Price.nullable(),
+  /** A partner drives, but this driver keeps the client and bills the ride. */
+  subcontracted: z.boolean(),
   /** The one live invoice that bills this order, deposits aside. */
   invoiceId: Id.nullable(),
 });

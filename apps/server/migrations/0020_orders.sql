@@ -1,0 +1,1 @@
+CALL mirror_table('orders', 'order');
