@@ -7,8 +7,19 @@ import { Totals, TotalsAtRate } from '../money/totals';
 import { VatRate } from '../vat/vat-rate';
 
 export const InvoiceLine = z.object({
-  /** A `deposit` line deducts a deposit invoice: its quantity is -1 and its net is negative. */
-  kind: z.enum(['transfer', 'hourlyHire', 'extra', 'cancellationFee', 'advance', 'deposit']),
+  /**
+   * `advance` is the line of a deposit invoice, and `credit` that of a part credit. A `deposit` line
+   * deducts a deposit invoice: its quantity is -1 and its net is negative.
+   */
+  kind: z.enum([
+    'transfer',
+    'hourlyHire',
+    'extra',
+    'cancellationFee',
+    'advance',
+    'deposit',
+    'credit',
+  ]),
   orderId: Id.nullable(),
   servedOn: CalendarDay,
   /** « Transport de personnes du 07/01/2027 : Gare de Lyon – Orly » */

@@ -1,5 +1,83 @@
+import { uniq } from 'es-toolkit';
+import { z } from 'zod';
+import { Id } from '../../identifiers/id';
+import { Invoice } from '../../invoices/invoice';
+import type { Cents } from '../../money/cents';
+import { formatMoney } from '../../money/format-money';
+import { Price } from '../../money/price';
+import { PaymentMethod } from '../../payments/payment';
+import { FREE_INVOICES_PER_MONTH } from '../../premium/free-tier';
+import { LIMITS } from '../limits';
+import { problemKind } from '../problem-kind';
 import type { Routes } from '../route';
 
-export const invoiceRoutes = {} as const satisfies Routes;
+export const NewInvoice = z.object({
+  id: Id,
+  orderIds: z
+    .array(Id)
+    .min(1, 'Choisissez au moins une course.')
+    .max(LIMITS.ordersPerInvoice, `Une facture compte ${LIMITS.ordersPerInvoice} courses au plus.`)
+    .refine((ids) => uniq(ids).length === ids.length, 'Une course figure deux fois.'),
+  /** Issues the invoice as already paid, today, by this method. */
+  paidWith: PaymentMethod.nullish(),
+});
+export type NewInvoice = z.infer<typeof NewInvoice>;
 
-export const invoiceProblems = {};
+export const NewDepositInvoice = NewInvoice.omit({ orderIds: true }).extend({
+  orderId: Id,
+  gross: Price,
+});
+export type NewDepositInvoice = z.infer<typeof NewDepositInvoice>;
+
+export const invoiceRoutes = {
+  issueInvoice: {
+    method: 'POST',
+    path: '/v1/invoices',
+    summary:
+      'Invoice orders of one client, less their deposits. Payments left on a fully credited invoice of these orders move to it.',
+    body: NewInvoice,
+    answer: Invoice,
+  },
+  getInvoice: {
+    method: 'GET',
+    path: '/v1/invoices/:id',
+    summary: 'One invoice, with its balance and status.',
+    answer: Invoice,
+  },
+  issueDepositInvoice: {
+    method: 'POST',
+    path: '/v1/deposit-invoices',
+    summary: 'Invoice a deposit on an order. Its final invoice deducts it.',
+    body: NewDepositInvoice,
+    answer: Invoice,
+  },
+} as const satisfies Routes;
+
+export const invoiceProblems = {
+  invoice_not_found: problemKind(404, 'Cette facture n’existe pas.'),
+  invoice_quota_reached: problemKind(
+    402,
+    `Vous avez émis vos ${FREE_INVOICES_PER_MONTH} factures gratuites ce mois-ci. Passez à Premium pour facturer sans limite.`,
+  ),
+  order_already_invoiced: problemKind(422, 'Cette course est déjà facturée.'),
+  order_not_invoiceable: problemKind(
+    422,
+    'Seule une course que vous avez effectuée, ou annulée avec des frais, peut être facturée.',
+  ),
+  orders_of_several_clients: problemKind(422, 'Une facture regroupe les courses d’un seul client.'),
+  order_takes_no_deposit: problemKind(422, 'Cette course ne peut pas recevoir d’acompte.'),
+  deposit_exceeds_price: problemKind(422, ({ limit }: { limit: Cents }) => {
+    return `L’acompte ne peut pas dépasser ce qui reste à facturer, soit ${formatMoney(limit)} TTC.`;
+  }),
+  deposits_above_price: problemKind(422, ({ excess }: { excess: Cents }) => {
+    return `Les acomptes dépassent le prix de ${formatMoney(excess)}. Émettez d’abord un avoir de ce montant sur la facture d’acompte.`;
+  }),
+  deposit_at_other_rate: problemKind(
+    422,
+    'Le taux de TVA de la course a changé depuis son acompte. Annulez d’abord la facture d’acompte par un avoir.',
+  ),
+  numbering_started: problemKind(
+    422,
+    'Vous avez déjà émis une facture\u00a0: le prochain numéro ne peut plus être modifié.',
+  ),
+};

@@ -1,0 +1,66 @@
+import { groupBy, sortBy } from 'es-toolkit';
+import { formatNumericDay } from '../calendar/format-dates';
+import { creditableByRate } from '../credit-notes/split-credit';
+import { sumCents } from '../money/cents';
+import { spread } from '../money/spread';
+import { priceTotals } from '../vat/price-totals';
+import type { VatProfile } from '../vat/ride-vat-rate';
+import { negated } from '../vat/vat-breakdown';
+import { billOf, lumpSumBill } from './bill';
+import type { Bill, Invoice } from './invoice';
+import { type BillableOrder, type Charge, orderCharges } from './order-charges';
+
+/** What a final invoice needs to know of a deposit invoice. */
+export type Deposit = Pick<
+  Invoice,
+  'number' | 'issuedOn' | 'orderIds' | 'gross' | 'credited' | 'vatBreakdown'
+>;
+
+/** VAT is computed once per rate and basis, on the sum, whose net is then shared among the lines. */
+function billCharges(charges: readonly Charge[]): Bill {
+  const priced = charges.map(({ price, priceBasis, ...line }) => ({
+    price,
+    priceBasis,
+    line: { ...line, net: price },
+  }));
+  const groups = groupBy(priced, ({ line, priceBasis }) => `${line.vatRate} ${priceBasis}`);
+  const parts = Object.values(groups).flatMap((group) => {
+    const [first] = group;
+    if (!first) return [];
+    const price = sumCents(group, (each) => each.price);
+    const totals = priceTotals(price, first.priceBasis, first.line.vatRate);
+    for (const [{ line }, net] of spread(totals.net, group, (each) => each.price)) line.net = net;
+    return totals;
+  });
+  return billOf(
+    priced.map(({ line }) => line),
+    parts,
+  );
+}
+
+function deduction(deposit: Deposit): Bill {
+  return lumpSumBill(creditableByRate(deposit).map(negated), {
+    kind: 'deposit',
+    orderId: deposit.orderIds[0] ?? null,
+    servedOn: deposit.issuedOn,
+    label: `Acompte déduit\u00a0: facture ${deposit.number} du ${formatNumericDay(deposit.issuedOn)}`,
+    quantity: -1,
+  });
+}
+
+/**
+ * The price of orders, wherever it is shown or invoiced: earliest ride first, less what their
+ * deposit invoices still carry.
+ */
+export function billOrders(
+  orders: readonly BillableOrder[],
+  profile: VatProfile,
+  deposits: readonly Deposit[] = [],
+): Bill {
+  const charges = sortBy(orders, ['scheduledAt']).flatMap((order) => orderCharges(order, profile));
+  const bills = [billCharges(charges), ...deposits.map(deduction)];
+  return billOf(
+    bills.flatMap((bill) => bill.lines),
+    bills.flatMap((bill) => bill.vatBreakdown),
+  );
+}

@@ -1,0 +1,20 @@
+import { cents } from '../money/cents';
+import type { Invoice, InvoiceStatus } from './invoice';
+
+type Figures = Pick<Invoice, 'gross' | 'credited' | 'paid' | 'overdue'>;
+
+/** The only part of an invoice that changes after issue. */
+export type Standing = Pick<Invoice, 'credited' | 'paid' | 'balance' | 'status' | 'overdue'>;
+
+function statusOf({ gross, credited, paid, overdue }: Figures): InvoiceStatus {
+  if (credited > 0) return credited === gross ? 'credited_full' : 'credited_partial';
+  if (paid >= gross) return 'paid';
+  return overdue ? 'overdue' : 'issued';
+}
+
+/** `overdue` is kept apart from the status, so a part-credited invoice is chased for what is left. */
+export function standingOf(figures: Figures): Standing {
+  const { gross, credited, paid, overdue } = figures;
+  const balance = cents(gross - credited - paid);
+  return { credited, paid, balance, status: statusOf(figures), overdue: overdue && balance > 0 };
+}
