@@ -144,6 +144,20 @@ CREATE TABLE "orders" (
 	CONSTRAINT "orders_ownerId_number_unique" UNIQUE("owner_id","number")
 );
 --> statement-breakpoint
+CREATE TABLE "subscriptions" (
+	"owner_id" uuid NOT NULL,
+	"store" text NOT NULL,
+	"reference" text NOT NULL,
+	"status" text NOT NULL,
+	"access_until" timestamp with time zone,
+	"presumed_until" timestamp with time zone,
+	"is_test" boolean NOT NULL,
+	"is_replaced" boolean DEFAULT false NOT NULL,
+	"asked_at" timestamp with time zone NOT NULL,
+	"ask_again_at" timestamp with time zone,
+	CONSTRAINT "subscriptions_store_reference_pk" PRIMARY KEY("store","reference")
+);
+--> statement-breakpoint
 CREATE TABLE "profiles" (
 	"owner_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -173,6 +187,23 @@ CREATE TABLE "profiles" (
 	"mediator" jsonb,
 	"vehicle" jsonb,
 	CONSTRAINT "profiles_owner_id_id_pk" PRIMARY KEY("owner_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "referrals" (
+	"owner_id" uuid NOT NULL,
+	"referrer_id" uuid,
+	"payment" jsonb,
+	"due_at" timestamp with time zone,
+	"is_complete" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "referrals_owner_id_pk" PRIMARY KEY("owner_id")
+);
+--> statement-breakpoint
+CREATE TABLE "referrers" (
+	"owner_id" uuid NOT NULL,
+	"code" text NOT NULL,
+	"months_earned" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "referrers_owner_id_pk" PRIMARY KEY("owner_id"),
+	CONSTRAINT "referrers_code_unique" UNIQUE("code")
 );
 --> statement-breakpoint
 CREATE TABLE "sessions" (
@@ -206,7 +237,11 @@ ALTER TABLE "pushes" ADD CONSTRAINT "pushes_owner_id_token_device_tokens_owner_i
 ALTER TABLE "counters" ADD CONSTRAINT "counters_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_owner_id_client_id_clients_owner_id_id_fk" FOREIGN KEY ("owner_id","client_id") REFERENCES "public"."clients"("owner_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "referrals" ADD CONSTRAINT "referrals_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "referrals" ADD CONSTRAINT "referrals_referrer_id_referrers_owner_id_fk" FOREIGN KEY ("referrer_id") REFERENCES "public"."referrers"("owner_id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "referrers" ADD CONSTRAINT "referrers_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "changes_owner_id_revision_index" ON "changes" USING btree ("owner_id","revision");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
@@ -216,6 +251,10 @@ CREATE INDEX "documents_pending_index" ON "documents" USING btree ("owner_id") W
 CREATE INDEX "pushes_owner_id_token_index" ON "pushes" USING btree ("owner_id","token");--> statement-breakpoint
 CREATE INDEX "orders_owner_id_client_id_index" ON "orders" USING btree ("owner_id","client_id");--> statement-breakpoint
 CREATE INDEX "orders_owner_id_scheduled_at_index" ON "orders" USING btree ("owner_id","scheduled_at");--> statement-breakpoint
+CREATE INDEX "subscriptions_owner_id_index" ON "subscriptions" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "subscriptions_ask_again_at_index" ON "subscriptions" USING btree ("ask_again_at") WHERE "subscriptions"."ask_again_at" is not null;--> statement-breakpoint
+CREATE INDEX "referrals_referrer_id_index" ON "referrals" USING btree ("referrer_id");--> statement-breakpoint
+CREATE INDEX "referrals_due_at_index" ON "referrals" USING btree ("due_at") WHERE "referrals"."due_at" is not null;--> statement-breakpoint
 CREATE INDEX "sessions_owner_id_index" ON "sessions" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "sessions_refreshed_at_index" ON "sessions" USING btree ("refreshed_at");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_expires_at_index" ON "sign_in_codes" USING btree ("expires_at");--> statement-breakpoint

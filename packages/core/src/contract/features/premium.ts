@@ -1,5 +1,51 @@
-import type { Routes } from '../route';
+import { z } from 'zod';
+import { Entitlement } from '../../premium/entitlement';
+import { Receipt, STORE_LABELS } from '../../premium/subscription';
+import { problemKind } from '../problem-kind';
+import { Done, type Routes } from '../route';
 
-export const premiumRoutes = {} as const satisfies Routes;
+export const premiumRoutes = {
+  getEntitlement: {
+    method: 'GET',
+    path: '/v1/subscription',
+    summary: 'Until when the driver has Premium, and the state of their subscription.',
+    answer: Entitlement,
+  },
+  submitReceipt: {
+    method: 'POST',
+    path: '/v1/subscription/receipts',
+    summary: 'Check a purchase with its store, and grant what the store says that it is worth.',
+    body: Receipt,
+    answer: Entitlement,
+  },
+  receiveStoreNotification: {
+    method: 'POST',
+    path: '/v1/subscription/notifications/:store/:secret',
+    summary: 'Where a store signals a change. The server then asks that store what has changed.',
+    access: 'public',
+    body: z.looseObject({}),
+    answer: Done,
+  },
+} as const satisfies Routes;
 
-export const premiumProblems = {};
+type AtStore = Pick<Receipt, 'store'>;
+
+export const premiumProblems = {
+  receipt_unknown: problemKind(
+    422,
+    ({ store }: AtStore) => `Cet achat est introuvable sur ${STORE_LABELS[store]}.`,
+  ),
+  receipt_of_another_account: problemKind(
+    422,
+    'Cet abonnement a été souscrit pour un autre compte. Connectez-vous avec l’adresse e-mail utilisée lors de l’achat.',
+  ),
+  store_not_configured: problemKind(
+    503,
+    ({ store }: AtStore) => `L’abonnement par ${STORE_LABELS[store]} n’est pas encore proposé.`,
+  ),
+  store_unavailable: problemKind(
+    503,
+    ({ store }: AtStore) =>
+      `Impossible de joindre ${STORE_LABELS[store]}. Votre achat n’est pas perdu : réessayez dans un instant.`,
+  ),
+};
