@@ -6,21 +6,22 @@ import { COUNTRY_NAMES } from './country-names';
 /** The two prefixes that are not their country's ISO code. */
 const COUNTRY_OF_PREFIX: Record<string, string> = { EL: 'GR', XI: 'GB' };
 
-function countryOf(vatNumber: string): string {
+export function countryOfVatNumber(vatNumber: string): string {
   const prefix = vatNumber.slice(0, 2);
   return COUNTRY_OF_PREFIX[prefix] ?? prefix;
 }
 
 /** VIES knows no other. */
 export const isEuropeanVatNumber = (vatNumber: string): boolean =>
-  isInEuropeanUnion(countryOf(vatNumber));
+  isInEuropeanUnion(countryOfVatNumber(vatNumber));
 
 const startsWithCountry = (vatNumber: string): boolean =>
-  /^[A-Z]{2}(?=.*\d)[0-9A-Z+*]{2,20}$/.test(vatNumber) && countryOf(vatNumber) in COUNTRY_NAMES;
+  /^[A-Z]{2}(?=.*\d)[0-9A-Z+*]{2,20}$/.test(vatNumber) &&
+  countryOfVatNumber(vatNumber) in COUNTRY_NAMES;
 
 function followsNationalRule(vatNumber: string): boolean {
   if (!isEuropeanVatNumber(vatNumber)) return true;
-  const rules = euVat[countryOf(vatNumber)] ?? [];
+  const rules = euVat[countryOfVatNumber(vatNumber)] ?? [];
   return rules.some((rule) => rule.validate(vatNumber.slice(2)).isValid);
 }
 

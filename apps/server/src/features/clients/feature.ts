@@ -1,23 +1,27 @@
-import { newClient } from '@vtc/core/clients/client';
 import { routes } from '@vtc/core/contract/routes';
 import { err, ok } from 'neverthrow';
 import { onRead, onWrite } from '../../http/handlers';
 import type { Feature } from '../feature';
+import { changeClient } from './change-client';
+import { createClient } from './create-client';
+import { deleteClient } from './delete-client';
 import { clientRecords } from './tables';
+import { verifyPendingClients } from './verify-later';
 
 export const clientFeature: Feature = {
   handlers: [
-    onWrite(routes.createClient, async (write, { body }) =>
-      ok(await clientRecords.insert(write, newClient(body))),
+    onRead(routes.createClient, ({ caller }, { body }, context) =>
+      createClient(context, caller, body),
     ),
     onRead(routes.getClient, async (read, { params }) => {
       const client = await clientRecords.find(read, params.id);
       return client ? ok(client) : err({ code: 'client_not_found' });
     }),
-    onWrite(routes.changeClient, async (write, { params, body }) => {
-      if (!(await clientRecords.find(write, params.id))) return err({ code: 'client_not_found' });
-      return ok(await clientRecords.update(write, params.id, body));
-    }),
+    onRead(routes.changeClient, (read, { params, body }, context) =>
+      changeClient(context, read, params.id, body),
+    ),
+    onWrite(routes.deleteClient, (write, { params }) => deleteClient(write, params.id)),
   ],
+  sweeps: [verifyPendingClients],
   feeds: { client: clientRecords },
 };

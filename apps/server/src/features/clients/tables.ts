@@ -1,5 +1,15 @@
 import { Client } from '@vtc/core/clients/client';
-import { boolean, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  foreignKey,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { instantColumn } from '../../database/columns';
 import { ownedRecords } from '../../database/owned-records';
 import { owner } from '../../database/tables';
@@ -31,3 +41,18 @@ export const clients = pgTable(
 );
 
 export const clientRecords = ownedRecords(Client, clients);
+
+/** Clients whose SIRET or VAT number has had no answer yet, and when to ask again. */
+export const pendingVerifications = pgTable(
+  'pending_verifications',
+  { ...owner, clientId: uuid().notNull(), dueAt: instantColumn().notNull() },
+  (table) => [
+    primaryKey({ columns: [table.ownerId, table.clientId] }),
+    foreignKey({
+      name: 'pending_verifications_client_fk',
+      columns: [table.ownerId, table.clientId],
+      foreignColumns: [clients.ownerId, clients.id],
+    }).onDelete('cascade'),
+    index().on(table.dueAt),
+  ],
+);

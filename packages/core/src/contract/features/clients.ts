@@ -6,7 +6,7 @@ export const clientRoutes = {
   createClient: {
     method: 'POST',
     path: '/v1/clients',
-    summary: 'Add a client.',
+    summary: 'Add a client. A SIRET that the register does not know is refused.',
     body: NewClient,
     answer: Client,
   },
@@ -21,6 +21,12 @@ export const clientRoutes = {
     path: '/v1/clients/:id',
     summary: 'Change the given fields of a client. Null clears a field.',
     body: ClientChanges,
+    answer: Client,
+  },
+  deleteClient: {
+    method: 'DELETE',
+    path: '/v1/clients/:id',
+    summary: 'Take a client off the lists. Their rides and invoices keep naming them.',
     answer: Client,
   },
 } as const satisfies Routes;

@@ -1,0 +1,98 @@
+import { cleanLine } from '@vtc/core/text/clean-text';
+import { searchWords } from '@vtc/core/text/search-words';
+import { compact, findKey, maxBy, uniq } from 'es-toolkit';
+
+/** How far down the header may sit, under titles and blank rows. */
+export const HEADER_SEARCH_ROWS = 30;
+const MOST_COLUMNS = 200;
+
+const FILLERS = new Set(
+  'd de du des l la n no num numero number client clients customer value'.split(' '),
+);
+
+/** Matched against a title's words, run together and without fillers or a trailing number. */
+const TITLES = {
+  company:
+    /^(nom)?(societe|entreprise|raisonsociale|denomination(sociale)?)$|^(company|organi[sz]ation|business)(name)?$/,
+  fullName:
+    /^(noms?(et)?prenoms?|prenoms?(et)?noms?|nomcomplet|nomouraisonsociale|(full|display)name|intitule|passager)$/,
+  lastName: /^(noms?(famille)?|(last|family|sur)?name)$/,
+  firstName: /^(prenoms?|(first|given)name)$/,
+  contactName: /^((pre)?nom)?(contact|interlocuteur)(name|principal)?$/,
+  type: /^(type|categorie|nature|statut)$/,
+  billingEmail: /^(adresse)?(e?mail|courriel)facturation$|^billingemail$/,
+  email:
+    /^(adresse|contact)?(e?mails?|courriel|mel|electronique)(address|contact|principal|pro|perso)?$/,
+  phone:
+    /^(tel|telephones?|portable|mobile|gsm|fixe)(portable|mobile|fixe|contact|principal|pro|professionnel|perso|domicile|bureau)?$|^(mobile|cell|home|work|business|primary)?phone$/,
+  street:
+    /^(complement|billing)?(adresse|address|rue|voie|street)(postale|complete|facturation|ligne|line|suite|address|1street)?$/,
+  postcode: /^(billing|address1)?(codepostale?|cp|zip(code)?|post(al)?code)(facturation)?$/,
+  city: /^(billing|address1)?(ville|commune|localite|city|town)(facturation)?$/,
+  country: /^(billing|address1|code)?(pays|country)(facturation|code)?$/,
+  siret: /^(code)?(sire[nt](ou)?){1,2}$/,
+  vatNumber: /^(identifiant)?(tva(intra(com|communautaire)?)?|vat(id)?)$/,
+};
+type Column = keyof typeof TITLES;
+
+const NAMING_COLUMNS: (Column | undefined)[] = [
+  'company',
+  'fullName',
+  'lastName',
+  'firstName',
+  'contactName',
+];
+
+export type Table = string[][];
+
+export interface Header {
+  index: number;
+  columns: (Column | undefined)[];
+}
+
+/** The filled cells of one row. A file may have several columns of a kind, such as two phones. */
+export type Cells = Partial<Record<Column, string[]>>;
+
+function columnOf(title: string): Column | undefined {
+  const words = searchWords(cleanLine(title.slice(0, 100)).replace(/\(.*\)/, ''));
+  const key = words
+    .filter((word) => !FILLERS.has(word))
+    .join('')
+    .replace(/\d$/, '');
+  // « Client » heads the names, but « N° client » heads another tool's ids.
+  if (key === '') return /^(clients?|customer)$/.test(words.join('')) ? 'fullName' : undefined;
+  return findKey(TITLES, (pattern) => pattern.test(key));
+}
+
+const breadthOf = ({ columns }: Header): number => uniq(compact(columns)).length;
+
+/** The row that names the most columns. On a tie, the lower: a title such as « Clients » is above. */
+export function findHeader(table: Table): Header | undefined {
+  const candidates = table
+    .slice(0, HEADER_SEARCH_ROWS)
+    .map((titles, index) => ({ index, columns: titles.slice(0, MOST_COLUMNS).map(columnOf) }))
+    .filter(({ columns }) => columns.some((column) => NAMING_COLUMNS.includes(column)));
+  return maxBy(candidates.reverse(), breadthOf);
+}
+
+/** Tells which sheet of a workbook, or which separator of a text, gives the list of clients. */
+export function countKnownColumns(table: Table): number {
+  const header = findHeader(table);
+  return header ? breadthOf(header) : 0;
+}
+
+/** Spreadsheets protect text as `="0639980012"` or `'+33…`, and people mark blanks in many ways. */
+function plainValue(cell: string): string {
+  return cleanLine(cell.replace(/\s/g, ' '))
+    .replace(/^=?"([^"]*)"$|^'(?=[\d=+@-])/, '$1')
+    .replace(/^([-–—?/.]+|#?N\/A|n\/a|N\.?[AC]\.?|NULL|null|[Nn]éant|[Nn]on renseignée?)$/, '');
+}
+
+export function cellsByColumn({ columns }: Header, row: string[]): Cells {
+  const cells: Cells = {};
+  columns.forEach((column, place) => {
+    const value = column && plainValue(row[place] ?? '');
+    if (column && value) cells[column] = [...(cells[column] ?? []), value];
+  });
+  return cells;
+}

@@ -1,0 +1,97 @@
+import { ImportedClient } from '@vtc/core/client-imports/import-preview';
+import { IN_FRENCH } from '@vtc/core/contract/check-input';
+import { countryOfVatNumber } from '@vtc/core/identifiers/vat-number';
+import { compact, deburr } from 'es-toolkit';
+import { truncate } from 'es-toolkit/compat';
+import type { z } from 'zod';
+import type { Cells } from './columns';
+import { addressText, readAddress } from './read-address';
+
+const FIELDS = ImportedClient.shape;
+const PRIVATE_TYPE = /^(part|prive|private|individu|personne physique|person$|b2c)/i;
+const COMPANY_TYPE =
+  /^(pro$|profess|entreprise|societe|company|business|personne morale|b2b|hotel|agence)/i;
+const FOOTER = /^(#|(sous-)?total\s*(général|:.*|\d.*)?$)/i;
+const SCIENTIFIC_NOTATION = /^\d[.,]\d+E\+?\d+$/i;
+const ROUNDED_BY_SPREADSHEET =
+  'Le tableur a arrondi ce numéro : passez sa colonne au format Texte.';
+
+interface ClientRow {
+  client: ImportedClient | null;
+  messages: string[];
+}
+
+type Identity = Pick<ImportedClient, 'type'> & { name?: string; contactName?: string };
+
+function identityOf(cells: Cells): Identity {
+  const stated = deburr(cells.type?.[0] ?? '');
+  const person =
+    cells.fullName?.[0] ?? compact([cells.firstName?.[0], cells.lastName?.[0]]).join(' ');
+  const [company, contact] = [cells.company?.[0], cells.contactName?.join(' ')];
+
+  const looksLikeCompany = company || cells.siret || cells.vatNumber || COMPANY_TYPE.test(stated);
+  if (PRIVATE_TYPE.test(stated) || !looksLikeCompany) {
+    return { type: 'private', name: person || company || contact };
+  }
+  const name = company || person || contact;
+  return {
+    type: 'company',
+    name,
+    contactName: compact([contact, person]).find((other) => other !== name),
+  };
+}
+
+/** `06 39 98 00 12 / 01 99 00 12 34`: a client has one phone and one e-mail. */
+const firstOfList = (cell?: string): string | undefined => cell?.split(/ \/ | ou | ::: |;|, /)[0];
+
+/** A faulty detail is named and left out. Only a missing name costs the whole row. */
+export function readClientRow(cells: Cells): ClientRow {
+  const messages: string[] = [];
+  const filled = Object.values(cells).flat();
+  if (filled.every((cell) => FOOTER.test(cell))) return { client: null, messages };
+
+  function read<Value>(
+    label: string,
+    field: z.ZodType<Value>,
+    text?: string,
+    input: unknown = text,
+  ): Value | null {
+    if (!text) return null;
+    const checked = field.safeParse(input, IN_FRENCH);
+    if (checked.success) return checked.data;
+    const cause = SCIENTIFIC_NOTATION.test(text)
+      ? ROUNDED_BY_SPREADSHEET
+      : checked.error.issues[0]?.message;
+    messages.push(`${label} « ${truncate(text, { length: 80, omission: '…' })} ». ${cause}`);
+    return null;
+  }
+
+  const identity = identityOf(cells);
+  if (!identity.name)
+    return { client: null, messages: ['Le nom manque : cette ligne est ignorée.'] };
+  const name = read('Nom', FIELDS.name, identity.name);
+  if (!name) return { client: null, messages };
+
+  const business = identity.type === 'company' ? cells : {};
+  const siret = business.siret?.[0];
+  const vatNumber = read('Numéro de TVA', FIELDS.vatNumber, business.vatNumber?.[0]);
+  const address = readAddress(cells, vatNumber ? countryOfVatNumber(vatNumber) : 'FR');
+  const client = {
+    type: identity.type,
+    name,
+    phone: read('Téléphone', FIELDS.phone, firstOfList(cells.phone?.[0])),
+    email: read('E-mail', FIELDS.email, firstOfList(cells.email?.[0])),
+    address: read('Adresse', FIELDS.address, addressText(cells), address),
+    // A spreadsheet drops the zeros that start a number.
+    siret: read(
+      'SIRET',
+      FIELDS.siret,
+      siret,
+      siret?.replace(/^\d{12,13}$/, (digits) => digits.padStart(14, '0')),
+    ),
+    vatNumber,
+    contactName: read('Contact', FIELDS.contactName, identity.contactName),
+    billingEmail: read('E-mail de facturation', FIELDS.billingEmail, cells.billingEmail?.[0]),
+  };
+  return { client, messages };
+}
