@@ -145,7 +145,7 @@ CREATE TABLE "orders" (
 	"client_reference" text,
 	"travel_number" text,
 	"notes" text,
-	"subcontracted" boolean NOT NULL,
+	"handover" jsonb,
 	"invoice_id" uuid,
 	CONSTRAINT "orders_owner_id_id_pk" PRIMARY KEY("owner_id","id"),
 	CONSTRAINT "orders_ownerId_number_unique" UNIQUE("owner_id","number")

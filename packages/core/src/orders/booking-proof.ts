@@ -76,8 +76,13 @@ function operatorItem({ legalName, legalForm, address, phone, email }: Profile):
 }
 
 function clientItem({ order, client }: ProofFacts): ProofItem {
-  const { passengerName, passengerPhone } = order;
-  const passenger = compact([passengerName, passengerPhone && formatPhone(passengerPhone)]);
+  const { passengerName, handover } = order;
+  const passengerPhone = order.passengerPhone && formatPhone(order.passengerPhone);
+  // A subcontractor bills the other driver, but the person who booked is the one in the car.
+  if (handover?.side === 'partner' && handover.subcontracted && passengerName) {
+    return item('client', passengerName, passengerPhone);
+  }
+  const passenger = compact([passengerName, passengerPhone]);
   return item(
     'client',
     client.name,

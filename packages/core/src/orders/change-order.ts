@@ -2,17 +2,17 @@ import { err, ok, type Result } from 'neverthrow';
 import type { z } from 'zod';
 import type { Refusal } from '../contract/problems';
 import { lacksDropoff, MISSING_DROPOFF } from './new-order';
-import { type BookingOrder, OrderFields, type OrderStatus } from './order';
+import { type BookingOrder, OrderFields } from './order';
 import { BOOKED, isBookedAhead, statusForbids, statusOnceBooked } from './order-life';
 
 export const OrderChanges = OrderFields.partial();
 export type OrderChanges = z.infer<typeof OrderChanges>;
 
-type NotChanged = Refusal<'order_status_forbids' | 'ride_before_booking' | 'invalid_input'>;
+type NotChanged = Refusal<
+  'order_status_forbids' | 'ride_before_booking' | 'client_fixed_by_handover' | 'invalid_input'
+>;
 
-const EDITABLE: readonly OrderStatus[] = ['draft', ...BOOKED, 'done', 'cancelled'];
-
-export const isEditable = ({ status }: BookingOrder): boolean => EDITABLE.includes(status);
+export const isEditable = ({ status }: BookingOrder): boolean => status !== 'invoiced';
 
 /** Coordinates that outlived their address would send the driver to the old place. */
 function staleCoordinates(order: BookingOrder, changes: OrderChanges): OrderChanges {
@@ -43,6 +43,9 @@ export function changeOrder(
     ...moveTime(order, changes),
     ...changes,
   };
+  if (order.handover && changed.clientId !== order.clientId) {
+    return err({ code: 'client_fixed_by_handover' });
+  }
   if (lacksDropoff(changed)) {
     return err({ code: 'invalid_input', errors: [{ field: 'dropoff', message: MISSING_DROPOFF }] });
   }

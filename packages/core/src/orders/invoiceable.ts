@@ -12,10 +12,7 @@ export function checkInvoiceable(
 ): Result<BookingOrder, NotInvoiceable> {
   const { status } = order;
   if (status === 'invoiced') return err({ code: 'order_already_invoiced' });
-  const isNothingOwed =
-    (status === 'cancelled' && !order.cancellationFee) ||
-    (status === 'handed_accepted' && !order.subcontracted);
-  if (isNothingOwed || !allows(order, 'invoice')) return err(statusForbids(order));
+  if (!allows(order, 'invoice')) return err(statusForbids(order));
 
   const isClosed = status === 'done' || status === 'cancelled';
   return isClosed || order.scheduledAt <= now ? ok(order) : err({ code: 'ride_not_done' });

@@ -44,7 +44,7 @@ export function newOrder(
     receivedAt: null,
     previousTimes: [],
     cancellationFee: null,
-    subcontracted: false,
+    handover: null,
     invoiceId: null,
   };
 }

@@ -16,8 +16,8 @@ export type OrderStep = z.infer<typeof OrderStep>;
 
 export type OrderEvent =
   | OrderStep
-  | { type: 'handOver' | 'refuseHandover' | 'withdrawHandover' | 'expireHandover' }
-  | { type: 'acceptHandover'; subcontracted: boolean }
+  | { type: 'handOver'; subcontracted: boolean }
+  | { type: 'acceptHandover' | 'refuseHandover' | 'withdrawHandover' | 'expireHandover' }
   | { type: 'invoice'; invoiceId: Id }
   /** Its invoice has been credited in full. */
   | { type: 'reopen' };
@@ -32,13 +32,15 @@ export const isBookedAhead = ({ bookedAt, scheduledAt }: Timing): boolean => boo
 export const statusOnceBooked = (timing: Timing): OrderStatus =>
   isBookedAhead(timing) ? 'confirmed' : 'done';
 
-function statusBeforeInvoice({ cancellationFee, subcontracted }: BookingOrder): OrderStatus {
-  if (cancellationFee) return 'cancelled';
-  return subcontracted ? 'handed_accepted' : 'done';
-}
+/** False once a partner has taken both the ride and its client. */
+export const isOwnToBill = ({ status, handover }: BookingOrder): boolean =>
+  status !== 'handed_accepted' || Boolean(handover?.subcontracted);
+
+const isWithNoPartner = ({ handover }: BookingOrder): boolean => handover === null;
 
 interface Transition<Event> {
   from: readonly OrderStatus[];
+  only?(order: BookingOrder): boolean;
   to(order: BookingOrder, event: Event): Partial<BookingOrder> & { status: OrderStatus };
 }
 
@@ -48,30 +50,50 @@ const TRANSITIONS: { [Type in OrderEvent['type']]: Transition<OrderEvent & { typ
     to: (order, { bookedAt }) => ({ status: statusOnceBooked({ ...order, bookedAt }), bookedAt }),
   },
   // Closing and cancelling may be repeated, as two phones that are offline can each do it.
-  complete: { from: [...BOOKED, 'done'], to: () => ({ status: 'done' }) },
+  complete: {
+    from: [...BOOKED, 'handed_accepted', 'done'],
+    only: isOwnToBill,
+    to: () => ({ status: 'done' }),
+  },
   cancel: {
-    from: [...BOOKED, 'done', 'cancelled'],
-    to: (_, { fee }) => ({ status: 'cancelled', cancellationFee: fee ?? null }),
+    from: [...BOOKED, 'handed_pending', 'handed_accepted', 'done', 'cancelled'],
+    to: (order, { fee }) => ({
+      status: 'cancelled',
+      cancellationFee: fee && isOwnToBill(order) ? fee : null,
+    }),
   },
   restore: {
     from: ['done', 'cancelled'],
+    only: isWithNoPartner,
     to: (order) => ({ status: statusOnceBooked(order), cancellationFee: null }),
   },
-  handOver: { from: BOOKED, to: () => ({ status: 'handed_pending' }) },
-  acceptHandover: {
-    from: ['handed_pending'],
-    to: (_, { subcontracted }) => ({ status: 'handed_accepted', subcontracted }),
+  handOver: {
+    from: BOOKED,
+    only: isWithNoPartner,
+    to: (_, { subcontracted }) => ({
+      status: 'handed_pending',
+      handover: { side: 'sender', subcontracted },
+    }),
   },
-  refuseHandover: { from: ['handed_pending'], to: () => ({ status: 'handed_refused' }) },
-  withdrawHandover: { from: ['handed_pending'], to: () => ({ status: 'confirmed' }) },
-  expireHandover: { from: ['handed_pending'], to: () => ({ status: 'confirmed' }) },
+  acceptHandover: { from: ['handed_pending'], to: () => ({ status: 'handed_accepted' }) },
+  refuseHandover: {
+    from: ['handed_pending'],
+    to: () => ({ status: 'handed_refused', handover: null }),
+  },
+  withdrawHandover: {
+    from: ['handed_pending'],
+    to: () => ({ status: 'confirmed', handover: null }),
+  },
+  expireHandover: { from: ['handed_pending'], to: () => ({ status: 'confirmed', handover: null }) },
   invoice: {
-    from: [...BOOKED, 'done', 'cancelled', 'handed_accepted'],
+    from: [...BOOKED, 'handed_accepted', 'done', 'cancelled'],
+    only: (order) =>
+      order.status === 'cancelled' ? order.cancellationFee !== null : isOwnToBill(order),
     to: (_, { invoiceId }) => ({ status: 'invoiced', invoiceId }),
   },
   reopen: {
     from: ['invoiced'],
-    to: (order) => ({ status: statusBeforeInvoice(order), invoiceId: null }),
+    to: (order) => ({ status: order.cancellationFee ? 'cancelled' : 'done', invoiceId: null }),
   },
 };
 
@@ -85,8 +107,9 @@ export const statusForbids = ({ status }: BookingOrder): StatusForbids => ({
   orderStatus: status,
 });
 
-export function allows({ status }: BookingOrder, type: OrderEvent['type']): boolean {
-  return TRANSITIONS[type].from.includes(status);
+export function allows(order: BookingOrder, type: OrderEvent['type']): boolean {
+  const { from, only } = TRANSITIONS[type];
+  return from.includes(order.status) && (only?.(order) ?? true);
 }
 
 /** The order after an event. Before `invoice`, ask `checkInvoiceable`, which also reads the time. */

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { Instant } from '../calendar/instant';
 import { LIMITS } from '../contract/limits';
+import { HandoverRole } from '../handovers/handover-role';
 import { Id } from '../identifiers/id';
 import { Phone } from '../identifiers/phone';
 import { Price, PriceBasis } from '../money/price';
@@ -73,8 +74,8 @@ export const BookingOrder = OrderFields.extend({
   /** The pickup times that `scheduledAt` has replaced, oldest first. */
   previousTimes: z.array(Instant),
   cancellationFee: Price.nullable(),
-  /** A partner drives, but this driver keeps the client and bills the ride. */
-  subcontracted: z.boolean(),
+  /** Set while the ride is offered to a partner or in their hands, and on the partner's copy. */
+  handover: HandoverRole.nullable(),
   /** The one live invoice that bills this order, deposits aside. */
   invoiceId: Id.nullable(),
 });

@@ -1,6 +1,5 @@
 import { BookingOrder } from '@vtc/core/orders/order';
 import {
-  boolean,
   foreignKey,
   index,
   integer,
@@ -47,7 +46,7 @@ export const orders = pgTable(
     clientReference: text(),
     travelNumber: text(),
     notes: text(),
-    subcontracted: boolean().notNull(),
+    handover: jsonb().$type<BookingOrder['handover']>(),
     invoiceId: uuid(),
   },
   (table) => [

@@ -44,7 +44,7 @@ export const orderRoutes = {
 const WHY_NOT: Record<OrderStatus, string> = {
   draft: 'Cette course est un brouillon : confirmez-la d’abord.',
   confirmed: 'Cette course est déjà confirmée.',
-  handed_pending: 'Cette course attend la réponse d’un confrère : retirez d’abord la proposition.',
+  handed_pending: 'Cette course attend la réponse d’un confrère.',
   handed_accepted: 'Cette course a été confiée à un confrère.',
   handed_refused: 'Le confrère a refusé cette course : elle reste la vôtre.',
   done: 'Cette course est déjà terminée.',
@@ -66,6 +66,10 @@ export const orderProblems = {
   ride_before_booking: problemKind(
     422,
     'La prise en charge doit avoir lieu après la réservation : choisissez une heure plus tardive.',
+  ),
+  client_fixed_by_handover: problemKind(
+    422,
+    'Le client d’une course partagée avec un confrère ne peut plus changer.',
   ),
   not_booked_ahead: problemKind(
     422,
