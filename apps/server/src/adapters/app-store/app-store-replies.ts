@@ -10,7 +10,7 @@ function signed<Payload>(payload: z.ZodType<Payload>): z.ZodType<Payload> {
   return z.preprocess((jws) => fromThrowable(decodeJwt)(String(jws)).unwrapOr(null), payload);
 }
 
-const Milliseconds = z.number().transform(instant);
+const Milliseconds = z.number().pipe(z.coerce.date()).transform(instant);
 
 const Transaction = z.object({
   transactionId: z.string(),

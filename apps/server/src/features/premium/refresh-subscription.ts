@@ -23,6 +23,14 @@ function duringOutage(
   };
 }
 
+/** A store forgets what expired long ago. Any sooner, our settings are at fault, so paid time stands. */
+function whenForgotten(
+  { accessUntil }: StoredSubscription,
+  now: Instant,
+): Partial<StoredSubscription> {
+  return accessUntil && now < accessUntil ? { askAgainAt: accessUntil } : ENDED;
+}
+
 async function refresh(context: Context, key: SubscriptionKey): Outcome<void> {
   const { store, reference } = key;
   const stored = await findStored(context, key);
@@ -31,10 +39,11 @@ async function refresh(context: Context, key: SubscriptionKey): Outcome<void> {
     (await context.stores[store]?.findSubscription(reference, stored)) ?? err('unavailable');
 
   if (found.isOk()) return recordSubscription(context, { ...found.value, store, askedAt });
-  if (found.error === 'unknown') return stored ? amendStored(context, stored, ENDED) : ok();
-  if (!stored) return err({ code: 'store_unavailable', store });
-  context.log.warn({ store }, 'store unavailable');
-  return amendStored(context, stored, duringOutage(stored, askedAt));
+  const isDown = found.error === 'unavailable';
+  if (isDown) context.log.warn({ store }, 'store unavailable');
+  if (!stored) return isDown ? err({ code: 'store_unavailable', store }) : ok();
+  const amendment = isDown ? duringOutage(stored, askedAt) : whenForgotten(stored, askedAt);
+  return amendStored(context, stored, amendment);
 }
 
 export const refreshSubscription: Job<SubscriptionKey> = {
