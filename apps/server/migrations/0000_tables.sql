@@ -46,6 +46,7 @@ CREATE TABLE "clients" (
 	"siret_checked_at" timestamp with time zone,
 	"vat_valid" boolean,
 	"deleted_at" timestamp with time zone,
+	"erasable_at" timestamp with time zone,
 	CONSTRAINT "clients_owner_id_id_pk" PRIMARY KEY("owner_id","id")
 );
 --> statement-breakpoint
@@ -254,6 +255,7 @@ ALTER TABLE "referrers" ADD CONSTRAINT "referrers_owner_id_drivers_id_fk" FOREIG
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "changes_owner_id_revision_index" ON "changes" USING btree ("owner_id","revision");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "clients_erasable_at_index" ON "clients" USING btree ("erasable_at") WHERE "clients"."erasable_at" is not null;--> statement-breakpoint
 CREATE INDEX "pending_verifications_due_at_index" ON "pending_verifications" USING btree ("due_at");--> statement-breakpoint
 CREATE INDEX "documents_retain_until_index" ON "documents" USING btree ("retain_until");--> statement-breakpoint
 CREATE INDEX "documents_owner_id_logo_hash_index" ON "documents" USING btree ("owner_id","logo_hash") WHERE logo_hash is not null;--> statement-breakpoint

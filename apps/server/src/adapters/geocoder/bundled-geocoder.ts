@@ -1,6 +1,6 @@
+import { placeWords } from '@vtc/core/lookups/place-words';
 import type { Coordinates } from '@vtc/core/orders/order';
 import { matchesWords } from '@vtc/core/text/matches-words';
-import { searchWords } from '@vtc/core/text/search-words';
 import { once, sortBy } from 'es-toolkit';
 import { ok } from 'neverthrow';
 import { z } from 'zod';
@@ -10,17 +10,13 @@ import places from './data/places.json' with { type: 'json' };
 const EARTH_RADIUS_METERS = 6_371_000;
 /** How much longer than the straight line a road usually is. */
 const DETOUR_FACTOR = 1.3;
-const ABBREVIATIONS = new Map([
-  ['st', 'saint'],
-  ['ste', 'sainte'],
-]);
 
 const Rows = z.array(z.tuple([z.string(), z.number(), z.number()]));
 
 /** Main airports and stations come first in the file, and so in the suggestions. */
 const index = once(() =>
   Rows.parse(places).map(([label, lat, lng]) => ({
-    words: searchWords(label),
+    words: placeWords(label),
     place: { label, coordinates: { lat, lng }, isExact: false },
   })),
 );
@@ -38,7 +34,7 @@ function straightLineMeters(from: Coordinates, to: Coordinates): number {
 /** French towns, airports and stations, with no network. */
 export const bundledGeocoder: Geocoder = {
   async suggest(text) {
-    const typed = searchWords(text).map((word) => ABBREVIATIONS.get(word) ?? word);
+    const typed = placeWords(text);
     const found = index().filter(({ words }) => matchesWords(typed, words));
     // « Nice » names the town, « Nice (06) », before its airport.
     const isWholeName = (words: string[]): boolean =>

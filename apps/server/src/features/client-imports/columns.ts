@@ -6,6 +6,10 @@ import { compact, findKey, maxBy, uniq } from 'es-toolkit';
 export const HEADER_SEARCH_ROWS = 30;
 const MOST_COLUMNS = 200;
 
+/** The ways in which people and tools write that a cell is empty. */
+const BLANK = /^([^\p{L}\p{N}]*|#?n\/a|null|néant|non renseignée?)$/iu;
+const SPACE_OR_FULL_WIDTH = /[\s\uff01-\uff5e]/g;
+
 const FILLERS = new Set(
   'd de du des l la n no num numero number client clients customer value'.split(' '),
 );
@@ -81,11 +85,11 @@ export function countKnownColumns(table: Table): number {
   return header ? breadthOf(header) : 0;
 }
 
-/** Spreadsheets protect text as `="0639980012"` or `'+33…`, and people mark blanks in many ways. */
+/** Spreadsheets protect text as `="0639980012"` or `'+33…`. */
 function plainValue(cell: string): string {
-  return cleanLine(cell.replace(/\s/g, ' '))
-    .replace(/^=?"([^"]*)"$|^'(?=[\d=+@-])/, '$1')
-    .replace(/^([-–—?/.]+|#?N\/A|n\/a|N\.?[AC]\.?|NULL|null|[Nn]éant|[Nn]on renseignée?)$/, '');
+  const plain = cell.replace(SPACE_OR_FULL_WIDTH, (character) => character.normalize('NFKC'));
+  const value = cleanLine(plain).replace(/^=?"([^"]*)"$|^'(?=[\d=+@-])/, '$1');
+  return BLANK.test(value) ? '' : value;
 }
 
 export function cellsByColumn({ columns }: Header, row: string[]): Cells {

@@ -6,7 +6,8 @@ import { err, ok } from 'neverthrow';
 import type { Outcome } from '../../database/write-path';
 import { cellsByColumn, findHeader } from './columns';
 import { readClientRow } from './read-client-row';
-import { readTable } from './read-table';
+import { readCsv } from './read-csv';
+import { isWorkbook, readExcel } from './read-excel';
 
 const ROWS_AT_A_STRETCH = 250;
 
@@ -15,8 +16,11 @@ interface ClientFile {
   problems: RowProblem[];
 }
 
+const isTotalRow = (cells: string[] = []): boolean =>
+  /^total( général)?\P{L}*$/iu.test(cells.join(' ').trim());
+
 export async function readClientFile(bytes: Uint8Array): Outcome<ClientFile> {
-  const table = await readTable(bytes);
+  const table = isWorkbook(bytes) ? await readExcel(bytes) : readCsv(bytes);
   if (table.isErr()) return err(table.error);
   const header = findHeader(table.value);
   if (!header) return err({ code: 'import_header_missing' });
@@ -27,6 +31,7 @@ export async function readClientFile(bytes: Uint8Array): Outcome<ClientFile> {
     .slice(header.index)
     // A listing made for printing repeats its header on each page.
     .filter(({ cells }) => cells.some(Boolean) && !isEqual(cells, titles));
+  if (isTotalRow(rows.at(-1)?.cells)) rows.pop();
   if (rows.length > LIMITS.importedClients) return err({ code: 'import_too_long' });
 
   const file: ClientFile = { clients: [], problems: [] };

@@ -11,7 +11,6 @@ const FIELDS = ImportedClient.shape;
 const PRIVATE_TYPE = /^(part|prive|private|individu|personne physique|person$|b2c)/i;
 const COMPANY_TYPE =
   /^(pro$|profess|entreprise|societe|company|business|personne morale|b2b|hotel|agence)/i;
-const FOOTER = /^(#|(sous-)?total\s*(général|:.*|\d.*)?$)/i;
 const SCIENTIFIC_NOTATION = /^\d[.,]\d+E\+?\d+$/i;
 const ROUNDED_BY_SPREADSHEET =
   'Le tableur a arrondi ce numéro : passez sa colonne au format Texte.';
@@ -44,11 +43,18 @@ function identityOf(cells: Cells): Identity {
 /** `06 39 98 00 12 / 01 99 00 12 34`: a client has one phone and one e-mail. */
 const firstOfList = (cell?: string): string | undefined => cell?.split(/ \/ | ou | ::: |;|, /)[0];
 
+/** Undoes what a spreadsheet does to a SIRET that it takes for a number, if no digit was lost. */
+function siretDigits(cell: string): string {
+  return cell
+    .replace(/^(\d)[.,](\d{13})0*E\+?13$/i, '$1$2')
+    .replace(/[.,]00?$|,(?=\d{3})/g, '')
+    .replace(/^\d{12,13}$/, (digits) => digits.padStart(14, '0'));
+}
+
 /** A faulty detail is named and left out. Only a missing name costs the whole row. */
 export function readClientRow(cells: Cells): ClientRow {
   const messages: string[] = [];
-  const filled = Object.values(cells).flat();
-  if (filled.every((cell) => FOOTER.test(cell))) return { client: null, messages };
+  if (Object.keys(cells).length === 0) return { client: null, messages };
 
   function read<Value>(
     label: string,
@@ -82,13 +88,7 @@ export function readClientRow(cells: Cells): ClientRow {
     phone: read('Téléphone', FIELDS.phone, firstOfList(cells.phone?.[0])),
     email: read('E-mail', FIELDS.email, firstOfList(cells.email?.[0])),
     address: read('Adresse', FIELDS.address, addressText(cells), address),
-    // A spreadsheet drops the zeros that start a number.
-    siret: read(
-      'SIRET',
-      FIELDS.siret,
-      siret,
-      siret?.replace(/^\d{12,13}$/, (digits) => digits.padStart(14, '0')),
-    ),
+    siret: read('SIRET', FIELDS.siret, siret, siret && siretDigits(siret)),
     vatNumber,
     contactName: read('Contact', FIELDS.contactName, identity.contactName),
     billingEmail: read('E-mail de facturation', FIELDS.billingEmail, cells.billingEmail?.[0]),

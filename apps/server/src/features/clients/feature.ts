@@ -4,7 +4,7 @@ import { onRead, onWrite } from '../../http/handlers';
 import type { Feature } from '../feature';
 import { changeClient } from './change-client';
 import { createClient } from './create-client';
-import { deleteClient } from './delete-client';
+import { deleteClient, eraseDeletedClients } from './delete-client';
 import { clientRecords } from './tables';
 import { verifyPendingClients } from './verify-later';
 
@@ -22,6 +22,6 @@ export const clientFeature: Feature = {
     ),
     onWrite(routes.deleteClient, (write, { params }) => deleteClient(write, params.id)),
   ],
-  sweeps: [verifyPendingClients],
+  sweeps: [verifyPendingClients, eraseDeletedClients],
   feeds: { client: clientRecords },
 };

@@ -1,4 +1,5 @@
 import { Client } from '@vtc/core/clients/client';
+import { isNotNull } from 'drizzle-orm';
 import {
   boolean,
   foreignKey,
@@ -14,6 +15,7 @@ import { instantColumn } from '../../database/columns';
 import { ownedRecords } from '../../database/owned-records';
 import { owner } from '../../database/tables';
 
+/** A deleted client with no ride is erased in time, so a key from anything but a ride cascades. */
 export const clients = pgTable(
   'clients',
   {
@@ -36,8 +38,13 @@ export const clients = pgTable(
     siretCheckedAt: instantColumn(),
     vatValid: boolean(),
     deletedAt: instantColumn(),
+    /** When to see whether a deleted client can be erased for good. */
+    erasableAt: instantColumn(),
   },
-  (table) => [primaryKey({ columns: [table.ownerId, table.id] })],
+  (table) => [
+    primaryKey({ columns: [table.ownerId, table.id] }),
+    index().on(table.erasableAt).where(isNotNull(table.erasableAt)),
+  ],
 );
 
 export const clientRecords = ownedRecords(Client, clients);

@@ -1,6 +1,6 @@
 import type { Place, RoadDistance } from '@vtc/core/lookups/place';
+import { placeWords } from '@vtc/core/lookups/place-words';
 import type { Coordinates } from '@vtc/core/orders/order';
-import { searchWords } from '@vtc/core/text/search-words';
 import { isSubset, sumBy, zip } from 'es-toolkit';
 import { err, ok, Result } from 'neverthrow';
 import type { Outcome } from '../../database/write-path';
@@ -15,7 +15,7 @@ async function locate(geocoder: Geocoder, { label, coordinates }: Place): Outcom
   if (coordinates) return ok(coordinates);
   // The search is fuzzy: it offers a French look-alike for a street in Geneva.
   const hasEveryWord = (place: Place): boolean =>
-    isSubset(searchWords(place.label), searchWords(label));
+    isSubset(placeWords(place.label), placeWords(label));
   const suggested = await geocoder.suggest(label);
   return required(suggested.map((places) => places.find(hasEveryWord)?.coordinates ?? null));
 }
