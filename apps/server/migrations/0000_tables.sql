@@ -57,6 +57,31 @@ CREATE TABLE "pending_verifications" (
 	CONSTRAINT "pending_verifications_owner_id_client_id_pk" PRIMARY KEY("owner_id","client_id")
 );
 --> statement-breakpoint
+CREATE TABLE "credit_notes" (
+	"owner_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"number" text NOT NULL,
+	"year" integer NOT NULL,
+	"sequence" integer NOT NULL,
+	"issued_at" timestamp with time zone NOT NULL,
+	"issued_on" date NOT NULL,
+	"retain_until" date NOT NULL,
+	"client_id" uuid NOT NULL,
+	"client_name" text NOT NULL,
+	"lines" jsonb NOT NULL,
+	"vat_breakdown" jsonb NOT NULL,
+	"net" bigint NOT NULL,
+	"vat" bigint NOT NULL,
+	"gross" bigint NOT NULL,
+	"invoice_id" uuid NOT NULL,
+	"invoice_number" text NOT NULL,
+	"reason" text NOT NULL,
+	CONSTRAINT "credit_notes_owner_id_id_pk" PRIMARY KEY("owner_id","id"),
+	CONSTRAINT "credit_notes_ownerId_number_unique" UNIQUE("owner_id","number"),
+	CONSTRAINT "credit_notes_ownerId_year_sequence_unique" UNIQUE("owner_id","year","sequence"),
+	CONSTRAINT "credit_notes_totals" CHECK (net + vat = gross)
+);
+--> statement-breakpoint
 CREATE TABLE "document_duplicates" (
 	"owner_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -76,6 +101,65 @@ CREATE TABLE "documents" (
 	"pdf_hash" text,
 	"xml_hash" text,
 	CONSTRAINT "documents_owner_id_id_pk" PRIMARY KEY("owner_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "invoiced_orders" (
+	"owner_id" uuid NOT NULL,
+	"order_id" uuid NOT NULL,
+	"invoice_id" uuid NOT NULL,
+	"holds_order" boolean NOT NULL,
+	CONSTRAINT "invoiced_orders_owner_id_order_id_invoice_id_pk" PRIMARY KEY("owner_id","order_id","invoice_id")
+);
+--> statement-breakpoint
+CREATE TABLE "invoices" (
+	"owner_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"number" text NOT NULL,
+	"year" integer NOT NULL,
+	"sequence" integer NOT NULL,
+	"issued_at" timestamp with time zone NOT NULL,
+	"issued_on" date NOT NULL,
+	"retain_until" date NOT NULL,
+	"client_id" uuid NOT NULL,
+	"client_name" text NOT NULL,
+	"lines" jsonb NOT NULL,
+	"vat_breakdown" jsonb NOT NULL,
+	"net" bigint NOT NULL,
+	"vat" bigint NOT NULL,
+	"gross" bigint NOT NULL,
+	"kind" text NOT NULL,
+	"order_ids" uuid[] NOT NULL,
+	"due_on" date NOT NULL,
+	"credited" bigint NOT NULL,
+	"paid" bigint NOT NULL,
+	"balance" bigint NOT NULL,
+	"status" text NOT NULL,
+	"overdue" boolean NOT NULL,
+	CONSTRAINT "invoices_owner_id_id_pk" PRIMARY KEY("owner_id","id"),
+	CONSTRAINT "invoices_ownerId_number_unique" UNIQUE("owner_id","number"),
+	CONSTRAINT "invoices_ownerId_year_sequence_unique" UNIQUE("owner_id","year","sequence"),
+	CONSTRAINT "invoices_totals" CHECK (net + vat = gross),
+	CONSTRAINT "invoices_balance" CHECK (balance = gross - credited - paid),
+	CONSTRAINT "invoices_limits" CHECK (credited between 0 and gross and paid <= gross)
+);
+--> statement-breakpoint
+CREATE TABLE "ledger_entries" (
+	"owner_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"kind" text NOT NULL,
+	"record_id" uuid NOT NULL,
+	"hash" text NOT NULL,
+	"retain_until" date NOT NULL,
+	CONSTRAINT "ledger_entries_owner_id_position_pk" PRIMARY KEY("owner_id","position"),
+	CONSTRAINT "ledger_entries_ownerId_kind_recordId_unique" UNIQUE("owner_id","kind","record_id")
+);
+--> statement-breakpoint
+CREATE TABLE "ledgers" (
+	"owner_id" uuid PRIMARY KEY NOT NULL,
+	"last_position" integer NOT NULL,
+	"last_hash" text NOT NULL,
+	"purged_position" integer DEFAULT 0 NOT NULL,
+	"purged_hash" text DEFAULT '' NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "archived_logos" (
@@ -150,6 +234,22 @@ CREATE TABLE "orders" (
 	"invoice_id" uuid,
 	CONSTRAINT "orders_owner_id_id_pk" PRIMARY KEY("owner_id","id"),
 	CONSTRAINT "orders_ownerId_number_unique" UNIQUE("owner_id","number")
+);
+--> statement-breakpoint
+CREATE TABLE "payments" (
+	"owner_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"sequence" integer NOT NULL,
+	"kind" text NOT NULL,
+	"reversed_id" uuid,
+	"recorded_at" timestamp with time zone NOT NULL,
+	"paid_on" date NOT NULL,
+	"method" text NOT NULL,
+	"amount" bigint NOT NULL,
+	"allocations" jsonb NOT NULL,
+	CONSTRAINT "payments_owner_id_id_pk" PRIMARY KEY("owner_id","id"),
+	CONSTRAINT "payments_ownerId_sequence_unique" UNIQUE("owner_id","sequence"),
+	CONSTRAINT "payments_ownerId_reversedId_unique" UNIQUE("owner_id","reversed_id")
 );
 --> statement-breakpoint
 CREATE TABLE "subscriptions" (
@@ -240,6 +340,7 @@ ALTER TABLE "clients" ADD CONSTRAINT "clients_owner_id_drivers_id_fk" FOREIGN KE
 ALTER TABLE "pending_verifications" ADD CONSTRAINT "pending_verifications_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pending_verifications" ADD CONSTRAINT "pending_verifications_client_fk" FOREIGN KEY ("owner_id","client_id") REFERENCES "public"."clients"("owner_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "document_duplicates" ADD CONSTRAINT "document_duplicates_owner_id_id_documents_owner_id_id_fk" FOREIGN KEY ("owner_id","id") REFERENCES "public"."documents"("owner_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoiced_orders" ADD CONSTRAINT "invoiced_orders_owner_id_invoice_id_invoices_owner_id_id_fk" FOREIGN KEY ("owner_id","invoice_id") REFERENCES "public"."invoices"("owner_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "logos" ADD CONSTRAINT "logos_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pushes" ADD CONSTRAINT "pushes_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -257,12 +358,21 @@ CREATE INDEX "changes_owner_id_revision_index" ON "changes" USING btree ("owner_
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "clients_erasable_at_index" ON "clients" USING btree ("erasable_at") WHERE "clients"."erasable_at" is not null;--> statement-breakpoint
 CREATE INDEX "pending_verifications_due_at_index" ON "pending_verifications" USING btree ("due_at");--> statement-breakpoint
+CREATE INDEX "credit_notes_owner_id_issued_on_index" ON "credit_notes" USING btree ("owner_id","issued_on");--> statement-breakpoint
 CREATE INDEX "documents_retain_until_index" ON "documents" USING btree ("retain_until");--> statement-breakpoint
 CREATE INDEX "documents_owner_id_logo_hash_index" ON "documents" USING btree ("owner_id","logo_hash") WHERE logo_hash is not null;--> statement-breakpoint
 CREATE INDEX "documents_pending_index" ON "documents" USING btree ("owner_id") WHERE pdf_hash is null;--> statement-breakpoint
+CREATE INDEX "invoiced_orders_invoice_id_index" ON "invoiced_orders" USING btree ("invoice_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_live_invoice_per_order" ON "invoiced_orders" USING btree ("owner_id","order_id") WHERE holds_order;--> statement-breakpoint
+CREATE INDEX "invoices_owner_id_issued_on_index" ON "invoices" USING btree ("owner_id","issued_on");--> statement-breakpoint
+CREATE INDEX "invoices_owner_id_client_id_index" ON "invoices" USING btree ("owner_id","client_id");--> statement-breakpoint
+CREATE INDEX "invoices_falling_due_index" ON "invoices" USING btree ("due_on","owner_id") WHERE balance > 0 and not overdue;--> statement-breakpoint
+CREATE INDEX "ledger_entries_retain_until_index" ON "ledger_entries" USING btree ("retain_until");--> statement-breakpoint
 CREATE INDEX "pushes_owner_id_token_index" ON "pushes" USING btree ("owner_id","token");--> statement-breakpoint
 CREATE INDEX "orders_owner_id_client_id_index" ON "orders" USING btree ("owner_id","client_id");--> statement-breakpoint
 CREATE INDEX "orders_owner_id_scheduled_at_index" ON "orders" USING btree ("owner_id","scheduled_at");--> statement-breakpoint
+CREATE INDEX "payments_owner_id_paid_on_index" ON "payments" USING btree ("owner_id","paid_on");--> statement-breakpoint
+CREATE INDEX "payments_allocations_index" ON "payments" USING gin ("allocations" jsonb_path_ops);--> statement-breakpoint
 CREATE INDEX "subscriptions_owner_id_index" ON "subscriptions" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "subscriptions_ask_again_at_index" ON "subscriptions" USING btree ("ask_again_at") WHERE "subscriptions"."ask_again_at" is not null;--> statement-breakpoint
 CREATE INDEX "referrals_referrer_id_index" ON "referrals" USING btree ("referrer_id");--> statement-breakpoint

@@ -57,7 +57,9 @@ export function billOrders(
   profile: VatProfile,
   deposits: readonly Deposit[] = [],
 ): Bill {
-  const charges = sortBy(orders, ['scheduledAt']).flatMap((order) => orderCharges(order, profile));
+  const charges = sortBy(orders, ['scheduledAt', 'bookedAt', 'id']).flatMap((order) =>
+    orderCharges(order, profile),
+  );
   const bills = [billCharges(charges), ...deposits.map(deduction)];
   return billOf(
     bills.flatMap((bill) => bill.lines),

@@ -59,13 +59,7 @@ export const invoiceProblems = {
     402,
     `Vous avez émis vos ${FREE_INVOICES_PER_MONTH} factures gratuites ce mois-ci. Passez à Premium pour facturer sans limite.`,
   ),
-  order_already_invoiced: problemKind(422, 'Cette course est déjà facturée.'),
-  order_not_invoiceable: problemKind(
-    422,
-    'Seule une course que vous avez effectuée, ou annulée avec des frais, peut être facturée.',
-  ),
   orders_of_several_clients: problemKind(422, 'Une facture regroupe les courses d’un seul client.'),
-  order_takes_no_deposit: problemKind(422, 'Cette course ne peut pas recevoir d’acompte.'),
   deposit_exceeds_price: problemKind(422, ({ limit }: { limit: Cents }) => {
     return `L’acompte ne peut pas dépasser ce qui reste à facturer, soit ${formatMoney(limit)} TTC.`;
   }),
