@@ -1,6 +1,8 @@
 import type { Clock } from '../src/calendar/clock';
 import { instant } from '../src/calendar/instant';
 
+export const CLOCK_OFFSET_HEADER = 'dev-clock-offset';
+
 export interface AdjustableClock extends Clock {
   /** How far ahead of the real time it runs. */
   offsetMs: number;

@@ -29,6 +29,10 @@ export const generalProblems = {
   }),
   server_fault: problemKind(500, 'Une erreur est survenue de notre côté. Réessayez.'),
   unavailable: problemKind(503, 'Le service est momentanément indisponible. Réessayez.'),
-  /** Made by the client, when no answer comes back. */
+  // The last two never come from the server.
+  phone_fault: problemKind(
+    500,
+    'Le téléphone n’a pas pu terminer. Vérifiez son espace libre et réessayez.',
+  ),
   unreachable: problemKind(503, 'Connexion impossible, réessayez'),
 };

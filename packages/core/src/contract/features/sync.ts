@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { Change } from '../../sync/records';
+import { problemKind } from '../problem-kind';
 import type { Routes } from '../route';
 
 const ChangePage = z.object({
@@ -22,4 +23,9 @@ export const syncRoutes = {
   },
 } as const satisfies Routes;
 
-export const syncProblems = {};
+export const syncProblems = {
+  unsent_changes: problemKind(
+    422,
+    'Une modification n’a pas encore été acceptée. Ouvrez Plus, puis Synchronisation.',
+  ),
+};

@@ -1,0 +1,70 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { IN_FRENCH } from '@vtc/core/contract/check-input';
+import { useEffect, useState } from 'react';
+import { type DefaultValues, type FieldValues, type UseFormReturn, useForm } from 'react-hook-form';
+import type { z } from 'zod';
+import { useWorkspace } from '../session/contexts';
+import { changedFields } from './changed-fields';
+
+export interface Draft {
+  /** Whether the form opened on what the driver had typed and not saved. */
+  isResumed: boolean;
+  /** Goes back to the initial values. */
+  discard(): void;
+  /** To call once the values are saved. */
+  forget(): void;
+}
+
+export type DraftForm<Typed extends FieldValues, Checked> = UseFormReturn<
+  Typed,
+  unknown,
+  Checked
+> & { draft: Draft };
+
+/** A form whose rules are a schema, and which speaks French. */
+export function useCheckedForm<Typed extends FieldValues, Checked>(
+  schema: z.ZodType<Checked, Typed>,
+  initial: NoInfer<Typed>,
+): UseFormReturn<Typed, unknown, Checked> {
+  return useForm({
+    resolver: zodResolver(schema, IN_FRENCH),
+    defaultValues: initial as DefaultValues<Typed>,
+  });
+}
+
+/**
+ * A form that loses nothing to a back gesture, a call or a restart: each change is noted on the phone
+ * under `name`. Only changed fields are, so a resumed edit does not undo another device's.
+ */
+export function useDraftForm<Typed extends FieldValues, Checked>(
+  name: string,
+  schema: z.ZodType<Checked, Typed>,
+  initialValues: NoInfer<Typed>,
+): DraftForm<Typed, Checked> {
+  const { notes } = useWorkspace().device;
+  const key = `draft.${name}`;
+  const [initial] = useState(initialValues);
+  const [resumed, setResumed] = useState(() => notes.get<Partial<Typed>>(key));
+  const form = useCheckedForm(schema, { ...initial, ...resumed });
+  const { subscribe } = form;
+
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback({ values }) {
+          const changes = changedFields(initial, values);
+          void notes.set(key, Object.keys(changes).length > 0 ? changes : undefined);
+        },
+      }),
+    [subscribe, notes, key, initial],
+  );
+
+  const forget = (): void => void notes.set(key, undefined);
+  function discard(): void {
+    form.reset(initial);
+    setResumed(undefined);
+    forget();
+  }
+  return { ...form, draft: { isResumed: resumed !== undefined, discard, forget } };
+}

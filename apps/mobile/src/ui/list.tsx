@@ -1,0 +1,78 @@
+import { FlashList } from '@shopify/flash-list';
+import { upperFirst } from 'es-toolkit';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from './text';
+import { radius, space } from './tokens';
+
+export interface ListProps<Item> {
+  items: readonly Item[];
+  keyOf(item: Item): string;
+  /** The heading of an item's day or month. Items of one group follow each other. */
+  groupOf?(item: Item): string;
+  /** A `Row`. */
+  renderItem(item: Item): ReactNode;
+  /** Scrolls with the list, above it. */
+  header?: ReactElement;
+  empty?: ReactElement;
+  onEndReached?(): void;
+}
+
+/** Rows in any number, of which only those in sight are drawn. For a screen with `scrolls={false}`. */
+export function List<Item>({
+  items,
+  keyOf,
+  groupOf,
+  renderItem,
+  header,
+  empty,
+  onEndReached,
+}: ListProps<Item>): ReactNode {
+  const groupAt = (position: number): string | undefined => {
+    const item = items[position];
+    return item === undefined ? undefined : (groupOf?.(item) ?? '');
+  };
+
+  function renderInGroup({ item, index }: { item: Item; index: number }): ReactElement {
+    const group = groupAt(index);
+    const isFirst = group !== groupAt(index - 1);
+    const isLast = group !== groupAt(index + 1);
+    return (
+      <View style={isFirst && styles.group}>
+        {isFirst && group ? (
+          <Text variant="label" color="muted" role="heading" aria-level={2}>
+            {upperFirst(group)}
+          </Text>
+        ) : null}
+        <View style={[styles.clip, isFirst && styles.top, isLast && styles.bottom]}>
+          <View style={isFirst && styles.ruleHidden}>{renderItem(item)}</View>
+        </View>
+      </View>
+    );
+  }
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={renderInGroup}
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty}
+      onEndReached={onEndReached}
+      // Left on, it would hold the old first row in place and hide a new one above it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      showsVerticalScrollIndicator={false}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: space.xl },
+  group: { paddingTop: space.md, gap: space.sm },
+  clip: { overflow: 'hidden' },
+  top: { borderTopLeftRadius: radius.control, borderTopRightRadius: radius.control },
+  bottom: { borderBottomLeftRadius: radius.control, borderBottomRightRadius: radius.control },
+  ruleHidden: { marginTop: -1 },
+});

@@ -1,0 +1,53 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import { type ReactNode, useEffect, useState } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { problemOf } from '../data/problem-of';
+import { EmptyState } from './empty-state';
+import { Notice } from './notice';
+import { Screen } from './screen';
+import { useColors } from './theme';
+import { space } from './tokens';
+
+const UNNOTICED_WAIT_MS = 300;
+
+/** Most reads end within a frame or two, where a spinner would only flicker. */
+function Spinner(): ReactNode {
+  const { accent } = useColors();
+  const [isLate, setLate] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setLate(true), UNNOTICED_WAIT_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    isLate && <ActivityIndicator aria-label="Chargement" color={accent} style={styles.spinner} />
+  );
+}
+
+interface LoadedProps<Value> {
+  query: { data: Value | null | undefined; error: unknown; refetch(): unknown };
+  /** When the children are a whole screen: the title to show until they can be drawn. */
+  screenTitle?: string;
+  children(value: Value): ReactNode;
+}
+
+function Unloaded({ query }: Pick<LoadedProps<unknown>, 'query'>): ReactNode {
+  if (query.data === null) {
+    const hint = 'Cet élément a été supprimé, ou n’est pas encore arrivé sur ce téléphone.';
+    return <EmptyState icon={SearchX} title="Introuvable" hint={hint} />;
+  }
+  if (!query.error) return <Spinner />;
+  return (
+    <Notice tone="danger" action={{ label: 'Réessayer', onPress: query.refetch }}>
+      {problemOf(query.error).detail}
+    </Notice>
+  );
+}
+
+/** Draws a query's value, or else its loading, missing or failed state. */
+export function Loaded<Value>({ query, screenTitle, children }: LoadedProps<Value>): ReactNode {
+  if (query.data != null) return children(query.data);
+  const unloaded = <Unloaded query={query} />;
+  return screenTitle ? <Screen title={screenTitle}>{unloaded}</Screen> : unloaded;
+}
+
+const styles = StyleSheet.create({ spinner: { padding: space.xl } });

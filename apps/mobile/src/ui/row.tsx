@@ -1,0 +1,87 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check-big';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from './icon';
+import { Stack } from './layout';
+import { Text } from './text';
+import { useColors } from './theme';
+import { size, space } from './tokens';
+import { Touchable } from './touchable';
+
+interface RowProps {
+  title: string;
+  detail?: string | null;
+  icon?: LucideIcon;
+  /** Before the title: a time. */
+  leading?: ReactNode;
+  /** After the title, stacked and aligned right: an amount, a badge. */
+  trailing?: ReactNode;
+  /** Makes the row a checkbox. */
+  checked?: boolean;
+  onPress?(): void;
+}
+
+export function Row({
+  title,
+  detail,
+  icon,
+  leading,
+  trailing,
+  checked,
+  onPress,
+}: RowProps): ReactNode {
+  const colors = useColors();
+  const isCheckbox = checked !== undefined;
+  const style = [styles.row, { backgroundColor: colors.surface, borderColor: colors.rule }];
+  // What is cut short in a row that opens a screen is whole on that screen.
+  const lines = onPress && !isCheckbox ? 2 : undefined;
+  const content = (
+    <>
+      {isCheckbox && (
+        <Icon glyph={checked ? SquareCheck : Square} color={checked ? 'accent' : 'outline'} />
+      )}
+      {icon && <Icon glyph={icon} />}
+      {leading && <View>{leading}</View>}
+      <Stack gap="none" grow>
+        <Text variant="strong" numberOfLines={lines}>
+          {title}
+        </Text>
+        {Boolean(detail) && (
+          <Text variant="caption" color="muted" numberOfLines={lines}>
+            {detail}
+          </Text>
+        )}
+      </Stack>
+      {trailing && <View style={styles.trailing}>{trailing}</View>}
+      {onPress && !trailing && !isCheckbox && <Icon glyph={ChevronRight} color="outline" small />}
+    </>
+  );
+
+  if (!onPress) return <View style={style}>{content}</View>;
+  return (
+    <Touchable
+      role={isCheckbox ? 'checkbox' : 'button'}
+      aria-checked={checked}
+      onPress={onPress}
+      style={style}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: size.control,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+  },
+  trailing: { alignItems: 'flex-end', gap: space.xs, maxWidth: '50%' },
+});

@@ -1,0 +1,104 @@
+import { NavigationContext } from '@react-navigation/native';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import { type ReactNode, use } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './button';
+import { Stack } from './layout';
+import { Text } from './text';
+import { useColors } from './theme';
+import { size, space } from './tokens';
+
+interface ScreenProps {
+  title: string;
+  subtitle?: string;
+  /** Opposite the title: icon buttons or a link. */
+  actions?: ReactNode;
+  /** Stays under the thumb, above the keyboard: the main action, and what it has to say. */
+  footer?: ReactNode;
+  /** False when the content scrolls by itself, as a list does. */
+  scrolls?: boolean;
+  /** For a step of a flow. A screen that was opened from another goes back to it by default. */
+  onBack?(): void;
+  children: ReactNode;
+}
+
+export function Screen({
+  title,
+  subtitle,
+  actions,
+  footer,
+  scrolls = true,
+  onBack,
+  children,
+}: ScreenProps): ReactNode {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const navigation = use(NavigationContext);
+  const isTab = navigation?.getState()?.type === 'tab';
+  const goBack = onBack ?? (isTab ? undefined : navigation?.goBack);
+  const frame = {
+    backgroundColor: colors.ground,
+    paddingTop: insets.top,
+    paddingBottom: isTab ? 0 : insets.bottom,
+  };
+
+  return (
+    <View style={[styles.fill, frame]}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View style={[styles.header, goBack && styles.headerWithBack]}>
+          {goBack && <IconButton label="Retour" icon={ArrowLeft} onPress={goBack} />}
+          <Stack gap="none" grow>
+            <Text variant={goBack ? 'heading' : 'title'} role="heading" numberOfLines={2}>
+              {title}
+            </Text>
+            {subtitle && (
+              <Text variant="caption" color="muted" numberOfLines={1}>
+                {subtitle}
+              </Text>
+            )}
+          </Stack>
+          {actions}
+        </View>
+        {scrolls ? (
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.scrolled}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.fixed}>{children}</View>
+        )}
+        {footer && <View style={[styles.footer, { borderColor: colors.rule }]}>{footer}</View>}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    minHeight: size.target + 2 * space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+  headerWithBack: { paddingLeft: space.xs, paddingRight: space.sm },
+  scrolled: {
+    gap: space.lg,
+    paddingHorizontal: space.lg,
+    paddingTop: space.xs,
+    paddingBottom: space.xl,
+  },
+  fixed: { flex: 1, gap: space.sm, paddingHorizontal: space.lg },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+  },
+});

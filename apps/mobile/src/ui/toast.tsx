@@ -1,0 +1,46 @@
+import { atom, useAtom, useSetAtom } from 'jotai';
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Text } from './text';
+import { useColors } from './theme';
+import { radius, space } from './tokens';
+
+const SHOWN_MS = 3_500;
+
+const messageAtom = atom<string | null>(null);
+
+/** Says in passing that something was done. What needs the driver's attention is a `Notice`. */
+export const useToast = (): ((message: string) => void) => useSetAtom(messageAtom);
+
+export function ToastHost(): ReactNode {
+  const [message, setMessage] = useAtom(messageAtom);
+  const place = { top: useSafeAreaInsets().top + space.sm, backgroundColor: useColors().ink };
+
+  useEffect(() => {
+    if (message === null) return;
+    AccessibilityInfo.announceForAccessibility(message);
+    const timer = setTimeout(() => setMessage(null), SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [message, setMessage]);
+
+  if (message === null) return null;
+  return (
+    <View role="status" style={[styles.toast, place]}>
+      <Text variant="label" color="ground" align="center">
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    position: 'absolute',
+    left: space.lg,
+    right: space.lg,
+    padding: space.md,
+    borderRadius: radius.control,
+    pointerEvents: 'none',
+  },
+});
