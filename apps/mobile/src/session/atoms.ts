@@ -1,0 +1,35 @@
+import { atom } from 'jotai';
+import type { Ports } from '../ports/ports';
+import type { SyncStatus } from '../sync/device';
+import { resumeSession, type Session, type SignIn, startSession } from './session';
+import { eraseWorkspace, openWorkspace, type Workspace } from './workspace';
+
+/** Null while nobody is signed in. */
+export const workspaceAtom = atom<Workspace | null>(null);
+
+export const syncStatusAtom = atom<SyncStatus>({ hasSynced: false, problem: null, progress: null });
+export const hasSyncedAtom = atom((get) => get(syncStatusAtom).hasSynced);
+export const isOfflineAtom = atom((get) => get(syncStatusAtom).problem?.code === 'unreachable');
+
+const enterAtom = atom(null, async (_, set, ports: Ports, session: Session) => {
+  set(workspaceAtom, await openWorkspace(ports, session, (status) => set(syncStatusAtom, status)));
+});
+
+export const resumeAtom = atom(null, async (_, set, ports: Ports) => {
+  const session = await resumeSession(ports);
+  if (session) await set(enterAtom, ports, session);
+});
+
+export const signOutAtom = atom(null, async (get, set, ports: Ports) => {
+  const workspace = get(workspaceAtom);
+  set(workspaceAtom, null);
+  if (workspace) await eraseWorkspace(ports, workspace);
+});
+
+/** A driver whose sign-in had expired keeps their workspace, and with it their outbox. */
+export const signInAtom = atom(null, async (get, set, ports: Ports, signIn: SignIn) => {
+  const current = get(workspaceAtom)?.session;
+  if (current?.driverId === signIn.driverId) return current.renew(signIn);
+  await set(signOutAtom, ports);
+  await set(enterAtom, ports, await startSession(ports, signIn));
+});

@@ -1,0 +1,41 @@
+import type { QueryClient } from '@tanstack/react-query';
+import { createQueryClient, LOCAL_QUERIES } from '../data/query-client';
+import { localData } from '../features/local-data';
+import type { Ports } from '../ports/ports';
+import { type Device, openDevice, type SyncStatus } from '../sync/device';
+import type { Session } from './session';
+
+/** All that belongs to the signed-in driver. The next account gets another, and inherits nothing. */
+export interface Workspace {
+  session: Session;
+  device: Device;
+  queryClient: QueryClient;
+}
+
+export async function openWorkspace(
+  ports: Ports,
+  session: Session,
+  onStatus: (status: SyncStatus) => void,
+): Promise<Workspace> {
+  const device = await openDevice(ports, session, localData, {
+    onStatus,
+    async onChange() {
+      // A first read that is under way may predate the change, and invalidating would not restart it.
+      await queryClient.cancelQueries({ queryKey: [LOCAL_QUERIES] });
+      await queryClient.invalidateQueries({ queryKey: [LOCAL_QUERIES] });
+    },
+  });
+  const queryClient = await createQueryClient(device.notes);
+  return { session, device, queryClient };
+}
+
+/** Ends the session and leaves nothing of the driver on the phone. */
+export async function eraseWorkspace(
+  ports: Ports,
+  { session, device, queryClient }: Workspace,
+): Promise<void> {
+  await session.end();
+  queryClient.clear();
+  await device.erase();
+  ports.sharing.eraseDownloads();
+}

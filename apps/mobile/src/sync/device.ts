@@ -1,0 +1,122 @@
+import { type Problem, toProblem } from '@vtc/core/contract/problems';
+import type { AnswerOf, RequestOf, Route } from '@vtc/core/contract/route';
+import { err, type Result } from 'neverthrow';
+import type { Ports } from '../ports/ports';
+import type { Session } from '../session/session';
+import { attemptOnce, forgetOldAttempts, type Intent } from './attempt-once';
+import type { Command, LocalData } from './command';
+import { enqueue } from './enqueue';
+import { type Db, openLocalDatabase } from './local-database';
+import { loadNotes, type Notes } from './notes';
+import { oneAtATime } from './one-at-a-time';
+import { type PullProgress, pullChanges } from './pull-changes';
+import { pushCommands } from './push-commands';
+import { type Decision, decideOnRefusal } from './refusals';
+import type { SyncContext } from './sync-context';
+import { outbox } from './tables';
+
+const HAS_SYNCED = 'sync.complete';
+
+export interface SyncStatus {
+  /** Whether this phone has ever received all of the driver's records. */
+  hasSynced: boolean;
+  /** Why the last sync stopped short, if it did. */
+  problem: Problem | null;
+  progress: PullProgress | null;
+}
+
+export interface DeviceListener {
+  /** The mirror or the outbox changed. */
+  onChange(): Promise<void>;
+  onStatus(status: SyncStatus): void;
+}
+
+/** One driver's records on this phone, and the only way to change them. */
+export interface Device {
+  db: Db;
+  notes: Notes;
+  /** Saves a change on the phone. The next sync sends it. */
+  save<R extends Route>(command: Command<R>, request: RequestOf<R>): Promise<Result<void, Problem>>;
+  decide(position: number, decision: Decision): Promise<void>;
+  /** Sends the outbox, then brings the mirror up to date. */
+  sync(): Promise<Result<void, Problem>>;
+  /** Asks the server for something that cannot be done offline, then mirrors its effects. */
+  perform<R extends Route>(route: R, intent: Intent<R>): Promise<Result<AnswerOf<R>, Problem>>;
+  erase(): Promise<void>;
+}
+
+export async function openDevice(
+  ports: Pick<Ports, 'clock' | 'newId' | 'openSqlite'>,
+  { driverId, call }: Session,
+  data: LocalData,
+  listener: DeviceListener,
+): Promise<Device> {
+  const database = await openLocalDatabase(await ports.openSqlite(`driver-${driverId}.db`));
+  const context: SyncContext = {
+    ...database,
+    clock: ports.clock,
+    newId: ports.newId,
+    driverId,
+    data,
+    call,
+  };
+  const { db } = database;
+  const notes = await loadNotes(db);
+
+  const hasOutbox = async (): Promise<boolean> => (await db.$count(outbox)) > 0;
+  const report = (problem: Problem | null, progress: PullProgress | null = null): void =>
+    listener.onStatus({ hasSynced: notes.get(HAS_SYNCED) === true, problem, progress });
+
+  async function pushThenPull(): Promise<Result<void, Problem>> {
+    let hasChanged = await hasOutbox();
+    let result = await pushCommands(context);
+    if (result.isOk()) {
+      result = await pullChanges(context, (progress) => {
+        hasChanged = true;
+        report(null, progress);
+      });
+    }
+    if (hasChanged) await listener.onChange();
+    if (result.isOk()) {
+      await forgetOldAttempts(context);
+      if (!notes.get(HAS_SYNCED)) await notes.set(HAS_SYNCED, true);
+    }
+    report(result.isErr() ? result.error : null);
+    return result;
+  }
+
+  const sync = oneAtATime(() =>
+    pushThenPull().catch((fault: unknown) => {
+      report(toProblem({ code: 'phone_fault' }));
+      throw fault;
+    }),
+  );
+
+  report(null);
+  return {
+    db,
+    notes,
+    sync,
+    erase: database.erase,
+    async save(command, request) {
+      const saved = await enqueue(context, command, request);
+      await listener.onChange();
+      return saved;
+    },
+    async decide(position, decision) {
+      await decideOnRefusal(context, position, decision);
+      await listener.onChange();
+    },
+    async perform(route, intent) {
+      if (await hasOutbox()) {
+        const flushed = await sync();
+        if (flushed.isErr()) return err(flushed.error);
+      }
+      const result = await attemptOnce(context, route, intent);
+      // A refusal is synced too: its cause is often something that another device did.
+      if (result.isOk() || result.error.code !== 'unreachable') await sync();
+      else report(result.error);
+      return result;
+    },
+  };
+}
