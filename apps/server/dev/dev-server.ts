@@ -74,6 +74,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   await http.register(cors, {
     origin: /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/,
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: '*',
     maxAge: 3_600,
   });
   for (const service of services) service.mountControls?.(server);

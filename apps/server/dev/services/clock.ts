@@ -1,5 +1,5 @@
 import { Instant } from '@vtc/core/calendar/instant';
-import { adjustableClock } from '@vtc/core/test/adjustable-clock';
+import { adjustableClock, CLOCK_OFFSET_HEADER } from '@vtc/core/test/adjustable-clock';
 import { z } from 'zod';
 import { controlForm } from '../dev-page';
 import type { DevEnvironment, DevService } from '../dev-service';
@@ -11,6 +11,9 @@ export async function clockService({ state }: DevEnvironment): Promise<DevServic
   return {
     ports: { clock },
     mountControls({ http }) {
+      http.addHook('onSend', async (_, reply) => {
+        reply.header(CLOCK_OFFSET_HEADER, clock.offsetMs);
+      });
       http.get('/dev/clock', reading);
       http.post('/dev/clock', async ({ body }) => {
         clock.offsetMs = Date.parse(z.object({ now: Instant }).parse(body).now) - Date.now();

@@ -89,6 +89,8 @@ export async function testDriver({ email, call, now, signIn }) {
     id: (await session).driverId,
     email,
     tokens: () => session,
+    /** Tokens for another device. */
+    newSession: () => signIn(email),
     api,
     must,
     addClient,

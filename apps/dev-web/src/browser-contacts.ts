@@ -1,0 +1,3 @@
+import type { Contacts } from '@vtc/mobile/src/ports/contacts';
+
+export const browserContacts: Contacts = {};

@@ -1,0 +1,3 @@
+import type { FilePicker } from '@vtc/mobile/src/ports/file-picker';
+
+export const browserFilePicker: FilePicker = {};

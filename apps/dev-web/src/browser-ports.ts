@@ -1,0 +1,35 @@
+import { portablePorts } from '@vtc/mobile/src/adapters/portable-ports';
+import type { Ports } from '@vtc/mobile/src/ports/ports';
+import { devServerClock } from '@vtc/mobile/test/stand-ins/dev-server-clock';
+import { standInPurchases } from '@vtc/mobile/test/stand-ins/stand-in-purchases';
+import { browserAlarms } from './browser-alarms';
+import { browserContacts } from './browser-contacts';
+import { browserFilePicker } from './browser-file-picker';
+import { browserImagePicker } from './browser-image-picker';
+import { browserPush } from './browser-push';
+import { browserSharing } from './browser-sharing';
+import { BrowserDatePicker, BrowserPdfView } from './browser-views';
+
+export function browserPorts(serverUrl: string): Ports {
+  const { clock, fetch } = devServerClock(localStorage);
+  return {
+    ...portablePorts,
+    serverUrl,
+    clock,
+    fetch,
+    secrets: {
+      get: async (key) => localStorage.getItem(key),
+      set: async (key, value) => localStorage.setItem(key, value),
+      remove: async (key) => localStorage.removeItem(key),
+    },
+    sharing: browserSharing,
+    purchases: standInPurchases(serverUrl),
+    push: browserPush(serverUrl),
+    alarms: browserAlarms(clock),
+    contacts: browserContacts,
+    filePicker: browserFilePicker,
+    imagePicker: browserImagePicker,
+    DatePicker: BrowserDatePicker,
+    PdfView: BrowserPdfView,
+  };
+}

@@ -1,0 +1,90 @@
+CREATE TABLE `clients` (
+	`id` text PRIMARY KEY NOT NULL,
+	`search` text NOT NULL,
+	`record` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `clients_by_name` ON `clients` (`search`);--> statement-breakpoint
+CREATE TABLE `credit_notes` (
+	`id` text PRIMARY KEY NOT NULL,
+	`client_id` text GENERATED ALWAYS AS (record ->> '$.clientId') STORED NOT NULL,
+	`invoice_id` text GENERATED ALWAYS AS (record ->> '$.invoiceId') STORED NOT NULL,
+	`year` integer GENERATED ALWAYS AS (record ->> '$.year') STORED NOT NULL,
+	`sequence` integer GENERATED ALWAYS AS (record ->> '$.sequence') STORED NOT NULL,
+	`search` text NOT NULL,
+	`record` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `credit_notes_by_invoice` ON `credit_notes` (`invoice_id`);--> statement-breakpoint
+CREATE TABLE `invoices` (
+	`id` text PRIMARY KEY NOT NULL,
+	`client_id` text GENERATED ALWAYS AS (record ->> '$.clientId') STORED NOT NULL,
+	`year` integer GENERATED ALWAYS AS (record ->> '$.year') STORED NOT NULL,
+	`sequence` integer GENERATED ALWAYS AS (record ->> '$.sequence') STORED NOT NULL,
+	`issued_on` text GENERATED ALWAYS AS (record ->> '$.issuedOn') STORED NOT NULL,
+	`status` text GENERATED ALWAYS AS (record ->> '$.status') STORED NOT NULL,
+	`overdue` integer GENERATED ALWAYS AS (record ->> '$.overdue') STORED NOT NULL,
+	`gross` integer GENERATED ALWAYS AS (record ->> '$.gross') STORED NOT NULL,
+	`credited` integer GENERATED ALWAYS AS (record ->> '$.credited') STORED NOT NULL,
+	`balance` integer GENERATED ALWAYS AS (record ->> '$.balance') STORED NOT NULL,
+	`search` text NOT NULL,
+	`record` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `invoices_by_number` ON `invoices` (`year`,`sequence`);--> statement-breakpoint
+CREATE INDEX `invoices_by_client` ON `invoices` (`client_id`,`year`,`sequence`);--> statement-breakpoint
+CREATE TABLE `orders` (
+	`id` text PRIMARY KEY NOT NULL,
+	`client_id` text GENERATED ALWAYS AS (record ->> '$.clientId') STORED NOT NULL,
+	`status` text GENERATED ALWAYS AS (record ->> '$.status') STORED NOT NULL,
+	`scheduled_at` text GENERATED ALWAYS AS (record ->> '$.scheduledAt') STORED NOT NULL,
+	`search` text NOT NULL,
+	`record` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `orders_by_time` ON `orders` (`scheduled_at`);--> statement-breakpoint
+CREATE INDEX `orders_by_status` ON `orders` (`status`,`scheduled_at`);--> statement-breakpoint
+CREATE INDEX `orders_by_client` ON `orders` (`client_id`,`scheduled_at`);--> statement-breakpoint
+CREATE TABLE `payments` (
+	`id` text PRIMARY KEY NOT NULL,
+	`paid_on` text GENERATED ALWAYS AS (record ->> '$.paidOn') STORED NOT NULL,
+	`amount` integer GENERATED ALWAYS AS (record ->> '$.amount') STORED NOT NULL,
+	`record` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `payments_by_day` ON `payments` (`paid_on`,`amount`);--> statement-breakpoint
+CREATE TABLE `profiles` (
+	`id` text PRIMARY KEY NOT NULL,
+	`record` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `attempts` (
+	`intent` text PRIMARY KEY NOT NULL,
+	`id` text NOT NULL,
+	`tried_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `notes` (
+	`key` text PRIMARY KEY NOT NULL,
+	`value` text
+);
+--> statement-breakpoint
+CREATE TABLE `outbox` (
+	`position` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`idempotency_key` text NOT NULL,
+	`command` text NOT NULL,
+	`request` text NOT NULL,
+	`kind` text NOT NULL,
+	`record_id` text NOT NULL,
+	`creates` integer NOT NULL,
+	`state` text DEFAULT 'queued' NOT NULL,
+	`problem` text
+);
+--> statement-breakpoint
+CREATE INDEX `outbox_record` ON `outbox` (`record_id`);--> statement-breakpoint
+CREATE TABLE `server_copies` (
+	`id` text NOT NULL,
+	`kind` text NOT NULL,
+	`record` text,
+	PRIMARY KEY(`id`, `kind`)
+);

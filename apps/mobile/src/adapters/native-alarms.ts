@@ -1,0 +1,3 @@
+import type { Alarms } from '../ports/alarms';
+
+export const nativeAlarms: Alarms = {};

@@ -1,0 +1,3 @@
+import type { Contacts } from '../ports/contacts';
+
+export const nativeContacts: Contacts = {};

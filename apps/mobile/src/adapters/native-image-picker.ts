@@ -1,0 +1,3 @@
+import type { ImagePicker } from '../ports/image-picker';
+
+export const nativeImagePicker: ImagePicker = {};

@@ -1,0 +1,3 @@
+import type { Purchases } from '../ports/purchases';
+
+export const nativePurchases: Purchases = {};

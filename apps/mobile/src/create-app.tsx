@@ -1,0 +1,29 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { Provider as AtomsProvider } from 'jotai';
+import type { ComponentType, ReactNode } from 'react';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { QUERY_DEFAULTS } from './data/query-client';
+import { Launch } from './navigation/launch';
+import type { Ports } from './ports/ports';
+import { PortsContext } from './session/contexts';
+import { PaletteContext, useSchemePalette } from './ui/theme';
+
+export function createApp(ports: Ports): ComponentType {
+  const signedOutQueries = new QueryClient({ defaultOptions: QUERY_DEFAULTS });
+
+  return function App(): ReactNode {
+    return (
+      <PortsContext value={ports}>
+        <AtomsProvider>
+          <QueryClientProvider client={signedOutQueries}>
+            <PaletteContext value={useSchemePalette()}>
+              <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+                <Launch />
+              </SafeAreaProvider>
+            </PaletteContext>
+          </QueryClientProvider>
+        </AtomsProvider>
+      </PortsContext>
+    );
+  };
+}

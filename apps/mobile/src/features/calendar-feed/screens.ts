@@ -1,0 +1,3 @@
+import { CalendarFeedScreen } from './calendar-feed-screen';
+
+export const calendarFeedScreens = { CalendarFeed: CalendarFeedScreen };

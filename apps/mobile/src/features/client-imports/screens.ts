@@ -1,0 +1,3 @@
+import { ClientImportScreen } from './client-import-screen';
+
+export const clientImportScreens = { ClientImport: ClientImportScreen };

@@ -1,0 +1,3 @@
+import { CreditNoteScreen } from './credit-note-screen';
+
+export const creditNoteScreens = { CreditNote: CreditNoteScreen };

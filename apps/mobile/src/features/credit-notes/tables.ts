@@ -1,0 +1,31 @@
+import type { CreditNote } from '@vtc/core/credit-notes/credit-note';
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { type Collection, fieldOfRecord } from '../../sync/collection';
+
+export const creditNotes = sqliteTable(
+  'credit_notes',
+  {
+    id: text().primaryKey(),
+    clientId: text()
+      .notNull()
+      .generatedAlwaysAs(...fieldOfRecord('clientId')),
+    invoiceId: text()
+      .notNull()
+      .generatedAlwaysAs(...fieldOfRecord('invoiceId')),
+    year: integer()
+      .notNull()
+      .generatedAlwaysAs(...fieldOfRecord('year')),
+    sequence: integer()
+      .notNull()
+      .generatedAlwaysAs(...fieldOfRecord('sequence')),
+    search: text().notNull(),
+    record: text({ mode: 'json' }).$type<CreditNote>().notNull(),
+  },
+  (table) => [index('credit_notes_by_invoice').on(table.invoiceId)],
+);
+
+export const creditNoteCollection: Collection<'creditNote'> = {
+  kind: 'creditNote',
+  table: creditNotes,
+  searchTexts: (note) => [note.number, note.clientName],
+};

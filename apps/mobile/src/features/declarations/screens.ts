@@ -1,0 +1,3 @@
+import { DeclarationsScreen } from './declarations-screen';
+
+export const declarationScreens = { Declarations: DeclarationsScreen };

@@ -1,0 +1,3 @@
+import { ExportScreen } from './export-screen';
+
+export const exportScreens = { Export: ExportScreen };

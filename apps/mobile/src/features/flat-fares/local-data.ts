@@ -1,0 +1,3 @@
+import type { LocalData } from '../../sync/command';
+
+export const flatFareData: LocalData = { collections: [], commands: [] };

@@ -1,0 +1,3 @@
+import { FlatFaresScreen } from './flat-fares-screen';
+
+export const flatFareScreens = { FlatFares: FlatFaresScreen };

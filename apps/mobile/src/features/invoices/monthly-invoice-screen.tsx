@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+import { Screen } from '../../ui/screen';
+
+export function MonthlyInvoiceScreen(_: { clientId?: string }): ReactNode {
+  return <Screen title="MonthlyInvoice">{null}</Screen>;
+}

@@ -1,0 +1,54 @@
+import type { Invoice } from '@vtc/core/invoices/invoice';
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { type Collection, fieldOfRecord } from '../../sync/collection';
+
+export const invoices = sqliteTable(
+  'invoices',
+  {
+    id: text().primaryKey(),
+    clientId: text()
+      .notNull()
+      .generatedAlwaysAs(...fieldOfRecord('clientId')),
+    year: integer()
+      .notNull()
+      .generatedAlwaysAs(...fieldOfRecord('year')),
+    sequence: integer()
+      .notNull()
+      .generatedAlwaysAs(...fieldOfRecord('sequence')),
+    issuedOn: text()
+      .$type<Invoice['issuedOn']>()
+      .notNull()
+      .generatedAlwaysAs(...fieldOfRecord('issuedOn')),
+    status: text()
+      .$type<Invoice['status']>()
+      .notNull()
+      .generatedAlwaysAs(...fieldOfRecord('status')),
+    overdue: integer({ mode: 'boolean' })
+      .notNull()
+      .generatedAlwaysAs(...fieldOfRecord('overdue')),
+    gross: integer()
+      .$type<Invoice['gross']>()
+      .notNull()
+      .generatedAlwaysAs(...fieldOfRecord('gross')),
+    credited: integer()
+      .$type<Invoice['credited']>()
+      .notNull()
+      .generatedAlwaysAs(...fieldOfRecord('credited')),
+    balance: integer()
+      .$type<Invoice['balance']>()
+      .notNull()
+      .generatedAlwaysAs(...fieldOfRecord('balance')),
+    search: text().notNull(),
+    record: text({ mode: 'json' }).$type<Invoice>().notNull(),
+  },
+  (table) => [
+    index('invoices_by_number').on(table.year, table.sequence),
+    index('invoices_by_client').on(table.clientId, table.year, table.sequence),
+  ],
+);
+
+export const invoiceCollection: Collection<'invoice'> = {
+  kind: 'invoice',
+  table: invoices,
+  searchTexts: (invoice) => [invoice.number, invoice.clientName],
+};

@@ -1,0 +1,3 @@
+import { LogoScreen } from './logo-screen';
+
+export const logoScreens = { Logo: LogoScreen };

@@ -1,0 +1,9 @@
+import { BookingProofScreen } from './booking-proof-screen';
+import { OrderEditorScreen } from './order-editor-screen';
+import { OrderScreen } from './order-screen';
+
+export const orderScreens = {
+  Order: OrderScreen,
+  OrderEditor: OrderEditorScreen,
+  BookingProof: BookingProofScreen,
+};

@@ -1,0 +1,3 @@
+import { PartnersScreen } from './partners-screen';
+
+export const partnerScreens = { Partners: PartnersScreen };

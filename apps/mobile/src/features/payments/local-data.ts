@@ -1,0 +1,4 @@
+import type { LocalData } from '../../sync/command';
+import { paymentCollection } from './tables';
+
+export const paymentData: LocalData = { collections: [paymentCollection], commands: [] };

@@ -1,0 +1,3 @@
+import { PickupAlertsScreen } from './pickup-alerts-screen';
+
+export const pickupAlertScreens = { PickupAlerts: PickupAlertsScreen };

@@ -1,0 +1,3 @@
+import type { LocalData } from '../../sync/command';
+
+export const platformData: LocalData = { collections: [], commands: [] };

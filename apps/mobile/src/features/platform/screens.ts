@@ -1,0 +1,3 @@
+import { PlatformScreen } from './platform-screen';
+
+export const platformScreens = { Platform: PlatformScreen };

@@ -1,0 +1,3 @@
+import { ProfileScreen } from './profile-screen';
+
+export const profileScreens = { Profile: ProfileScreen };

@@ -1,0 +1,3 @@
+import { QuotesScreen } from './quotes-screen';
+
+export const quoteScreens = { Quotes: QuotesScreen };

@@ -1,0 +1,3 @@
+import { ReferralScreen } from './referral-screen';
+
+export const referralScreens = { Referral: ReferralScreen };

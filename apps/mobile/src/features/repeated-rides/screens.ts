@@ -1,0 +1,3 @@
+import { RepeatOrderScreen } from './repeat-order-screen';
+
+export const repeatedRideScreens = { RepeatOrder: RepeatOrderScreen };

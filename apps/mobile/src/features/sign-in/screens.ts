@@ -1,0 +1,3 @@
+import { SignInAgainScreen } from './sign-in-again-screen';
+
+export const signInScreens = { SignInAgain: SignInAgainScreen };

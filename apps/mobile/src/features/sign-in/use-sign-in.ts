@@ -1,0 +1,28 @@
+import { createApiClient } from '@vtc/core/contract/api-client';
+import { routes } from '@vtc/core/contract/routes';
+import { useSetAtom } from 'jotai';
+import { type Action, useAction } from '../../data/use-action';
+import { signInAtom } from '../../session/atoms';
+import { usePorts } from '../../session/contexts';
+
+export function useSendCode(onSent: (email: string) => void): Action<{ email: string }> {
+  const { serverUrl, fetch } = usePorts();
+  return useAction(
+    (body: { email: string }) => createApiClient(serverUrl, fetch)(routes.sendSignInCode, { body }),
+    {
+      onDone: (_, { email }) => onSent(email),
+    },
+  );
+}
+
+export function useEnterCode(onDone?: () => void): Action<{ email: string; code: string }> {
+  const ports = usePorts();
+  const signIn = useSetAtom(signInAtom);
+  return useAction(
+    async (body: { email: string; code: string }) => {
+      const answer = await createApiClient(ports.serverUrl, ports.fetch)(routes.signIn, { body });
+      return answer.asyncMap((tokens) => signIn(ports, { ...tokens, email: body.email }));
+    },
+    { onDone },
+  );
+}

@@ -1,0 +1,3 @@
+import { SyncScreen } from './sync-screen';
+
+export const syncScreens = { Sync: SyncScreen };

@@ -1,0 +1,53 @@
+import { countOf } from '@vtc/core/text/count-of';
+import { useAtomValue } from 'jotai';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import type { ReactNode } from 'react';
+import { useAction } from '../../data/use-action';
+import { navigate } from '../../navigation/navigate';
+import { syncStatusAtom } from '../../session/atoms';
+import { useWorkspace } from '../../session/contexts';
+import { Button } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { Notice } from '../../ui/notice';
+import { Screen } from '../../ui/screen';
+import { Section } from '../../ui/section';
+import { RefusedChange } from './refused-change';
+import { useOutbox } from './use-outbox';
+
+export function SyncScreen(): ReactNode {
+  const { problem } = useAtomValue(syncStatusAtom);
+  const { queued, refused } = useOutbox();
+  const sync = useAction(useWorkspace().device.sync);
+
+  const footer =
+    problem?.code === 'sign_in_required' ? (
+      <Button label="Se reconnecter" onPress={() => navigate('SignInAgain')} />
+    ) : (
+      <Button label="Synchroniser" isPending={sync.isPending} onPress={sync.run} />
+    );
+  return (
+    <Screen title="Synchronisation" footer={footer}>
+      {problem && <Notice tone="warning">{problem.detail}</Notice>}
+      {queued > 0 && (
+        <Notice>
+          {countOf(queued, 'modification attend', 'modifications attendent')} sur ce téléphone.
+          L’envoi reprend tout seul.
+        </Notice>
+      )}
+      {refused.length > 0 && (
+        <Section title="À vérifier">
+          {refused.map((entry) => (
+            <RefusedChange key={entry.position} entry={entry} />
+          ))}
+        </Section>
+      )}
+      {!problem && queued + refused.length === 0 && (
+        <EmptyState
+          icon={CloudCheck}
+          title="Tout est à jour"
+          hint="Vos données sont sur ce téléphone et sur le serveur."
+        />
+      )}
+    </Screen>
+  );
+}

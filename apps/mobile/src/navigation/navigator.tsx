@@ -1,0 +1,94 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { LucideIcon } from 'lucide-react-native';
+import CarFront from 'lucide-react-native/icons/car-front';
+import FileText from 'lucide-react-native/icons/file-text';
+import House from 'lucide-react-native/icons/house';
+import Menu from 'lucide-react-native/icons/menu';
+import Users from 'lucide-react-native/icons/users';
+import { type ComponentType, createElement, type ReactNode, useState } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { screens, tabScreens } from '../features/screens';
+import { useColors } from '../ui/theme';
+import { size, space, typography } from '../ui/tokens';
+import { navigation, TABS } from './navigate';
+
+const Stack = createNativeStackNavigator();
+const Tab = createBottomTabNavigator();
+
+const TAB_BAR: { name: keyof typeof tabScreens; title: string; icon: LucideIcon }[] = [
+  { name: 'Home', title: 'Accueil', icon: House },
+  { name: 'Orders', title: 'Courses', icon: CarFront },
+  { name: 'Invoices', title: 'Factures', icon: FileText },
+  { name: 'Clients', title: 'Clients', icon: Users },
+  { name: 'More', title: 'Plus', icon: Menu },
+];
+
+function withParamsAsProps(
+  screen: ComponentType<never>,
+): (props: { route: { params?: object } }) => ReactNode {
+  return ({ route }) => createElement(screen as ComponentType<object>, route.params);
+}
+
+function Tabs(): ReactNode {
+  const colors = useColors();
+  const height = size.control + space.xs + useSafeAreaInsets().bottom;
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: colors.muted,
+        tabBarLabelStyle: typography.small,
+        tabBarLabelPosition: 'below-icon',
+        tabBarStyle: { height },
+      }}
+    >
+      {TAB_BAR.map(({ name, title, icon: Glyph }) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          options={{
+            title,
+            tabBarAccessibilityLabel: title,
+            tabBarIcon: ({ color }) => <Glyph color={color} size={size.icon} />,
+          }}
+        >
+          {withParamsAsProps(tabScreens[name])}
+        </Tab.Screen>
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+/** The five tabs, with every other screen stacked above. `children` mount once it can navigate. */
+export function Navigator({ children }: { children: ReactNode }): ReactNode {
+  const { accent, ground, surface, ink, rule, danger } = useColors();
+  const [isReady, setReady] = useState(false);
+  const colors = {
+    primary: accent,
+    background: ground,
+    card: surface,
+    text: ink,
+    border: rule,
+    notification: danger,
+  };
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={{ ...DefaultTheme, colors }}
+      documentTitle={{ enabled: false }}
+      onReady={() => setReady(true)}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name={TABS} component={Tabs} />
+        {Object.entries(screens).map(([name, screen]) => (
+          <Stack.Screen key={name} name={name}>
+            {withParamsAsProps(screen)}
+          </Stack.Screen>
+        ))}
+      </Stack.Navigator>
+      {isReady && children}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,121 @@
+import AxeBuilder from '@axe-core/playwright';
+import { type BrowserContext, expect, type Locator } from '@playwright/test';
+
+const CONTROLS = ['button', 'tab', 'radio', 'checkbox', 'link'] as const;
+
+/** Runs in the page: names the server, and notes what would have gone to the phone's other apps. */
+function prepare({ serverUrl, signIn }) {
+  if (window !== window.top || location.protocol === 'about:') return;
+  if (!localStorage.getItem('serverUrl') && signIn)
+    localStorage.setItem('session', JSON.stringify(signIn));
+  localStorage.setItem('serverUrl', serverUrl);
+  window.handedOut = [];
+  window.open = (url) => window.handedOut.push(url);
+  navigator.share = async ({ text }) => window.handedOut.push(text);
+}
+
+/** The app in a browser context of its own, worked as a driver works a phone. */
+export async function openPhone(context: BrowserContext, serverUrl: string, driver?) {
+  const signIn = driver && { ...(await driver.newSession()), email: driver.email };
+  await context.addInitScript(prepare, { serverUrl, signIn });
+  const page = await context.newPage();
+  // Screens beneath the current one stay in the page, hidden from assistive technology.
+  const inSight = page.locator(':not([aria-hidden="true"] *)').filter({ visible: true });
+  const notifyNetwork = (event: string) =>
+    page.evaluate((name) => window.dispatchEvent(new Event(name)), event);
+
+  const phone = {
+    page,
+    /** Taps so far, typing excluded. */
+    taps: 0,
+
+    /** A string must be a control's whole label; a pattern may match part of it. */
+    control: (name: string | RegExp) =>
+      CONTROLS.map((role) => page.getByRole(role, { name, exact: true })).reduce((all, one) =>
+        all.or(one),
+      ),
+    field: (label: string | RegExp) => page.getByLabel(label, { exact: true }).and(inSight),
+    text: (text: string | RegExp) => page.getByText(text).and(inSight),
+    sees: (text: string | RegExp) => expect(phone.text(text).first()).toBeVisible(),
+
+    async tap(target: string | RegExp | Locator) {
+      phone.taps += 1;
+      // The last one, as an open sheet comes after the screen that it covers.
+      await (typeof target === 'string' || target instanceof RegExp
+        ? phone.control(target).last()
+        : target
+      ).click();
+    },
+
+    async fill(values: Record<string, string>) {
+      for (const [label, value] of Object.entries(values))
+        await phone.field(label).last().fill(value);
+    },
+
+    /** Cuts the server off but not the app's own files, which a phone has installed. */
+    async goOffline() {
+      await context.route(`${serverUrl}/**`, (route) => route.abort());
+      await notifyNetwork('offline');
+    },
+    async goOnline() {
+      await context.unroute(`${serverUrl}/**`);
+      await notifyNetwork('online');
+    },
+    restart: () => page.reload(),
+
+    /** The file that `act` hands to the share sheet. */
+    async sharedFile(act: () => Promise<unknown>) {
+      const [download] = await Promise.all([page.waitForEvent('download'), act()]);
+      const bytes = Buffer.concat(await (await download.createReadStream()).toArray());
+      return { name: download.suggestedFilename(), bytes };
+    },
+    /** The links opened and the texts shared since the app started. */
+    handedOut: (): Promise<string[]> => page.evaluate(() => window.handedOut),
+
+    /** Checks the screen's accessibility. With SCREENSHOTS=folder, also saves its pictures there. */
+    async review(name: string) {
+      await page.waitForFunction(() =>
+        document
+          .getAnimations()
+          .every(
+            (animation) =>
+              animation.playState !== 'running' ||
+              animation.effect?.getTiming().iterations === Infinity,
+          ),
+      );
+      if (process.env.SCREENSHOTS) await savePictures(`${process.env.SCREENSHOTS}/${name}`);
+      const { violations } = await new AxeBuilder({ page })
+        .setLegacyMode()
+        .options({ iframes: false, resultTypes: ['violations'] })
+        .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
+        .exclude('[aria-hidden="true"]')
+        .analyze();
+      expect(
+        violations.map(({ id, nodes }) => `${id}: ${nodes[0].html} ${nodes[0].failureSummary}`),
+        `accessibility of ${name}`,
+      ).toEqual([]);
+    },
+  };
+
+  async function savePictures(stem: string) {
+    const usual = page.viewportSize();
+    const looks = [
+      ['dark', 'dark', usual],
+      ['narrow', 'light', { width: 320, height: usual.height }],
+      ['light', 'light', usual],
+    ];
+    for (const [look, colorScheme, viewport] of looks) {
+      await page.emulateMedia({ colorScheme });
+      await page.setViewportSize(viewport);
+      await page.evaluate(
+        () => new Promise((drawn) => requestAnimationFrame(() => requestIdleCallback(drawn))),
+      );
+      await page.screenshot({ path: `${stem}-${look}.png` });
+    }
+  }
+
+  await page.goto('/');
+  return phone;
+}
+
+export type Phone = Awaited<ReturnType<typeof openPhone>>;
