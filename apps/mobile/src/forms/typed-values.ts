@@ -15,7 +15,7 @@ function refuse(check: z.RefinementCtx, message: string): never {
 /** A field that holds text: `parse` reads it, then the contract's own `rule` judges the number. */
 export function typedNumber<Value>(
   parse: (typed: string) => Result<number, string>,
-  rule: z.ZodType<Value, number>,
+  rule: z.core.$ZodType<Value, number>,
 ): z.ZodType<Value, string> {
   return z
     .string()
@@ -24,7 +24,7 @@ export function typedNumber<Value>(
 }
 
 /** For a money field: `typedAmount(Price)`, or `orNull(typedAmount(Price))`. */
-export const typedAmount = (rule: z.ZodType<Cents, number>): z.ZodType<Cents, string> =>
+export const typedAmount = (rule: z.core.$ZodType<Cents, number>): z.ZodType<Cents, string> =>
   typedNumber(parseAmount, rule);
 
 /** The text that a money field starts with. */

@@ -37,12 +37,15 @@ export interface InputProps extends TextInputProps, Pick<InputBoxProps, 'icon' |
   label: string;
   /** After the text: `€`, `km`. */
   unit?: string;
+  /** The height of a multiline input. */
+  lines?: number;
   ref?: Ref<TextInput>;
 }
 
 export function Input({
   label,
   unit,
+  lines = 3,
   icon,
   isInvalid,
   onFocus,
@@ -58,7 +61,11 @@ export function Input({
         aria-label={label}
         aria-invalid={isInvalid}
         placeholderTextColor={colors.muted}
-        style={[styles.input, input.multiline && styles.multiline, { color: colors.ink }]}
+        style={[
+          styles.input,
+          input.multiline && [styles.multiline, { minHeight: (lines + 1) * lineHeight }],
+          { color: colors.ink },
+        ]}
         onFocus={(event) => {
           setFocused(true);
           onFocus?.(event);
@@ -89,7 +96,7 @@ export function SearchInput(
   );
 }
 
-const { fontFamily, fontSize } = typography.body;
+const { fontFamily, fontSize, lineHeight } = typography.body;
 
 const styles = StyleSheet.create({
   box: {
@@ -112,5 +119,5 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 2 * size.target, paddingVertical: space.md, verticalAlign: 'top' },
+  multiline: { paddingVertical: space.md, verticalAlign: 'top' },
 });

@@ -32,6 +32,8 @@ export const Vehicle = z.object({
   plate: line(20, 'Indiquez l’immatriculation.').toUpperCase(),
 });
 
+export const VtcRegistration = code('Indiquez votre numéro au registre des VTC.');
+
 export const ProfileFields = z.object({
   legalName: line(LIMITS.name, 'Indiquez votre nom ou celui de votre société.'),
   tradeName: orNull(line(LIMITS.name)),
@@ -41,7 +43,7 @@ export const ProfileFields = z.object({
   rcsCity: orNull(line(LIMITS.name)),
   address: Address,
   phone: Phone,
-  vtcRegistration: orNull(code('Indiquez votre numéro au registre des VTC.')),
+  vtcRegistration: orNull(VtcRegistration),
   vatNumber: orNull(VatNumber),
   vatRate: VatRate,
   vatOnDebits: z.boolean(),
@@ -58,27 +60,39 @@ export const ProfileFields = z.object({
   vehicle: orNull(Vehicle),
 });
 
-export const ProfileInput = ProfileFields.partial()
-  .required({
-    legalName: true,
-    legalForm: true,
-    siret: true,
-    address: true,
-    phone: true,
-    vatRate: true,
-    perKmRate: true,
-    minFare: true,
-    iban: true,
-  })
-  .extend({ nextInvoiceNumber: z.int().min(1).max(9_999_999).optional() })
-  .refine((profile) => isSoleTrader(profile.legalForm) || profile.shareCapital, {
-    path: ['shareCapital'],
-    error: 'Indiquez le capital social : il figure sur vos factures.',
-  })
-  .refine((profile) => isSoleTrader(profile.legalForm) || profile.rcsCity, {
-    path: ['rcsCity'],
-    error: 'Indiquez la ville du greffe : elle figure sur votre Kbis.',
-  });
+/** A company's documents must state its capital and its register. */
+export function companyMentionsGiven(
+  profile: { legalForm: LegalForm; shareCapital?: number | null; rcsCity?: string | null },
+  check: z.RefinementCtx,
+): void {
+  if (isSoleTrader(profile.legalForm)) return;
+  const demand = (field: string, message: string): void =>
+    check.addIssue({ code: 'custom', path: [field], message });
+  if (!profile.shareCapital)
+    demand('shareCapital', 'Indiquez le capital social\u00a0: il figure sur vos factures.');
+  if (!profile.rcsCity)
+    demand('rcsCity', 'Indiquez la ville du greffe\u00a0: elle figure sur votre Kbis.');
+}
+
+export const NextInvoiceNumber = z
+  .int('Indiquez un nombre entier, par exemple 124.')
+  .min(1, 'La numérotation commence à 1.')
+  .max(9_999_999, 'Ce numéro est trop grand.');
+
+/** The VAT rate is not among them: it changes from a date, as a `VatRegime`. */
+export const ProfileChanges = ProfileFields.omit({ vatRate: true }).partial();
+export type ProfileChanges = z.infer<typeof ProfileChanges>;
+
+export const ProfileInput = ProfileChanges.required({
+  legalName: true,
+  legalForm: true,
+  siret: true,
+  address: true,
+  phone: true,
+  perKmRate: true,
+  minFare: true,
+  iban: true,
+}).extend({ vatRate: VatRate, nextInvoiceNumber: NextInvoiceNumber.optional() });
 export type ProfileInput = z.infer<typeof ProfileInput>;
 
 export const Profile = ProfileFields.extend({

@@ -1,6 +1,8 @@
-import { Profile, ProfileInput } from '../../profile/profile';
+import { z } from 'zod';
+import { NextInvoiceNumber, Profile, ProfileChanges, ProfileInput } from '../../profile/profile';
+import { VatRegime } from '../../vat/vat-regime';
 import { problemKind } from '../problem-kind';
-import type { Routes } from '../route';
+import { Done, type Routes } from '../route';
 
 export const profileRoutes = {
   getProfile: {
@@ -15,6 +17,27 @@ export const profileRoutes = {
     summary: 'Create or update the profile. An optional field that is left out keeps its value.',
     body: ProfileInput,
     answer: Profile,
+  },
+  changeProfile: {
+    method: 'PATCH',
+    path: '/v1/profile',
+    summary: 'Change the given fields of the profile. Null clears a field.',
+    body: ProfileChanges,
+    answer: Profile,
+  },
+  changeVatRegime: {
+    method: 'POST',
+    path: '/v1/profile/vat-regimes',
+    summary: 'Set the usual VAT rate of rides from a day on, or of all rides if the day is null.',
+    body: VatRegime,
+    answer: Profile,
+  },
+  setNextInvoiceNumber: {
+    method: 'PUT',
+    path: '/v1/profile/next-invoice-number',
+    summary: 'Carry on a series begun in another tool. Possible until the first invoice is issued.',
+    body: z.object({ nextInvoiceNumber: NextInvoiceNumber }),
+    answer: Done,
   },
 } as const satisfies Routes;
 

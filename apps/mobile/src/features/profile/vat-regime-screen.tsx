@@ -1,0 +1,71 @@
+import { CalendarDay } from '@vtc/core/calendar/calendar-day';
+import { territoryRatesOn } from '@vtc/core/vat/territory-rates';
+import { VatRate } from '@vtc/core/vat/vat-rate';
+import type { ReactNode } from 'react';
+import { z } from 'zod';
+import { useSave } from '../../data/use-save';
+import { CheckField, ChoiceField } from '../../forms/choice-field';
+import { DayField } from '../../forms/date-fields';
+import { FormScreen } from '../../forms/form-screen';
+import { useDraftForm } from '../../forms/use-draft-form';
+import { goBack } from '../../navigation/navigate';
+import { Notice } from '../../ui/notice';
+import { changeVatRegime } from './commands';
+import { useProfile, useToday } from './use-profile';
+import { VAT_HINT, vatOptions } from './vat-options';
+
+const RegimeForm = z.object({ vatRate: VatRate, since: CalendarDay, isCorrection: z.boolean() });
+
+/** `since` is the day to suggest, when the law sets one. */
+export function VatRegimeScreen({ since }: { since?: CalendarDay }): ReactNode {
+  const { address, vatRate } = useProfile();
+  const today = useToday();
+  const form = useDraftForm('profile.vatRegime', RegimeForm, {
+    vatRate: vatRate || territoryRatesOn(address.postcode, today).transport,
+    since: since ?? today,
+    isCorrection: false,
+  });
+  const action = useSave(
+    (save, regime: z.infer<typeof RegimeForm>) =>
+      save(changeVatRegime, {
+        body: { vatRate: regime.vatRate, since: regime.isCorrection ? null : regime.since },
+      }),
+    {
+      onDone() {
+        form.draft.forget();
+        goBack();
+      },
+    },
+  );
+
+  const { control } = form;
+  return (
+    <FormScreen title="Changer de régime de TVA" form={form} action={action}>
+      <ChoiceField
+        control={control}
+        name="vatRate"
+        label="TVA sur vos courses"
+        hint={VAT_HINT}
+        options={vatOptions(address.postcode, today)}
+      />
+      {!form.watch('isCorrection') && (
+        <DayField
+          control={control}
+          name="since"
+          label="À partir des courses du"
+          hint="Les courses d’avant gardent leur régime, même facturées plus tard."
+        />
+      )}
+      <CheckField
+        control={control}
+        name="isCorrection"
+        label="C’est mon régime depuis le début"
+        hint="Pour corriger une erreur de saisie."
+      />
+      <Notice>
+        Une facture déjà émise ne change pas. Si elle porte sur une course concernée, ouvrez-la et
+        choisissez «&nbsp;Corriger&nbsp;».
+      </Notice>
+    </FormScreen>
+  );
+}
