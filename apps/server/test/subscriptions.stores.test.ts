@@ -132,10 +132,11 @@ test('an Apple purchase that names no account serves only the driver who already
   expect(await refusalOf(holder.api.submitReceipt({ body }))).toBeUndefined();
 });
 
-test('a store that is not set up says so', async () => {
+test('a store that is not set up is not offered, and says so', async () => {
   const driver = await aFreeDriver();
   stores.google = undefined;
 
+  expect((await driver.must.getEntitlement()).stores).toEqual(['apple']);
   expect(await refusalOf(driver.api.submitReceipt({ body: buyOnAndroid(driver) }))).toMatchObject({
     code: 'store_not_configured',
     detail: 'L’abonnement par Google Play n’est pas encore proposé.',

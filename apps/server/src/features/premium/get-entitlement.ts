@@ -1,12 +1,17 @@
 import type { Entitlement } from '@vtc/core/premium/entitlement';
+import { StoreName } from '@vtc/core/premium/subscription';
 import { eq, sql } from 'drizzle-orm';
 import { err, ok } from 'neverthrow';
+import type { Context } from '../../context';
 import type { DriverRead } from '../../database/driver-scope';
 import { drivers } from '../../database/tables';
 import type { Outcome } from '../../database/write-path';
 import { subscriptions } from './tables';
 
-export async function getEntitlement({ db, driver, now }: DriverRead): Outcome<Entitlement> {
+export async function getEntitlement(
+  { db, driver }: DriverRead,
+  context: Context,
+): Outcome<Entitlement> {
   const { store, status, accessUntil } = subscriptions;
   const [found] = await db
     .select({ premiumUntil: drivers.premiumUntil, subscription: { store, status, accessUntil } })
@@ -15,5 +20,8 @@ export async function getEntitlement({ db, driver, now }: DriverRead): Outcome<E
     .where(eq(drivers.id, driver.id))
     .orderBy(sql`${accessUntil} desc nulls last`, eq(status, 'ended'))
     .limit(1);
-  return found ? ok({ ...found, checkedAt: now }) : err({ code: 'sign_in_required' });
+  if (!found) return err({ code: 'sign_in_required' });
+
+  const stores = StoreName.options.filter((name) => context.stores[name]);
+  return ok({ ...found, stores, checkedAt: context.clock.now() });
 }

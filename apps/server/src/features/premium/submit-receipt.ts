@@ -24,5 +24,5 @@ export async function submitReceipt(
   const word = { ...found.value, store, askedAt: read.now };
   const recorded = await recordSubscription(context, word, read.driver.id);
   if (recorded.isErr()) return err(recorded.error);
-  return getEntitlement({ ...read, now: context.clock.now() });
+  return getEntitlement(read, context);
 }

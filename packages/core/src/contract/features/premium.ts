@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { Entitlement } from '../../premium/entitlement';
 import { Receipt, STORE_LABELS } from '../../premium/subscription';
 import { problemKind } from '../problem-kind';
-import { Done, type Routes } from '../route';
+import { Done, Download, type Routes } from '../route';
 
 export const premiumRoutes = {
   getEntitlement: {
@@ -26,11 +26,35 @@ export const premiumRoutes = {
     body: z.looseObject({}),
     answer: Done,
   },
+  showTerms: {
+    method: 'GET',
+    path: '/legal/terms',
+    summary: 'The terms of use, as a page.',
+    access: 'public',
+    answer: Download,
+  },
+  showPrivacyNotice: {
+    method: 'GET',
+    path: '/legal/privacy',
+    summary: 'The privacy notice, as a page.',
+    access: 'public',
+    answer: Download,
+  },
 } as const satisfies Routes;
 
 type AtStore = Pick<Receipt, 'store'>;
 
 export const premiumProblems = {
+  /** Made by the app, like the next one. */
+  purchase_failed: problemKind(
+    503,
+    ({ store }: AtStore) =>
+      `La demande n’a pas abouti sur ${STORE_LABELS[store]}. Vérifiez votre connexion et réessayez.`,
+  ),
+  no_running_subscription: problemKind(
+    404,
+    ({ store }: AtStore) => `Aucun abonnement en cours n’a été trouvé sur ${STORE_LABELS[store]}.`,
+  ),
   receipt_unknown: problemKind(
     422,
     ({ store }: AtStore) => `Cet achat est introuvable sur ${STORE_LABELS[store]}.`,

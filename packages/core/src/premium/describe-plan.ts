@@ -1,0 +1,33 @@
+import { compact } from 'es-toolkit';
+import { formatDay } from '../calendar/format-dates';
+import type { Instant } from '../calendar/instant';
+import { dayAt, type TimeZone } from '../calendar/time-zone';
+import { type Entitlement, isSubscribed } from './entitlement';
+import { isPremium } from './is-premium';
+
+interface PlanWording {
+  name: string;
+  sentences: string[];
+}
+
+/** What the driver has, and what happens next. */
+export function describePlan(entitlement: Entitlement, zone: TimeZone): PlanWording {
+  const { premiumUntil, subscription, checkedAt } = entitlement;
+  const dayOf = (moment: Instant): string => formatDay(dayAt(moment, zone));
+
+  if (!premiumUntil || !isPremium(entitlement, checkedAt))
+    return { name: 'Offre gratuite', sentences: [] };
+  if (!subscription?.accessUntil || !isSubscribed(entitlement))
+    return { name: 'Premium', sentences: [`Actif jusqu’au ${dayOf(premiumUntil)}.`] };
+
+  const { status, accessUntil } = subscription;
+  const sentences = [
+    status === 'cancelled' && 'Votre abonnement est résilié.',
+    status === 'renewing'
+      ? `Prochain renouvellement le ${dayOf(accessUntil)}.`
+      : `Actif jusqu’au ${dayOf(accessUntil)}.`,
+    premiumUntil > accessUntil &&
+      `Sans renouvellement, Premium vous est offert jusqu’au ${dayOf(premiumUntil)}.`,
+  ];
+  return { name: 'Premium', sentences: compact(sentences) };
+}
