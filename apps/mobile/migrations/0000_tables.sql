@@ -1,10 +1,11 @@
 CREATE TABLE `clients` (
 	`id` text PRIMARY KEY NOT NULL,
+	`deleted_at` text GENERATED ALWAYS AS (record ->> '$.deletedAt') STORED,
 	`search` text NOT NULL,
 	`record` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `clients_by_name` ON `clients` (`search`);--> statement-breakpoint
+CREATE INDEX `clients_by_name` ON `clients` (`deleted_at`,`search`);--> statement-breakpoint
 CREATE TABLE `credit_notes` (
 	`id` text PRIMARY KEY NOT NULL,
 	`client_id` text GENERATED ALWAYS AS (record ->> '$.clientId') STORED NOT NULL,

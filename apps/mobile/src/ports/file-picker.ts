@@ -1,1 +1,11 @@
-export type FilePicker = object;
+export interface PickedFile {
+  name: string;
+  /** In bytes. */
+  size: number;
+  read(): Promise<Uint8Array>;
+}
+
+export interface FilePicker {
+  /** Null when the driver picks none. */
+  pick(): Promise<PickedFile | null>;
+}

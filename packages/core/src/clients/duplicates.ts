@@ -21,7 +21,7 @@ interface DuplicateFinder<Known> {
 const TITLES = new Set('m mr mme mrs mlle monsieur madame dr sa sas sasu sarl eurl'.split(' '));
 
 /** « Mme EXEMPLE Anaïs » and « Anais Exemple » are one name. */
-const comparableName = (name: string): string =>
+export const comparableName = (name: string): string =>
   searchWords(name)
     .filter((word) => !TITLES.has(word))
     .sort()

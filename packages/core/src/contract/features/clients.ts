@@ -32,5 +32,10 @@ export const clientRoutes = {
 } as const satisfies Routes;
 
 export const clientProblems = {
+  /** Made by the app. */
+  contacts_denied: problemKind(
+    403,
+    'Autorisez l’accès aux contacts dans les réglages du téléphone, ou saisissez le client.',
+  ),
   client_not_found: problemKind(404, 'Ce client n’existe pas, ou a été supprimé.'),
 };

@@ -1,0 +1,40 @@
+import { ChevronDown, type LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { Icon } from './icon';
+import { InputBox } from './input';
+import { Stack } from './layout';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+interface PickerBoxProps {
+  icon: LucideIcon;
+  label: string;
+  /** Shown until there is a value. */
+  prompt: string;
+  value: string | undefined;
+  isInvalid: boolean;
+  onPress(): void;
+}
+
+/** Looks like an input, and opens a list that is too long to show in the form. */
+export function PickerBox({
+  icon,
+  label,
+  prompt,
+  value,
+  isInvalid,
+  onPress,
+}: PickerBoxProps): ReactNode {
+  return (
+    <Touchable aria-label={value ? `${label} : ${value}` : prompt} onPress={onPress}>
+      <InputBox icon={icon} isInvalid={isInvalid}>
+        <Stack grow>
+          <Text color={value ? 'ink' : 'muted'} numberOfLines={2}>
+            {value || prompt}
+          </Text>
+        </Stack>
+        <Icon glyph={ChevronDown} color="muted" small />
+      </InputBox>
+    </Touchable>
+  );
+}
