@@ -17,9 +17,24 @@ CREATE TABLE `credit_notes` (
 );
 --> statement-breakpoint
 CREATE INDEX `credit_notes_by_invoice` ON `credit_notes` (`invoice_id`);--> statement-breakpoint
+CREATE INDEX `credit_notes_by_number` ON `credit_notes` (`year`,`sequence`);--> statement-breakpoint
+CREATE INDEX `credit_notes_by_client` ON `credit_notes` (`client_id`,`year`,`sequence`);--> statement-breakpoint
+CREATE TABLE `client_totals` (
+	`client_id` text PRIMARY KEY NOT NULL,
+	`client_name` text NOT NULL,
+	`invoiced` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `client_totals_by_amount` ON `client_totals` (`invoiced`);--> statement-breakpoint
+CREATE TABLE `month_totals` (
+	`month` text PRIMARY KEY NOT NULL,
+	`collected` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `invoices` (
 	`id` text PRIMARY KEY NOT NULL,
 	`client_id` text GENERATED ALWAYS AS (record ->> '$.clientId') STORED NOT NULL,
+	`first_order_id` text GENERATED ALWAYS AS (record ->> '$.orderIds[0]') STORED,
 	`year` integer GENERATED ALWAYS AS (record ->> '$.year') STORED NOT NULL,
 	`sequence` integer GENERATED ALWAYS AS (record ->> '$.sequence') STORED NOT NULL,
 	`issued_on` text GENERATED ALWAYS AS (record ->> '$.issuedOn') STORED NOT NULL,
@@ -34,6 +49,11 @@ CREATE TABLE `invoices` (
 --> statement-breakpoint
 CREATE INDEX `invoices_by_number` ON `invoices` (`year`,`sequence`);--> statement-breakpoint
 CREATE INDEX `invoices_by_client` ON `invoices` (`client_id`,`year`,`sequence`);--> statement-breakpoint
+CREATE INDEX `invoices_by_order` ON `invoices` (`first_order_id`);--> statement-breakpoint
+CREATE INDEX `invoices_by_day` ON `invoices` (`issued_on`);--> statement-breakpoint
+CREATE INDEX `invoices_overdue` ON `invoices` (`overdue`,`year`,`sequence`,`balance`);--> statement-breakpoint
+CREATE INDEX `invoices_to_be_paid` ON `invoices` (`year`,`sequence`,`balance`) WHERE balance > 0;--> statement-breakpoint
+CREATE INDEX `invoices_credited` ON `invoices` (`year`,`sequence`) WHERE credited > 0;--> statement-breakpoint
 CREATE TABLE `orders` (
 	`id` text PRIMARY KEY NOT NULL,
 	`client_id` text GENERATED ALWAYS AS (record ->> '$.clientId') STORED NOT NULL,
@@ -46,14 +66,25 @@ CREATE TABLE `orders` (
 CREATE INDEX `orders_by_time` ON `orders` (`scheduled_at`);--> statement-breakpoint
 CREATE INDEX `orders_by_status` ON `orders` (`status`,`scheduled_at`);--> statement-breakpoint
 CREATE INDEX `orders_by_client` ON `orders` (`client_id`,`scheduled_at`);--> statement-breakpoint
+CREATE TABLE `allocations` (
+	`invoice_id` text NOT NULL,
+	`payment_id` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `allocations_by_invoice` ON `allocations` (`invoice_id`);--> statement-breakpoint
+CREATE INDEX `allocations_by_payment` ON `allocations` (`payment_id`);--> statement-breakpoint
 CREATE TABLE `payments` (
 	`id` text PRIMARY KEY NOT NULL,
+	`sequence` integer GENERATED ALWAYS AS (record ->> '$.sequence') STORED NOT NULL,
+	`kind` text GENERATED ALWAYS AS (record ->> '$.kind') STORED NOT NULL,
+	`reversed_id` text GENERATED ALWAYS AS (record ->> '$.reversedId') STORED,
 	`paid_on` text GENERATED ALWAYS AS (record ->> '$.paidOn') STORED NOT NULL,
 	`amount` integer GENERATED ALWAYS AS (record ->> '$.amount') STORED NOT NULL,
 	`record` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `payments_by_day` ON `payments` (`paid_on`,`amount`);--> statement-breakpoint
+CREATE INDEX `payments_by_day` ON `payments` (`paid_on`,`sequence`,`amount`);--> statement-breakpoint
+CREATE INDEX `payments_by_reversed` ON `payments` (`reversed_id`);--> statement-breakpoint
 CREATE TABLE `profiles` (
 	`id` text PRIMARY KEY NOT NULL,
 	`record` text NOT NULL

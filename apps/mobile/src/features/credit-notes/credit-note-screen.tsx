@@ -1,6 +1,61 @@
+import { formatDay } from '@vtc/core/calendar/format-dates';
+import type { CreditNote } from '@vtc/core/credit-notes/credit-note';
+import type { Id } from '@vtc/core/identifiers/id';
+import { cents } from '@vtc/core/money/cents';
 import type { ReactNode } from 'react';
+import { useRecord } from '../../data/use-local-query';
+import { Amount } from '../../ui/amount';
+import { Rows } from '../../ui/card';
+import { Stack } from '../../ui/layout';
+import { Loaded } from '../../ui/loaded';
 import { Screen } from '../../ui/screen';
+import { Section } from '../../ui/section';
+import { Sign } from '../../ui/sign';
+import { Text } from '../../ui/text';
+import { PreviewRow } from '../documents/preview-row';
+import { ShareDocumentButton } from '../documents/share-document-button';
+import { BillCard } from '../invoices/bill-card';
+import { InvoiceRow } from '../invoices/invoice-row';
+import { invoiceCollection } from '../invoices/tables';
+import { creditNoteCollection } from './tables';
 
-export function CreditNoteScreen(_: { creditNoteId: string }): ReactNode {
-  return <Screen title="CreditNote">{null}</Screen>;
+function CreditNoteDetail({ creditNote }: { creditNote: CreditNote }): ReactNode {
+  const invoice = useRecord(invoiceCollection, creditNote.invoiceId).data;
+  const document = { documentId: creditNote.id, name: creditNote.number };
+  return (
+    <Screen
+      title={creditNote.number}
+      subtitle={`Avoir du ${formatDay(creditNote.issuedOn)}`}
+      footer={<ShareDocumentButton {...document} />}
+    >
+      <Sign>
+        <Stack gap="xs">
+          <Text variant="strong">{creditNote.clientName}</Text>
+          <Amount amount={cents(-creditNote.gross)} variant="display" />
+          <Text variant="caption" color="muted">
+            {creditNote.reason}
+          </Text>
+        </Stack>
+      </Sign>
+      <Rows>
+        <PreviewRow {...document} />
+      </Rows>
+      <BillCard bill={creditNote} />
+      {invoice && (
+        <Section title="Facture d’origine">
+          <Rows>
+            <InvoiceRow invoice={invoice} />
+          </Rows>
+        </Section>
+      )}
+    </Screen>
+  );
+}
+
+export function CreditNoteScreen({ creditNoteId }: { creditNoteId: Id }): ReactNode {
+  return (
+    <Loaded query={useRecord(creditNoteCollection, creditNoteId)} screenTitle="Avoir">
+      {(creditNote) => <CreditNoteDetail creditNote={creditNote} />}
+    </Loaded>
+  );
 }

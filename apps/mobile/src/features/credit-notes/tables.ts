@@ -21,7 +21,11 @@ export const creditNotes = sqliteTable(
     search: text().notNull(),
     record: text({ mode: 'json' }).$type<CreditNote>().notNull(),
   },
-  (table) => [index('credit_notes_by_invoice').on(table.invoiceId)],
+  (table) => [
+    index('credit_notes_by_invoice').on(table.invoiceId),
+    index('credit_notes_by_number').on(table.year, table.sequence),
+    index('credit_notes_by_client').on(table.clientId, table.year, table.sequence),
+  ],
 );
 
 export const creditNoteCollection: Collection<'creditNote'> = {

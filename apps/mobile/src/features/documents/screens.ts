@@ -1,1 +1,3 @@
-export const documentScreens = {};
+import { DocumentPreviewScreen } from './document-preview-screen';
+
+export const documentScreens = { DocumentPreview: DocumentPreviewScreen };

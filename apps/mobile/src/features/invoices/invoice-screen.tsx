@@ -1,6 +1,85 @@
+import { formatDay } from '@vtc/core/calendar/format-dates';
+import type { Id } from '@vtc/core/identifiers/id';
+import type { Invoice } from '@vtc/core/invoices/invoice';
+import CarFront from 'lucide-react-native/icons/car-front';
+import FileMinus from 'lucide-react-native/icons/file-minus';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
+import { useRecord } from '../../data/use-local-query';
+import { navigate } from '../../navigation/navigate';
+import { Rows } from '../../ui/card';
+import { Loaded } from '../../ui/loaded';
+import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { PreviewRow } from '../documents/preview-row';
+import { ShareDocumentButton } from '../documents/share-document-button';
+import { BillCard } from './bill-card';
+import { InvoiceCreditNotes, InvoicePayments } from './invoice-history';
+import { InvoiceSign } from './invoice-sign';
+import { invoiceCollection } from './tables';
 
-export function InvoiceScreen(_: { invoiceId: string }): ReactNode {
-  return <Screen title="Invoice">{null}</Screen>;
+const KIND_LABELS = { invoice: 'Facture', depositInvoice: 'Facture d’acompte' };
+
+function InvoiceMenu({ invoice }: { invoice: Invoice }): ReactNode {
+  const { id: invoiceId, clientId, orderIds, status } = invoice;
+  const [orderId] = orderIds;
+  return (
+    <Rows>
+      {status !== 'credited_full' && (
+        <>
+          <Row
+            icon={FileMinus}
+            title="Émettre un avoir"
+            onPress={() => navigate('CreditNoteEditor', { invoiceId })}
+          />
+          <Row
+            icon={Undo2}
+            title="Corriger"
+            onPress={() => navigate('Correction', { invoiceId })}
+          />
+        </>
+      )}
+      {orderId && orderIds.length === 1 && (
+        <Row
+          icon={CarFront}
+          title="Voir la course"
+          onPress={() => navigate('Order', { orderId })}
+        />
+      )}
+      <Row icon={User} title="Voir le client" onPress={() => navigate('Client', { clientId })} />
+    </Rows>
+  );
+}
+
+function InvoiceDetail({ invoice }: { invoice: Invoice }): ReactNode {
+  const document = { documentId: invoice.id, name: invoice.number };
+  return (
+    <Screen
+      title={invoice.number}
+      subtitle={`${KIND_LABELS[invoice.kind]} du ${formatDay(invoice.issuedOn)}`}
+      footer={<ShareDocumentButton {...document} />}
+    >
+      <InvoiceSign invoice={invoice} />
+      <Rows>
+        <PreviewRow {...document} />
+      </Rows>
+      <BillCard bill={invoice} />
+      <InvoicePayments invoiceId={invoice.id} />
+      <InvoiceCreditNotes invoiceId={invoice.id} />
+      <InvoiceMenu invoice={invoice} />
+      <Text variant="caption" color="muted">
+        {`Cette facture est définitive, et conservée jusqu’au ${formatDay(invoice.retainUntil)}.`}
+      </Text>
+    </Screen>
+  );
+}
+
+export function InvoiceScreen({ invoiceId }: { invoiceId: Id }): ReactNode {
+  return (
+    <Loaded query={useRecord(invoiceCollection, invoiceId)} screenTitle="Facture">
+      {(invoice) => <InvoiceDetail invoice={invoice} />}
+    </Loaded>
+  );
 }

@@ -1,4 +1,6 @@
 import type { Invoice } from '@vtc/core/invoices/invoice';
+import { formatDecimal } from '@vtc/core/money/format-money';
+import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { type Collection, fieldOfRecord } from '../../sync/collection';
 
@@ -9,6 +11,8 @@ export const invoices = sqliteTable(
     clientId: text()
       .notNull()
       .generatedAlwaysAs(...fieldOfRecord('clientId')),
+    /** The only one, for a deposit invoice. */
+    firstOrderId: text().generatedAlwaysAs(...fieldOfRecord('orderIds[0]')),
     year: integer()
       .notNull()
       .generatedAlwaysAs(...fieldOfRecord('year')),
@@ -44,11 +48,23 @@ export const invoices = sqliteTable(
   (table) => [
     index('invoices_by_number').on(table.year, table.sequence),
     index('invoices_by_client').on(table.clientId, table.year, table.sequence),
+    index('invoices_by_order').on(table.firstOrderId),
+    index('invoices_by_day').on(table.issuedOn),
+    index('invoices_overdue').on(table.overdue, table.year, table.sequence, table.balance),
+    index('invoices_to_be_paid')
+      .on(table.year, table.sequence, table.balance)
+      .where(sql`balance > 0`),
+    index('invoices_credited').on(table.year, table.sequence).where(sql`credited > 0`),
   ],
 );
 
 export const invoiceCollection: Collection<'invoice'> = {
   kind: 'invoice',
   table: invoices,
-  searchTexts: (invoice) => [invoice.number, invoice.clientName],
+  searchTexts: (invoice) => [
+    invoice.number,
+    invoice.clientName,
+    formatDecimal(invoice.gross),
+    ...invoice.lines.flatMap((line) => [line.passengerName, line.clientReference]),
+  ],
 };

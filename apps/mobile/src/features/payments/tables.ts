@@ -6,6 +6,14 @@ export const payments = sqliteTable(
   'payments',
   {
     id: text().primaryKey(),
+    sequence: integer()
+      .notNull()
+      .generatedAlwaysAs(...fieldOfRecord('sequence')),
+    kind: text()
+      .$type<Payment['kind']>()
+      .notNull()
+      .generatedAlwaysAs(...fieldOfRecord('kind')),
+    reversedId: text().generatedAlwaysAs(...fieldOfRecord('reversedId')),
     paidOn: text()
       .$type<Payment['paidOn']>()
       .notNull()
@@ -16,7 +24,20 @@ export const payments = sqliteTable(
       .generatedAlwaysAs(...fieldOfRecord('amount')),
     record: text({ mode: 'json' }).$type<Payment>().notNull(),
   },
-  (table) => [index('payments_by_day').on(table.paidOn, table.amount)],
+  (table) => [
+    index('payments_by_day').on(table.paidOn, table.sequence, table.amount),
+    index('payments_by_reversed').on(table.reversedId),
+  ],
+);
+
+/** Which payments concern which invoice. Triggers fill it from `payments`. */
+export const allocations = sqliteTable(
+  'allocations',
+  { invoiceId: text().notNull(), paymentId: text().notNull() },
+  (table) => [
+    index('allocations_by_invoice').on(table.invoiceId),
+    index('allocations_by_payment').on(table.paymentId),
+  ],
 );
 
 export const paymentCollection: Collection<'payment'> = { kind: 'payment', table: payments };

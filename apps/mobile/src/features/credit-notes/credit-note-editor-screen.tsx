@@ -1,0 +1,59 @@
+import { creditable } from '@vtc/core/credit-notes/split-credit';
+import { chargesVat } from '@vtc/core/documents/legal-mentions';
+import type { Id } from '@vtc/core/identifiers/id';
+import type { Invoice } from '@vtc/core/invoices/invoice';
+import { formatMoney } from '@vtc/core/money/format-money';
+import type { ReactNode } from 'react';
+import { useRecord } from '../../data/use-local-query';
+import { FormScreen } from '../../forms/form-screen';
+import { TextField } from '../../forms/text-field';
+import { Card } from '../../ui/card';
+import { ConnectionRequired } from '../../ui/connection-required';
+import { Loaded } from '../../ui/loaded';
+import { Text } from '../../ui/text';
+import { BillTotals } from '../invoices/bill-card';
+import { invoiceCollection } from '../invoices/tables';
+import { ReasonField } from './reason-field';
+import { useCreditNoteForm } from './use-credit-note-form';
+
+const TITLE = 'Nouvel avoir';
+const USUAL_REASONS = ['Geste commercial', 'Course annulée', 'Erreur de prix', 'Retard'];
+
+function CreditNoteEditor({ invoice }: { invoice: Invoice }): ReactNode {
+  const { form, preview, issue } = useCreditNoteForm(invoice);
+  return (
+    <FormScreen
+      title={TITLE}
+      subtitle={`${invoice.number} · ${invoice.clientName}`}
+      form={form}
+      action={issue}
+      submitLabel="Émettre l’avoir"
+    >
+      <ConnectionRequired purpose="numéroter l’avoir" />
+      <TextField
+        control={form.control}
+        name="credit"
+        kind="money"
+        label={chargesVat(invoice) ? 'Montant TTC' : 'Montant'}
+        hint={`${formatMoney(creditable(invoice))} au plus, ce qui annule la facture.`}
+      />
+      <ReasonField suggestions={USUAL_REASONS} />
+      {preview && (
+        <Card>
+          <BillTotals bill={preview} />
+        </Card>
+      )}
+      <Text variant="caption" color="muted">
+        Une fois émis, l’avoir est définitif.
+      </Text>
+    </FormScreen>
+  );
+}
+
+export function CreditNoteEditorScreen({ invoiceId }: { invoiceId: Id }): ReactNode {
+  return (
+    <Loaded query={useRecord(invoiceCollection, invoiceId)} screenTitle={TITLE}>
+      {(invoice) => <CreditNoteEditor invoice={invoice} />}
+    </Loaded>
+  );
+}

@@ -1,0 +1,43 @@
+import { creditNoteRoutes, NewCreditNote } from '@vtc/core/contract/features/credit-notes';
+import { billCredit } from '@vtc/core/credit-notes/bill-credit';
+import { creditable } from '@vtc/core/credit-notes/split-credit';
+import type { Bill, Invoice } from '@vtc/core/invoices/invoice';
+import { type ServerAction, useServerAction } from '../../data/use-server-action';
+import { amountAsTyped } from '../../forms/typed-values';
+import { type DraftForm, useDraftForm } from '../../forms/use-draft-form';
+import { replaceScreen } from '../../navigation/navigate';
+import { typedBill } from '../invoices/typed-bill';
+
+interface Checked {
+  credit: Bill;
+  reason: string;
+}
+
+interface CreditNoteForm {
+  form: DraftForm<Record<keyof Checked, string>, Checked>;
+  /** The credit note that the amount typed so far would give. */
+  preview: Bill | undefined;
+  issue: ServerAction<Checked>;
+}
+
+export function useCreditNoteForm(invoice: Invoice): CreditNoteForm {
+  const credit = typedBill((gross) => billCredit(invoice, gross));
+  const form = useDraftForm(
+    `credit-note.${invoice.id}`,
+    NewCreditNote.pick({ reason: true }).extend({ credit }),
+    { credit: amountAsTyped(creditable(invoice)), reason: '' },
+  );
+  const issue = useServerAction(
+    creditNoteRoutes.issueCreditNote,
+    ({ credit: { gross }, reason }: Checked, id) => ({
+      body: { id, invoiceId: invoice.id, gross, reason },
+    }),
+    {
+      onDone({ id }) {
+        form.draft.forget();
+        replaceScreen('CreditNote', { creditNoteId: id });
+      },
+    },
+  );
+  return { form, issue, preview: credit.safeParse(form.watch('credit')).data };
+}

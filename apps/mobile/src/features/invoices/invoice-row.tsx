@@ -1,0 +1,37 @@
+import { formatNumericDay } from '@vtc/core/calendar/format-dates';
+import type { Invoice } from '@vtc/core/invoices/invoice';
+import { formatMoney } from '@vtc/core/money/format-money';
+import { compact } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { navigate } from '../../navigation/navigate';
+import { Amount } from '../../ui/amount';
+import { Badge } from '../../ui/badge';
+import { Row } from '../../ui/row';
+import { Text } from '../../ui/text';
+import { invoiceBadge } from './invoice-badge';
+
+export function InvoiceRow({ invoice }: { invoice: Invoice }): ReactNode {
+  const { id, kind, number, clientName, issuedOn, dueOn, gross, balance } = invoice;
+  const isPartlySettled = balance > 0 && balance < gross;
+  const name = compact([number, kind === 'depositInvoice' && 'Acompte']).join(' · ');
+  const date =
+    balance > 0 ? `Échéance ${formatNumericDay(dueOn)}` : `Émise le ${formatNumericDay(issuedOn)}`;
+  return (
+    <Row
+      title={clientName}
+      detail={`${name}\n${date}`}
+      trailing={
+        <>
+          <Amount amount={isPartlySettled ? balance : gross} />
+          {isPartlySettled && (
+            <Text variant="small" color="muted" tabular>
+              sur {formatMoney(gross)}
+            </Text>
+          )}
+          <Badge {...invoiceBadge(invoice)} />
+        </>
+      }
+      onPress={() => navigate('Invoice', { invoiceId: id })}
+    />
+  );
+}

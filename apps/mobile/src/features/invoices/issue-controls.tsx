@@ -1,0 +1,93 @@
+import { chargesVat } from '@vtc/core/documents/legal-mentions';
+import type { Id } from '@vtc/core/identifiers/id';
+import type { Bill } from '@vtc/core/invoices/invoice';
+import { formatMoney } from '@vtc/core/money/format-money';
+import type { PaymentMethod } from '@vtc/core/payments/payment';
+import { compact } from 'es-toolkit';
+import { type ReactNode, useState } from 'react';
+import { useRecord } from '../../data/use-local-query';
+import type { ServerAction } from '../../data/use-server-action';
+import { navigate } from '../../navigation/navigate';
+import { Button } from '../../ui/button';
+import { Choice, type Option } from '../../ui/choice';
+import { ConnectionRequired } from '../../ui/connection-required';
+import { Stack } from '../../ui/layout';
+import { ProblemNotice } from '../../ui/notice';
+import { Text } from '../../ui/text';
+import { clientCollection } from '../clients/tables';
+import { useProfile } from '../profile/use-profile';
+import { FreeInvoicesLeft } from './free-invoices-left';
+
+export type PaidWith = PaymentMethod | null;
+
+const PAID_WITH: Option<PaidWith>[] = [
+  { value: null, label: 'À régler' },
+  { value: 'card', label: 'Payée par carte' },
+  { value: 'cash', label: 'En espèces' },
+  { value: 'transfer', label: 'Par virement' },
+  { value: 'cheque', label: 'Par chèque' },
+];
+
+/** « 60,00 € TTC » */
+function amountInWords(bill: Bill): string {
+  const deductsDeposit = bill.lines.some(({ kind }) => kind === 'deposit');
+  return compact([
+    formatMoney(bill.gross),
+    chargesVat(bill) && 'TTC',
+    deductsDeposit && '(acompte déduit)',
+  ]).join(' ');
+}
+
+interface IssueControlsProps {
+  label: string;
+  /** Undefined while a form does not give one yet. */
+  bill: Bill | undefined;
+  clientId: Id | undefined;
+  action: ServerAction<PaidWith>;
+  /** Leaves out the choice to issue the invoice as already paid. */
+  isBrief?: boolean;
+}
+
+/** The last step of every way to an invoice. It says all that a second dialog would. */
+export function IssueControls({
+  label,
+  bill,
+  clientId,
+  action,
+  isBrief,
+}: IssueControlsProps): ReactNode {
+  const { insurance } = useProfile();
+  const client = useRecord(clientCollection, clientId).data;
+  const [paidWith, setPaidWith] = useState<PaidWith>(null);
+
+  function issue(): void {
+    if (insurance) action.run(paidWith);
+    else navigate('Insurance');
+  }
+
+  return (
+    <Stack gap="sm">
+      <ConnectionRequired purpose="numéroter la facture" />
+      <ProblemNotice problem={action.problem} />
+      {!isBrief && (
+        <Choice
+          label="Règlement"
+          options={PAID_WITH}
+          value={paidWith}
+          onChange={setPaidWith}
+          scrolls
+        />
+      )}
+      <Stack gap="none">
+        <Text variant="label" align="center" numberOfLines={2}>
+          {compact([bill && amountInWords(bill), client?.name]).join(' · ')}
+        </Text>
+        <Text variant="small" color="muted" align="center">
+          Une fois émise, la facture est définitive.
+        </Text>
+        <FreeInvoicesLeft />
+      </Stack>
+      <Button label={label} isPending={action.isPending} onPress={issue} />
+    </Stack>
+  );
+}

@@ -1,0 +1,42 @@
+import { invoiceRoutes } from '@vtc/core/contract/features/invoices';
+import { billDeposit } from '@vtc/core/invoices/bill-deposit';
+import type { Bill } from '@vtc/core/invoices/invoice';
+import type { Cents } from '@vtc/core/money/cents';
+import type { BookingOrder } from '@vtc/core/orders/order';
+import { z } from 'zod';
+import { type ServerAction, useServerAction } from '../../data/use-server-action';
+import { type DraftForm, useDraftForm } from '../../forms/use-draft-form';
+import { replaceScreen } from '../../navigation/navigate';
+import { useProfile } from '../profile/use-profile';
+import type { PaidWith } from './issue-controls';
+import { typedBill } from './typed-bill';
+
+interface DepositForm {
+  form: DraftForm<{ deposit: string }, { deposit: Bill }>;
+  /** The invoice that the amount typed so far would give. */
+  preview: Bill | undefined;
+  issue: ServerAction<PaidWith>;
+}
+
+export function useDepositForm(order: BookingOrder, left: Bill): DepositForm {
+  const profile = useProfile();
+  const deposit = typedBill((gross) => billDeposit(order, profile, { gross, left }));
+  const form = useDraftForm(`deposit.${order.id}`, z.object({ deposit }), { deposit: '' });
+  const issue = useServerAction(
+    invoiceRoutes.issueDepositInvoice,
+    (fields: { gross: Cents; paidWith: PaidWith }, id) => ({
+      body: { ...fields, id, orderId: order.id },
+    }),
+    {
+      onDone({ id }) {
+        form.draft.forget();
+        replaceScreen('Invoice', { invoiceId: id });
+      },
+    },
+  );
+
+  function run(paidWith: PaidWith): void {
+    void form.handleSubmit((checked) => issue.run({ gross: checked.deposit.gross, paidWith }))();
+  }
+  return { form, preview: deposit.safeParse(form.watch('deposit')).data, issue: { ...issue, run } };
+}

@@ -1,0 +1,84 @@
+import { formatNumericDay } from '@vtc/core/calendar/format-dates';
+import type { Invoice } from '@vtc/core/invoices/invoice';
+import { PAYMENT_METHOD_LABELS } from '@vtc/core/payments/payment-method-labels';
+import { compact } from 'es-toolkit';
+import { type ReactNode, useState } from 'react';
+import { ChoiceField } from '../../forms/choice-field';
+import { DayField } from '../../forms/date-fields';
+import { Field } from '../../forms/field';
+import { FormScreen } from '../../forms/form-screen';
+import { TextField } from '../../forms/text-field';
+import { Amount } from '../../ui/amount';
+import { Rows } from '../../ui/card';
+import { ConnectionRequired } from '../../ui/connection-required';
+import { Row } from '../../ui/row';
+import { type EntryKind, usePaymentForm } from './use-payment-form';
+
+const METHODS = Object.entries(PAYMENT_METHOD_LABELS).map(([value, label]) => ({ value, label }));
+
+const WORDING = {
+  payment: {
+    title: 'Paiement reçu',
+    noun: 'paiement',
+    amount: 'Montant reçu',
+    hint: 'Pour un paiement partiel, indiquez la somme reçue.',
+  },
+  refund: {
+    title: 'Remboursement',
+    noun: 'remboursement',
+    amount: 'Montant remboursé',
+    hint: 'Notez ici la somme que vous avez rendue au client.',
+  },
+};
+
+interface PaymentEditorProps {
+  kind: EntryKind;
+  /** Of one client, oldest first. */
+  invoices: Invoice[];
+}
+
+export function PaymentEditor({ kind, invoices: current }: PaymentEditorProps): ReactNode {
+  // As they were on opening: a second try after a lost reply must send the very same shares.
+  const [invoices] = useState(current);
+  const { form, record, toggle } = usePaymentForm(kind, invoices);
+  const { control, formState, watch } = form;
+  const { title, noun, amount, hint } = WORDING[kind];
+  const isGrouped = invoices.length > 1;
+
+  return (
+    <FormScreen
+      title={title}
+      subtitle={compact([!isGrouped && invoices[0]?.number, invoices[0]?.clientName]).join(' · ')}
+      form={form}
+      action={record}
+      submitLabel={`Enregistrer le ${noun}`}
+    >
+      <ConnectionRequired purpose={`enregistrer le ${noun}`} />
+      <TextField
+        control={control}
+        name="amount"
+        kind="money"
+        label={amount}
+        hint={isGrouped ? 'Il règle d’abord les factures cochées les plus anciennes.' : hint}
+      />
+      <ChoiceField control={control} name="method" label="Moyen de paiement" options={METHODS} />
+      <DayField control={control} name="paidOn" label={`Date du ${noun}`} />
+      {isGrouped && (
+        <Field label="Factures réglées" error={formState.errors.invoiceIds?.message}>
+          <Rows>
+            {invoices.map(({ id, number, dueOn, balance }) => (
+              <Row
+                key={id}
+                title={number}
+                detail={`Échéance ${formatNumericDay(dueOn)}`}
+                trailing={<Amount amount={balance} />}
+                checked={watch('invoiceIds').includes(id)}
+                onPress={() => toggle(id)}
+              />
+            ))}
+          </Rows>
+        </Field>
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,36 @@
+import { randomUUID } from 'node:crypto';
+import { calendarDay } from '@vtc/core/calendar/calendar-day';
+import { cents } from '@vtc/core/money/cents';
+import { expect, test } from 'vitest';
+import { typedPayment } from './typed-payment';
+
+const [oldest, middle, latest] = [randomUUID(), randomUUID(), randomUUID()];
+const form = typedPayment(
+  [oldest, middle, latest].map((invoiceId) => ({ invoiceId, amount: cents(55_00) })),
+  calendarDay('2027-03-15'),
+);
+const typed = { invoiceIds: [latest, oldest], paidOn: '2027-03-15', method: 'transfer' };
+const messagesFor = (fields) =>
+  form.safeParse({ ...typed, ...fields }).error?.issues.map(({ message }) => message);
+
+test('a short transfer settles the oldest ticked invoice first, and skips the unticked', () => {
+  expect(form.parse({ ...typed, amount: '70,5' }).allocations).toEqual([
+    { invoiceId: oldest, amount: 55_00 },
+    { invoiceId: latest, amount: 15_50 },
+  ]);
+});
+
+test('an invoice that the money does not reach is left out of the payment', () => {
+  expect(form.parse({ ...typed, amount: '55' }).allocations).toEqual([
+    { invoiceId: oldest, amount: 55_00 },
+  ]);
+});
+
+test('a cent too much and a day too late are refused with their limit', () => {
+  expect(messagesFor({ amount: '110,01' })).toEqual([
+    'Le montant ne peut pas dépasser 110,00\u00a0€.',
+  ]);
+  expect(messagesFor({ amount: '110', paidOn: '2027-03-16' })).toEqual([
+    'La date ne peut pas dépasser aujourd’hui, le 15 mars 2027.',
+  ]);
+});

@@ -1,0 +1,60 @@
+import type { CalendarDay } from '@vtc/core/calendar/calendar-day';
+import { NewPayment } from '@vtc/core/contract/features/payments';
+import { toProblem } from '@vtc/core/contract/problems';
+import { Id } from '@vtc/core/identifiers/id';
+import { type Cents, cents, sumCents } from '@vtc/core/money/cents';
+import { formatMoney } from '@vtc/core/money/format-money';
+import { Price } from '@vtc/core/money/price';
+import type { PaymentMethod } from '@vtc/core/payments/payment';
+import { z } from 'zod';
+import { typedAmount } from '../../forms/typed-values';
+
+export interface TypedPayment {
+  invoiceIds: Id[];
+  amount: string;
+  paidOn: string;
+  method: PaymentMethod;
+}
+
+export type CheckedPayment = Omit<NewPayment, 'id'>;
+
+/** An amount for each invoice. */
+export type Shares = NewPayment['allocations'];
+
+export const totalOf = (shares: Shares): Cents => sumCents(shares, ({ amount }) => amount);
+
+export const amongInvoices = (shares: Shares, invoiceIds: Id[]): Shares =>
+  shares.filter(({ invoiceId }) => invoiceIds.includes(invoiceId));
+
+/** Money that does not cover every debt goes to the oldest first (Code civil, article 1342-10). */
+function allocate(received: Cents, dues: Shares): Shares {
+  let left: number = received;
+  return dues.flatMap((due) => {
+    const amount = cents(Math.min(due.amount, left));
+    left -= amount;
+    return amount > 0 ? { ...due, amount } : [];
+  });
+}
+
+/** The form of a payment or a refund. `dues` is the most that each invoice takes, oldest first. */
+export function typedPayment(
+  dues: Shares,
+  today: CalendarDay,
+): z.ZodType<CheckedPayment, TypedPayment> {
+  const inFuture = toProblem({ code: 'payment_in_future', today }).detail;
+  return z
+    .object({
+      invoiceIds: z.array(Id).min(1, 'Choisissez au moins une facture.'),
+      amount: typedAmount(Price),
+      paidOn: NewPayment.shape.paidOn.refine((day) => day <= today, inFuture),
+      method: NewPayment.shape.method,
+    })
+    .transform(({ invoiceIds, amount, ...entry }, check) => {
+      const chosen = amongInvoices(dues, invoiceIds);
+      if (amount > totalOf(chosen)) {
+        const message = `Le montant ne peut pas dépasser ${formatMoney(totalOf(chosen))}.`;
+        check.addIssue({ code: 'custom', path: ['amount'], message });
+      }
+      return { ...entry, allocations: allocate(amount, chosen) };
+    });
+}

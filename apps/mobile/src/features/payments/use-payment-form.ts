@@ -1,0 +1,69 @@
+import { paymentRoutes } from '@vtc/core/contract/features/payments';
+import type { Id } from '@vtc/core/identifiers/id';
+import type { Invoice } from '@vtc/core/invoices/invoice';
+import { payable, refundable } from '@vtc/core/payments/payment-limits';
+import { xor } from 'es-toolkit';
+import { type ServerAction, useServerAction } from '../../data/use-server-action';
+import { amountAsTyped } from '../../forms/typed-values';
+import { type DraftForm, useDraftForm } from '../../forms/use-draft-form';
+import { goBack } from '../../navigation/navigate';
+import { useToast } from '../../ui/toast';
+import { useToday } from '../profile/use-profile';
+import {
+  amongInvoices,
+  type CheckedPayment,
+  type TypedPayment,
+  totalOf,
+  typedPayment,
+} from './typed-payment';
+
+const KINDS = {
+  payment: { route: paymentRoutes.recordPayment, limitOf: payable, done: 'Paiement enregistré' },
+  refund: {
+    route: paymentRoutes.recordRefund,
+    limitOf: refundable,
+    done: 'Remboursement enregistré',
+  },
+};
+export type EntryKind = keyof typeof KINDS;
+
+interface PaymentForm {
+  form: DraftForm<TypedPayment, CheckedPayment>;
+  record: ServerAction<CheckedPayment>;
+  /** Ticks or unticks an invoice, and proposes the new total. */
+  toggle(invoiceId: Id): void;
+}
+
+export function usePaymentForm(kind: EntryKind, invoices: Invoice[]): PaymentForm {
+  const { route, limitOf, done } = KINDS[kind];
+  const today = useToday();
+  const toast = useToast();
+  const invoiceIds = invoices.map(({ id }) => id);
+  const dues = invoices.map((invoice) => ({ invoiceId: invoice.id, amount: limitOf(invoice) }));
+
+  const form = useDraftForm(`${kind}.${invoiceIds.join()}`, typedPayment(dues, today), {
+    invoiceIds,
+    amount: amountAsTyped(totalOf(dues)),
+    paidOn: today,
+    method: 'transfer',
+  });
+  const record = useServerAction(
+    route,
+    (entry: CheckedPayment, id) => ({ body: { ...entry, id } }),
+    {
+      onDone() {
+        form.draft.forget();
+        toast(done);
+        goBack();
+      },
+    },
+  );
+
+  function toggle(invoiceId: Id): void {
+    const tickedIds = xor(form.getValues('invoiceIds'), [invoiceId]);
+    const options = { shouldValidate: form.formState.isSubmitted };
+    form.setValue('invoiceIds', tickedIds, options);
+    form.setValue('amount', amountAsTyped(totalOf(amongInvoices(dues, tickedIds))), options);
+  }
+  return { form, record, toggle };
+}
