@@ -3,7 +3,7 @@ import { dayAt } from '../calendar/time-zone';
 import type { Refusal } from '../contract/problems';
 import { type Cents, cents } from '../money/cents';
 import type { BookingOrder } from '../orders/order';
-import { BOOKED } from '../orders/order-life';
+import { allows } from '../orders/order-life';
 import type { VatProfile } from '../vat/ride-vat-rate';
 import { sliceOf } from '../vat/vat-breakdown';
 import { lumpSumBill } from './bill';
@@ -11,10 +11,8 @@ import { billOrders, type Deposit } from './bill-orders';
 import type { Bill } from './invoice';
 import { rideWording } from './order-charges';
 
-/** Whether the ride is booked, not yet invoiced, and this driver's to bill. */
-export function takesDeposit({ status, subcontracted }: BookingOrder): boolean {
-  return status === 'handed_accepted' ? subcontracted : [...BOOKED, 'done'].includes(status);
-}
+/** A ride that its driver can close is booked, not yet invoiced, and theirs to bill. */
+export const takesDeposit = (order: BookingOrder): boolean => allows(order, 'complete');
 
 /** Refused once an order's price or rate has changed so that its deposits no longer fit in it. */
 export function leftToBill(

@@ -1,0 +1,24 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { anyCut, anyInvoice } from '../../test/billing-examples';
+import { standingAfterCredit } from '../invoices/standing';
+import { sumByRate } from '../vat/vat-breakdown';
+import { billCredit } from './bill-credit';
+
+test('credits that add up to an invoice give back exactly its net and VAT, never a negative cent', () => {
+  fc.assert(
+    fc.property(anyInvoice, anyCut, (issued, cut) => {
+      const invoice = { ...issued };
+      const parts = cut(invoice.gross).flatMap((gross) => {
+        const credit = billCredit(invoice, gross)._unsafeUnwrap();
+        Object.assign(invoice, standingAfterCredit(invoice, gross));
+        expect(credit.gross).toBe(gross);
+        return credit.vatBreakdown;
+      });
+
+      expect(parts.filter(({ net, vat }) => net < 0 || vat < 0)).toEqual([]);
+      expect(sumByRate(parts)).toEqual(invoice.vatBreakdown);
+      expect(billCredit(invoice, 1).error).toEqual({ code: 'credit_exceeds_invoice', limit: 0 });
+    }),
+  );
+});
