@@ -103,6 +103,24 @@ CREATE TABLE "documents" (
 	CONSTRAINT "documents_owner_id_id_pk" PRIMARY KEY("owner_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "handovers" (
+	"owner_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"side" text NOT NULL,
+	"subcontracted" boolean NOT NULL,
+	"status" text NOT NULL,
+	"partner_id" uuid NOT NULL,
+	"partner_name" text NOT NULL,
+	"order_id" uuid,
+	"ride" jsonb NOT NULL,
+	"price" bigint NOT NULL,
+	"message" text,
+	"sent_at" timestamp with time zone NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	"needs_attention" boolean NOT NULL,
+	CONSTRAINT "handovers_owner_id_id_pk" PRIMARY KEY("owner_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "invoiced_orders" (
 	"owner_id" uuid NOT NULL,
 	"order_id" uuid NOT NULL,
@@ -236,6 +254,13 @@ CREATE TABLE "orders" (
 	CONSTRAINT "orders_ownerId_number_unique" UNIQUE("owner_id","number")
 );
 --> statement-breakpoint
+CREATE TABLE "partnerships" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"inviter_id" uuid NOT NULL,
+	"invitee_id" uuid NOT NULL,
+	"status" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "payments" (
 	"owner_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -340,6 +365,9 @@ ALTER TABLE "clients" ADD CONSTRAINT "clients_owner_id_drivers_id_fk" FOREIGN KE
 ALTER TABLE "pending_verifications" ADD CONSTRAINT "pending_verifications_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pending_verifications" ADD CONSTRAINT "pending_verifications_client_fk" FOREIGN KEY ("owner_id","client_id") REFERENCES "public"."clients"("owner_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "document_duplicates" ADD CONSTRAINT "document_duplicates_owner_id_id_documents_owner_id_id_fk" FOREIGN KEY ("owner_id","id") REFERENCES "public"."documents"("owner_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "handovers" ADD CONSTRAINT "handovers_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "handovers" ADD CONSTRAINT "handovers_partner_id_drivers_id_fk" FOREIGN KEY ("partner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "handovers" ADD CONSTRAINT "handovers_owner_id_order_id_orders_owner_id_id_fk" FOREIGN KEY ("owner_id","order_id") REFERENCES "public"."orders"("owner_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoiced_orders" ADD CONSTRAINT "invoiced_orders_owner_id_invoice_id_invoices_owner_id_id_fk" FOREIGN KEY ("owner_id","invoice_id") REFERENCES "public"."invoices"("owner_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "logos" ADD CONSTRAINT "logos_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -348,6 +376,8 @@ ALTER TABLE "pushes" ADD CONSTRAINT "pushes_owner_id_token_device_tokens_owner_i
 ALTER TABLE "counters" ADD CONSTRAINT "counters_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_owner_id_client_id_clients_owner_id_id_fk" FOREIGN KEY ("owner_id","client_id") REFERENCES "public"."clients"("owner_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "partnerships" ADD CONSTRAINT "partnerships_inviter_id_drivers_id_fk" FOREIGN KEY ("inviter_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "partnerships" ADD CONSTRAINT "partnerships_invitee_id_drivers_id_fk" FOREIGN KEY ("invitee_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "referrals" ADD CONSTRAINT "referrals_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -362,6 +392,10 @@ CREATE INDEX "credit_notes_owner_id_issued_on_index" ON "credit_notes" USING btr
 CREATE INDEX "documents_retain_until_index" ON "documents" USING btree ("retain_until");--> statement-breakpoint
 CREATE INDEX "documents_owner_id_logo_hash_index" ON "documents" USING btree ("owner_id","logo_hash") WHERE logo_hash is not null;--> statement-breakpoint
 CREATE INDEX "documents_pending_index" ON "documents" USING btree ("owner_id") WHERE pdf_hash is null;--> statement-breakpoint
+CREATE INDEX "handovers_owner_id_order_id_index" ON "handovers" USING btree ("owner_id","order_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "handovers_one_live_for_each_order" ON "handovers" USING btree ("owner_id","order_id") WHERE status in ('pending', 'accepted');--> statement-breakpoint
+CREATE INDEX "handovers_partner_id_index" ON "handovers" USING btree ("partner_id");--> statement-breakpoint
+CREATE INDEX "handovers_expires_at_index" ON "handovers" USING btree ("expires_at") WHERE status = 'pending' and side = 'sender';--> statement-breakpoint
 CREATE INDEX "invoiced_orders_invoice_id_index" ON "invoiced_orders" USING btree ("invoice_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_live_invoice_per_order" ON "invoiced_orders" USING btree ("owner_id","order_id") WHERE holds_order;--> statement-breakpoint
 CREATE INDEX "invoices_owner_id_issued_on_index" ON "invoices" USING btree ("owner_id","issued_on");--> statement-breakpoint
@@ -371,6 +405,9 @@ CREATE INDEX "ledger_entries_retain_until_index" ON "ledger_entries" USING btree
 CREATE INDEX "pushes_owner_id_token_index" ON "pushes" USING btree ("owner_id","token");--> statement-breakpoint
 CREATE INDEX "orders_owner_id_client_id_index" ON "orders" USING btree ("owner_id","client_id");--> statement-breakpoint
 CREATE INDEX "orders_owner_id_scheduled_at_index" ON "orders" USING btree ("owner_id","scheduled_at");--> statement-breakpoint
+CREATE INDEX "partnerships_inviter_id_index" ON "partnerships" USING btree ("inviter_id");--> statement-breakpoint
+CREATE INDEX "partnerships_invitee_id_index" ON "partnerships" USING btree ("invitee_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "partnerships_one_for_each_pair" ON "partnerships" USING btree (least("inviter_id", "invitee_id"),greatest("inviter_id", "invitee_id")) WHERE "partnerships"."status" <> 'removed';--> statement-breakpoint
 CREATE INDEX "payments_owner_id_paid_on_index" ON "payments" USING btree ("owner_id","paid_on");--> statement-breakpoint
 CREATE INDEX "payments_allocations_index" ON "payments" USING gin ("allocations" jsonb_path_ops);--> statement-breakpoint
 CREATE INDEX "subscriptions_owner_id_index" ON "subscriptions" USING btree ("owner_id");--> statement-breakpoint

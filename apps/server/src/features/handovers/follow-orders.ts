@@ -1,0 +1,91 @@
+import { type Handover, handoverExpiry, OfferedRide } from '@vtc/core/handovers/handover';
+import { partnerTerms } from '@vtc/core/handovers/partner-terms';
+import { billOrders } from '@vtc/core/invoices/bill-orders';
+import { changeOrder } from '@vtc/core/orders/change-order';
+import type { BookingOrder, OrderFields } from '@vtc/core/orders/order';
+import { BOOKED } from '@vtc/core/orders/order-life';
+import { difference, intersection, isEqual, pickBy, union } from 'es-toolkit';
+import { orderRecords } from '../orders/tables';
+import {
+  type BothSides,
+  type OrderRecords,
+  orderOf,
+  recordsOf,
+  type Side,
+  updateSide,
+} from './both-sides';
+import { settle, tell } from './settle';
+
+export type OrderField = keyof OrderFields;
+
+const PRICE_FIELDS: OrderField[] = ['fare', 'extras', 'priceBasis', 'vatRate'];
+
+function currentOffer(
+  { handover, now }: Side,
+  { order, profile }: OrderRecords,
+): Pick<Handover, 'ride' | 'price' | 'expiresAt'> {
+  const isMoved = order.scheduledAt !== handover.ride.scheduledAt;
+  return {
+    ride: OfferedRide.parse(order),
+    price: handover.subcontracted ? handover.price : billOrders([order], profile).gross,
+    expiresAt: isMoved ? handoverExpiry(now, order.scheduledAt) : handover.expiresAt,
+  };
+}
+
+/** Only what the sender changed is carried over, so the partner's own edits survive. */
+function changedCopy(
+  { handover }: Side,
+  copy: BookingOrder,
+  records: OrderRecords,
+  fields: OrderField[],
+): BookingOrder {
+  const isRepriced = !handover.subcontracted && intersection(fields, PRICE_FIELDS).length > 0;
+  const carried = isRepriced ? union(fields, PRICE_FIELDS) : difference(fields, PRICE_FIELDS);
+  const changes = pickBy(partnerTerms(handover, records), (_, field) => carried.includes(field));
+  return changeOrder(copy, changes).unwrapOr(copy);
+}
+
+async function passOnChanges(
+  { sender, partner }: BothSides,
+  copy: BookingOrder | null,
+  fields: OrderField[],
+): Promise<void> {
+  const { ride, price } = sender.handover;
+  const records = await recordsOf(sender);
+  const offer = currentOffer(sender, records);
+  const changed = copy && changedCopy(partner, copy, records, fields);
+  if (isEqual([offer.ride, offer.price, changed], [ride, price, copy])) return;
+
+  if (changed) await orderRecords.update(partner, changed.id, changed);
+  await updateSide(sender, offer);
+  await tell(partner, await updateSide(partner, { ...offer, needsAttention: copy !== null }));
+}
+
+/** A ride that the partner has already driven stays theirs to bill, and so is not the sender's again. */
+async function passOnCancellation(
+  sides: BothSides,
+  order: BookingOrder,
+  copy: BookingOrder | null,
+): Promise<void> {
+  await settle(sides, 'cancelled');
+  if (copy && !BOOKED.includes(copy.status)) return;
+  if (copy) await orderRecords.update(sides.partner, copy.id, { status: 'cancelled' });
+  await orderRecords.update(sides.sender, order.id, { handover: null });
+}
+
+/** A cancelled order whose fee has been billed has the status `invoiced`. */
+function isCalledOff({ status, cancellationFee }: BookingOrder): boolean {
+  return status === 'cancelled' || cancellationFee !== null;
+}
+
+/** Brings a handover in line with its two orders as they now stand, so it is safe to run twice. */
+export async function followOrders(sides: BothSides, senderFields: OrderField[]): Promise<void> {
+  const { status } = sides.sender.handover;
+  if (status !== 'pending' && status !== 'accepted') return;
+  const order = await orderOf(sides.sender);
+  const copy = status === 'accepted' ? await orderOf(sides.partner) : null;
+
+  if (isCalledOff(order)) await passOnCancellation(sides, order, copy);
+  else if (copy && isCalledOff(copy)) await settle(sides, 'returned');
+  else await passOnChanges(sides, copy, senderFields);
+}
