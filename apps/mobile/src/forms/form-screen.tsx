@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { type FieldValues, FormProvider } from 'react-hook-form';
+import { type FieldValues, FormProvider, useFormState } from 'react-hook-form';
 import type { Action } from '../data/use-action';
 import { Button } from '../ui/button';
 import { ProblemNotice } from '../ui/notice';
@@ -26,9 +26,13 @@ export function FormScreen<Typed extends FieldValues, Checked>({
   children,
   ...screen
 }: FormScreenProps<Typed, Checked>): ReactNode {
+  // On a long form, the field at fault may be out of sight.
+  const faults = Object.keys(useFormState({ control: form.control }).errors).length;
+  const problem =
+    faults > 0 ? { detail: 'Corrigez les champs signalés pour continuer.' } : action.problem;
   const footer = (
     <>
-      <ProblemNotice problem={action.problem} />
+      <ProblemNotice problem={problem} />
       <Button
         label={submitLabel}
         isPending={action.isPending}

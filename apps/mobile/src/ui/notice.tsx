@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from './icon';
 import { Stack } from './layout';
 import { Text } from './text';
-import { useColors } from './theme';
+import { PaletteContext, useSchemePalette } from './theme';
 import { radius, space, type Tone } from './tokens';
 import { Touchable } from './touchable';
 
@@ -28,22 +28,26 @@ interface NoticeProps {
 }
 
 export function Notice({ tone = 'accent', children, action }: NoticeProps): ReactNode {
+  // It has a background of its own, so it keeps its colours on the sign too.
+  const colors = useSchemePalette();
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
-      style={[styles.notice, { backgroundColor: useColors()[`${tone}Soft`] }]}
+      style={[styles.notice, { backgroundColor: colors[`${tone}Soft`] }]}
     >
-      <Icon glyph={ICONS[tone]} color={tone} />
-      <Stack gap="none" align="flex-start" grow>
-        <Text variant="caption">{children}</Text>
-        {action && (
-          <Touchable onPress={action.onPress} style={styles.action}>
-            <Text variant="label" color={tone} style={styles.underlined}>
-              {action.label}
-            </Text>
-          </Touchable>
-        )}
-      </Stack>
+      <PaletteContext value={colors}>
+        <Icon glyph={ICONS[tone]} color={tone} />
+        <Stack gap="none" align="flex-start" grow>
+          <Text variant="caption">{children}</Text>
+          {action && (
+            <Touchable onPress={action.onPress} style={styles.action}>
+              <Text variant="label" color={tone} style={styles.underlined}>
+                {action.label}
+              </Text>
+            </Touchable>
+          )}
+        </Stack>
+      </PaletteContext>
     </View>
   );
 }

@@ -1,6 +1,34 @@
 import type { ReactNode } from 'react';
+import { navigate } from '../../navigation/navigate';
+import { Rows } from '../../ui/card';
+import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
+import { LegalLinks } from '../premium/legal-links';
+import { usePremium } from '../premium/use-premium';
+import { useProfile } from '../profile/use-profile';
+import { SignOutButton } from './sign-out-button';
 
 export function SettingsScreen(): ReactNode {
-  return <Screen title="Settings">{null}</Screen>;
+  const { isPremium } = usePremium();
+  return (
+    <Screen title="Réglages" subtitle={useProfile().email}>
+      <Rows>
+        <Row title="Profil" onPress={() => navigate('Profile')} />
+        <Row title="Conditions de transport" onPress={() => navigate('CarriageTerms')} />
+        <Row title="Facturation électronique" onPress={() => navigate('Platform')} />
+        <Row
+          title="Abonnement"
+          detail={isPremium ? 'Premium' : 'Offre gratuite'}
+          onPress={() => navigate('Subscription')}
+        />
+        <Row
+          title="Parrainage"
+          detail="Votre code et vos mois gagnés"
+          onPress={() => navigate('Referral')}
+        />
+      </Rows>
+      <SignOutButton />
+      <LegalLinks />
+    </Screen>
+  );
 }
