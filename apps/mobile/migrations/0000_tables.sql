@@ -85,6 +85,17 @@ CREATE TABLE `payments` (
 --> statement-breakpoint
 CREATE INDEX `payments_by_day` ON `payments` (`paid_on`,`sequence`,`amount`);--> statement-breakpoint
 CREATE INDEX `payments_by_reversed` ON `payments` (`reversed_id`);--> statement-breakpoint
+CREATE TABLE `transmissions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`invoice_id` text GENERATED ALWAYS AS (record ->> '$.invoiceId') STORED,
+	`status` text GENERATED ALWAYS AS (record ->> '$.status') STORED NOT NULL,
+	`last_day` text GENERATED ALWAYS AS (record ->> '$.to') STORED NOT NULL,
+	`record` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `transmissions_by_invoice` ON `transmissions` (`invoice_id`);--> statement-breakpoint
+CREATE INDEX `transmissions_by_status` ON `transmissions` (`status`,`last_day`);--> statement-breakpoint
+CREATE INDEX `transmissions_by_day` ON `transmissions` (`last_day`);--> statement-breakpoint
 CREATE TABLE `profiles` (
 	`id` text PRIMARY KEY NOT NULL,
 	`record` text NOT NULL

@@ -1,6 +1,10 @@
+import { calendarDay } from '../calendar/calendar-day';
 import type { VatReturns } from '../platform/connection';
 import type { ReportKind } from '../platform/transmission';
 import type { Dated } from './dated';
+
+/** For small firms and micro-businesses. Loi de finances pour 2024, article 91. */
+export const E_INVOICING_STARTS_ON = calendarDay('2027-09-01');
 
 export type Frequency = 'tenDays' | 'month' | 'twoMonths';
 
@@ -9,7 +13,7 @@ export const REPORTING_FREQUENCIES: Dated<
   Record<VatReturns | 'vatExempt', Record<ReportKind, Frequency>>
 > = [
   {
-    since: '2027-09-01',
+    since: E_INVOICING_STARTS_ON,
     vatExempt: { salesReport: 'twoMonths', paymentsReport: 'twoMonths' },
     quarterly: { salesReport: 'month', paymentsReport: 'month' },
     monthly: { salesReport: 'tenDays', paymentsReport: 'month' },

@@ -8,10 +8,13 @@ export const VatReturns = z.enum(
 );
 export type VatReturns = z.infer<typeof VatReturns>;
 
+const Connection = z.object({ connectedAt: Instant, vatReturns: VatReturns });
+export type Connection = z.infer<typeof Connection>;
+
 export const PlatformAccess = z.object({
   /** Null where the operator has set up no platform. */
   platformName: z.string().nullable(),
   /** Null unless the driver has opted in. */
-  connection: z.object({ connectedAt: Instant, vatReturns: VatReturns }).nullable(),
+  connection: Connection.nullable(),
 });
 export type PlatformAccess = z.infer<typeof PlatformAccess>;

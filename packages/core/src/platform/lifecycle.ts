@@ -1,5 +1,5 @@
 import type { Instant } from '../calendar/instant';
-import type { Transmission, TransmissionStatus } from './transmission';
+import { DELIVERED_STATUSES, type Transmission, type TransmissionStatus } from './transmission';
 
 /** What the buyer, or the buyer's platform, says of an invoice or a credit note. */
 export interface LifecycleEvent {
@@ -38,8 +38,6 @@ const REASONS = new Map([
   ['TX_TVA_ERR', 'Taux de TVA erroné'],
 ]);
 
-const OPEN_STATUSES: TransmissionStatus[] = ['deposited', 'received', 'approved', 'disputed'];
-
 function reasonOf({ reasonCode, comment }: LifecycleEvent): string | null {
   const parts = new Set([reasonCode && REASONS.get(reasonCode), comment]);
   return [...parts].filter(Boolean).join(' – ') || null;
@@ -47,7 +45,7 @@ function reasonOf({ reasonCode, comment }: LifecycleEvent): string | null {
 
 function applyEvent(standing: Standing, event: LifecycleEvent): Standing {
   const status = STATUSES[event.code];
-  if (!status || !OPEN_STATUSES.includes(standing.status)) return standing;
+  if (!status || !DELIVERED_STATUSES.includes(standing.status)) return standing;
   // Two platforms relay the events, so a receipt may come after the buyer's answer.
   if (status === 'received' && standing.status !== 'deposited') return standing;
   return { status, reason: reasonOf(event) };

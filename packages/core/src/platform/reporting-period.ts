@@ -5,7 +5,7 @@ import { type VatRegime, vatRegimeOn } from '../vat/vat-regime';
 import type { VatReturns } from './connection';
 import type { ReportKind } from './transmission';
 
-export interface Taxpayer {
+interface Taxpayer {
   vatRegimes: readonly VatRegime[];
   vatReturns: VatReturns;
 }
@@ -25,6 +25,14 @@ const PERIODS: Record<Frequency, (day: CalendarDay) => DayRange> = {
   },
 };
 
+export function reportingFrequencies(
+  { vatRegimes, vatReturns }: Taxpayer,
+  day: CalendarDay,
+): Record<ReportKind, Frequency> {
+  const regime = vatRegimeOn(vatRegimes, day).vatRate === 0 ? 'vatExempt' : vatReturns;
+  return inForceOn(REPORTING_FREQUENCIES, day)[regime];
+}
+
 /**
  * The period whose report takes an entry of that day. Periods already `opened` keep their bounds
  * when the regime changes and new ones fit around them, so no day is ever in two reports.
@@ -32,11 +40,10 @@ const PERIODS: Record<Frequency, (day: CalendarDay) => DayRange> = {
 export function reportingPeriod(
   kind: ReportKind,
   day: CalendarDay,
-  { vatRegimes, vatReturns }: Taxpayer,
+  taxpayer: Taxpayer,
   opened: readonly DayRange[],
 ): DayRange {
-  const regime = vatRegimeOn(vatRegimes, day).vatRate === 0 ? 'vatExempt' : vatReturns;
-  let { from, to } = PERIODS[inForceOn(REPORTING_FREQUENCIES, day)[regime][kind]](day);
+  let { from, to } = PERIODS[reportingFrequencies(taxpayer, day)[kind]](day);
   for (const other of opened) {
     if (other.from <= day && day <= other.to) return { from: other.from, to: other.to };
     if (from <= other.to && other.to < day) from = shiftDay(other.to, { days: 1 });

@@ -50,10 +50,16 @@ export const Transmission = z.object({
 });
 export type Transmission = z.infer<typeof Transmission>;
 
+export const DELIVERED_STATUSES: TransmissionStatus[] = [
+  'deposited',
+  'received',
+  'approved',
+  'disputed',
+];
 export const FAILED_STATUSES: TransmissionStatus[] = ['unlisted', 'refused', 'rejected'];
 export const ATTENTION_STATUSES: TransmissionStatus[] = [...FAILED_STATUSES, 'disputed', 'delayed'];
 
 /** A buyer's refusal is final: the invoice is credited, and another is issued. */
 export function canRetry({ status }: Transmission): boolean {
-  return status === 'delayed' || status === 'unlisted' || status === 'rejected';
+  return status === 'unlisted' || status === 'rejected';
 }

@@ -1,3 +1,4 @@
 import type { LocalData } from '../../sync/command';
+import { transmissionCollection } from './tables';
 
-export const platformData: LocalData = { collections: [], commands: [] };
+export const platformData: LocalData = { collections: [transmissionCollection], commands: [] };

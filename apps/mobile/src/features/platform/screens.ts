@@ -1,3 +1,6 @@
-import { PlatformScreen } from './platform-screen';
+import { PastTransmissionsScreen, PlatformScreen } from './platform-screen';
 
-export const platformScreens = { Platform: PlatformScreen };
+export const platformScreens = {
+  Platform: PlatformScreen,
+  PastTransmissions: PastTransmissionsScreen,
+};

@@ -27,7 +27,7 @@ export const platformRoutes = {
   retryTransmission: {
     method: 'POST',
     path: '/v1/transmissions/:id/retry',
-    summary: 'Try again after an outage, a rejection, or a buyer missing from the directory.',
+    summary: 'Try again after a rejection, or for a buyer who was missing from the directory.',
     answer: Transmission,
   },
 } as const satisfies Routes;

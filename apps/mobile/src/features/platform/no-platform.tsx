@@ -1,0 +1,39 @@
+import { Building2, Landmark, Users } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { Rows } from '../../ui/card';
+import { Notice } from '../../ui/notice';
+import { Row } from '../../ui/row';
+import { Screen } from '../../ui/screen';
+import { Section } from '../../ui/section';
+import { DutySign } from './duty-sign';
+import { SCREEN_TITLE } from './wording';
+
+export function NoPlatform(): ReactNode {
+  return (
+    <Screen title={SCREEN_TITLE}>
+      <DutySign />
+      <Notice tone="warning">
+        L’application n’est reliée à aucune plateforme agréée : elle ne transmet rien à votre place.
+      </Notice>
+      <Section title="Ce que vous devez faire">
+        <Rows>
+          <Row
+            icon={Landmark}
+            title="Choisissez une plateforme"
+            detail="La liste est sur impots.gouv.fr. Elle recevra aussi les factures de vos fournisseurs."
+          />
+          <Row
+            icon={Building2}
+            title="Déposez-y vos factures aux entreprises"
+            detail="Vos PDF sont déjà au format Factur-X. Signalez-y ensuite chaque encaissement. Pour un client public, passez par Chorus Pro."
+          />
+          <Row
+            icon={Users}
+            title="Déclarez-y vos autres ventes"
+            detail="Celles aux particuliers et aux entreprises étrangères, avec leurs encaissements."
+          />
+        </Rows>
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,56 @@
+import { groupBy, sortBy } from 'es-toolkit';
+import { type CalendarDay, calendarDay } from '../calendar/calendar-day';
+import type { BillingSnapshot } from '../documents/billing-snapshot';
+import type { Id } from '../identifiers/id';
+import type { Cents } from '../money/cents';
+import { sumTotals, type TotalsAtRate } from '../money/totals';
+import type { Allocation, Payment } from '../payments/payment';
+import { negated, sumByRate } from '../vat/vat-breakdown';
+
+/** A sale or a payment as the tax office counts it. Credits and refunds are below zero. */
+export interface ReportedEntry {
+  /** The document that is issued, or the invoice that is paid. */
+  documentId: Id;
+  day: CalendarDay;
+  vatBreakdown: TotalsAtRate[];
+  /** Businesses are reported invoice by invoice. Consumers are only totalled, and never named. */
+  isItemised: boolean;
+}
+
+export interface DayTotal extends Pick<ReportedEntry, 'day' | 'vatBreakdown'> {
+  count: number;
+}
+
+function entryFor(
+  { id, buyer }: BillingSnapshot,
+  day: CalendarDay,
+  vatBreakdown: TotalsAtRate[],
+): ReportedEntry {
+  return { documentId: id, day, vatBreakdown, isItemised: buyer.category !== 'consumer' };
+}
+
+export function saleEntry(document: BillingSnapshot): ReportedEntry {
+  const { issuedOn, credited, vatBreakdown } = document;
+  return entryFor(document, issuedOn, credited ? vatBreakdown.map(negated) : vatBreakdown);
+}
+
+export function paymentEntry(
+  invoice: BillingSnapshot,
+  { paidOn }: Payment,
+  { vatBreakdown }: Allocation,
+): ReportedEntry {
+  return entryFor(invoice, paidOn, vatBreakdown);
+}
+
+export const grossOf = ({ vatBreakdown }: ReportedEntry): Cents => sumTotals(vatBreakdown).gross;
+
+/** Oldest first. A day whose entries cancel out stays, at zero, so that a correction says so. */
+export function totalsByDay(entries: readonly ReportedEntry[]): DayTotal[] {
+  return Object.entries(groupBy(sortBy(entries, ['day']), ({ day }) => day)).map(
+    ([day, ofDay]) => ({
+      day: calendarDay(day),
+      count: ofDay.length,
+      vatBreakdown: sumByRate(ofDay.flatMap(({ vatBreakdown }) => vatBreakdown)),
+    }),
+  );
+}
