@@ -1,5 +1,5 @@
 import { sortBy } from 'es-toolkit';
-import { addMinutes, type Instant } from '../calendar/instant';
+import { addMinutes, type Instant, instant } from '../calendar/instant';
 import type { BookingOrder, OrderFields, OrderStatus } from './order';
 import { BOOKED } from './order-life';
 
@@ -12,6 +12,7 @@ const METERS_PER_MINUTE = 1000;
 /** A driver may wait at a station or an airport for the hour before a pickup (L. 3120-2). */
 const APPROACH_MINUTES = 60;
 const OVERRUN_MINUTES = 120;
+const QUARTER_MS = 15 * 60_000;
 
 export type RideSlot = Pick<OrderFields, 'scheduledAt' | 'durationMinutes' | 'distanceMeters'>;
 
@@ -23,16 +24,13 @@ export function expectedEnd({ scheduledAt, durationMinutes, distanceMeters }: Ri
   return addMinutes(scheduledAt, durationMinutes ?? estimate);
 }
 
-const toDrive = (orders: readonly BookingOrder[]): BookingOrder[] =>
-  sortBy(
-    orders.filter(({ status }) => TO_DRIVE.includes(status)),
-    ['scheduledAt'],
-  );
+export function clashes(one: RideSlot, other: RideSlot): boolean {
+  return other.scheduledAt < expectedEnd(one) && one.scheduledAt < expectedEnd(other);
+}
 
-export function clashesWith(slot: RideSlot, others: readonly BookingOrder[]): BookingOrder[] {
-  return toDrive(others).filter(
-    (other) => other.scheduledAt < expectedEnd(slot) && slot.scheduledAt < expectedEnd(other),
-  );
+/** Where the editor's clock starts: on a quarter, at least an hour after `moment`. */
+export function likelyPickupTime(moment: Instant): Instant {
+  return addMinutes(instant(Math.ceil(Date.parse(moment) / QUARTER_MS) * QUARTER_MS), 60);
 }
 
 /** The ride whose proof an officer would ask for now. */
@@ -40,7 +38,10 @@ export function currentRide(
   orders: readonly BookingOrder[],
   now: Instant,
 ): BookingOrder | undefined {
-  const rides = toDrive(orders);
+  const rides = sortBy(
+    orders.filter(({ status }) => TO_DRIVE.includes(status)),
+    ['scheduledAt'],
+  );
   const next = rides.find(({ scheduledAt }) => scheduledAt > now);
   const runningAt = (moment: Instant): BookingOrder | undefined =>
     rides.findLast((ride) => ride.scheduledAt <= now && expectedEnd(ride) > moment);

@@ -76,8 +76,9 @@ const TRANSITIONS: { [Type in OrderEvent['type']]: Transition<OrderEvent & { typ
     }),
   },
   acceptHandover: { from: ['handed_pending'], to: () => ({ status: 'handed_accepted' }) },
+  // A partner who cancels after accepting gives the ride back.
   refuseHandover: {
-    from: ['handed_pending'],
+    from: ['handed_pending', 'handed_accepted'],
     to: () => ({ status: 'handed_refused', handover: null }),
   },
   withdrawHandover: {

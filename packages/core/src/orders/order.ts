@@ -7,6 +7,7 @@ import { Phone } from '../identifiers/phone';
 import { Price, PriceBasis } from '../money/price';
 import { line, orNull, paragraphs } from '../text/text-fields';
 import { VatRate } from '../vat/vat-rate';
+import { formatDistance } from './distance';
 
 export const OrderStatus = z.enum([
   'draft',
@@ -30,11 +31,28 @@ export type Coordinates = z.infer<typeof Coordinates>;
 /** Priced on the order's basis, and at the ride's rate unless it has its own. */
 export const Extra = z.object({
   label: line(LIMITS.name, 'Nommez ce supplément.'),
-  quantity: z.number().positive().max(10_000).multipleOf(0.01),
+  quantity: z
+    .number()
+    .positive('La quantité doit être supérieure à zéro.')
+    .max(10_000, 'Cette quantité est trop grande.')
+    .multipleOf(0.01),
   unitPrice: Price,
   vatRate: VatRate.nullish(),
 });
 export type Extra = z.infer<typeof Extra>;
+
+export const Duration = z
+  .int()
+  .positive()
+  .max(
+    LIMITS.durationMinutes,
+    `Une course dure ${LIMITS.durationMinutes / 60 / 24} jours au plus.`,
+  );
+
+export const Distance = z
+  .int()
+  .nonnegative()
+  .max(LIMITS.distanceMeters, `Une course fait ${formatDistance(LIMITS.distanceMeters)} au plus.`);
 
 export const OrderFields = z.object({
   clientId: Id,
@@ -45,12 +63,12 @@ export const OrderFields = z.object({
   dropoff: orNull(line(LIMITS.address)),
   dropoffCoordinates: orNull(Coordinates),
   scheduledAt: Instant,
-  durationMinutes: orNull(z.int().positive().max(LIMITS.durationMinutes)),
+  durationMinutes: orNull(Duration),
   passengers: z
     .int('Indiquez le nombre de passagers.')
     .min(1, 'Il faut au moins un passager.')
     .max(LIMITS.passengers, `${LIMITS.passengers} passagers au plus.`),
-  distanceMeters: orNull(z.int().nonnegative().max(LIMITS.distanceMeters)),
+  distanceMeters: orNull(Distance),
   fare: Price,
   priceBasis: PriceBasis,
   vatRate: orNull(VatRate),

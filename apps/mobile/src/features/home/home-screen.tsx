@@ -1,6 +1,74 @@
+import CarFront from 'lucide-react-native/icons/car-front';
 import type { ReactNode } from 'react';
+import { openTab } from '../../navigation/navigate';
+import { Button } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { Loaded } from '../../ui/loaded';
 import { Screen } from '../../ui/screen';
+import { Dashboard } from '../dashboard/dashboard';
+import { NewOrderButton } from '../orders/new-order-button';
+import { VtcRegistrationNotice } from '../orders/vtc-registration-notice';
+import { SyncIndicator } from '../sync/sync-indicator';
+import { CurrentRideSign } from './current-ride-sign';
+import { Timeline } from './timeline';
+import { type Agenda, useAgenda } from './use-agenda';
+
+function Rides({ hasOrders, current, today, later, toInvoice }: Agenda): ReactNode {
+  if (!hasOrders) {
+    return (
+      <EmptyState
+        icon={CarFront}
+        title="Créez votre premier bon de commande"
+        hint="Son justificatif s’ouvrira ici d’un geste, même sans réseau."
+      >
+        <NewOrderButton />
+      </EmptyState>
+    );
+  }
+  return (
+    <>
+      <VtcRegistrationNotice />
+      {current && <CurrentRideSign ride={current} />}
+      <Timeline title="Aujourd’hui" rides={today} offersRoute />
+      <Timeline
+        title="À venir"
+        rides={later}
+        showsDay
+        offersRoute
+        aside={
+          <Button
+            variant="link"
+            label="Tout le planning"
+            onPress={() => openTab('Orders', { filter: 'upcoming' })}
+          />
+        }
+      />
+      <Timeline
+        title="À facturer"
+        rides={toInvoice.latest}
+        showsDay
+        aside={
+          <Button
+            variant="link"
+            label={`Tout voir (${toInvoice.count})`}
+            onPress={() => openTab('Orders', { filter: 'toInvoice' })}
+          />
+        }
+      />
+    </>
+  );
+}
 
 export function HomeScreen(): ReactNode {
-  return <Screen title="Home">{null}</Screen>;
+  const agenda = useAgenda();
+  return (
+    <Screen
+      title="Accueil"
+      actions={<SyncIndicator />}
+      footer={agenda.data?.hasOrders && <NewOrderButton />}
+    >
+      <Loaded query={agenda}>{(loaded) => <Rides {...loaded} />}</Loaded>
+      <Dashboard />
+    </Screen>
+  );
 }

@@ -1,4 +1,13 @@
 import type { LocalData } from '../../sync/command';
+import {
+  advanceOrderCommand,
+  changeOrderCommand,
+  createOrderCommand,
+  deleteDraftCommand,
+} from './commands';
 import { orderCollection } from './tables';
 
-export const orderData: LocalData = { collections: [orderCollection], commands: [] };
+export const orderData: LocalData = {
+  collections: [orderCollection],
+  commands: [createOrderCommand, changeOrderCommand, advanceOrderCommand, deleteDraftCommand],
+};

@@ -1,6 +1,49 @@
+import { isEditable } from '@vtc/core/orders/change-order';
+import { orderReference } from '@vtc/core/orders/order-reference';
 import type { ReactNode } from 'react';
+import { navigate } from '../../navigation/navigate';
+import { Badge } from '../../ui/badge';
+import { Button } from '../../ui/button';
+import { Loaded } from '../../ui/loaded';
 import { Screen } from '../../ui/screen';
+import { Sign } from '../../ui/sign';
+import { OrderInvoices } from '../invoices/order-invoices';
+import { NextStep } from './next-step';
+import { orderBadge } from './order-badge';
+import { OrderFacts } from './order-facts';
+import { OrderMenu } from './order-menu';
+import { OrderPrice } from './order-price';
+import { PassengerMenu } from './passenger-menu';
+import { RemoveOrder } from './remove-order';
+import { RideSummary } from './ride-summary';
+import { RideTiles } from './ride-tiles';
+import { useRide } from './rides';
 
-export function OrderScreen(_: { orderId: string }): ReactNode {
-  return <Screen title="Order">{null}</Screen>;
+export function OrderScreen({ orderId }: { orderId: string }): ReactNode {
+  const edit = (
+    <Button label="Modifier" variant="link" onPress={() => navigate('OrderEditor', { orderId })} />
+  );
+  return (
+    <Loaded query={useRide(orderId)} screenTitle="Course">
+      {(ride) => (
+        <Screen
+          title="Course"
+          subtitle={`Bon de commande ${orderReference(ride.order)}`}
+          actions={isEditable(ride.order) && edit}
+          footer={<NextStep order={ride.order} />}
+        >
+          <Sign>
+            <RideSummary ride={ride} aside={<Badge {...orderBadge(ride.order)} />} />
+            <RideTiles ride={ride} />
+          </Sign>
+          <OrderPrice order={ride.order} />
+          <OrderInvoices order={ride.order} />
+          <PassengerMenu ride={ride} />
+          <OrderFacts order={ride.order} />
+          <OrderMenu order={ride.order} />
+          <RemoveOrder order={ride.order} />
+        </Screen>
+      )}
+    </Loaded>
+  );
 }

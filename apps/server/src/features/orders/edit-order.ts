@@ -4,6 +4,7 @@ import type { BookingOrder } from '@vtc/core/orders/order';
 import { err, ok } from 'neverthrow';
 import type { DriverWrite } from '../../database/driver-scope';
 import type { Outcome } from '../../database/write-path';
+import { relayOrderChange } from '../handovers/relay-order-change';
 import { clientToBook } from './client-to-book';
 import { getOrder } from './get-order';
 import { orderRecords } from './tables';
@@ -13,10 +14,13 @@ export async function editOrder(
   id: Id,
   changes: OrderChanges,
 ): Outcome<BookingOrder> {
-  const changed = (await getOrder(write, id)).andThen((order) => changeOrder(order, changes));
+  const order = await getOrder(write, id);
+  if (order.isErr()) return order;
+  const changed = changeOrder(order.value, changes);
   if (changed.isErr()) return changed;
   if (changes.clientId && !(await clientToBook(write, changes.clientId))) {
     return err({ code: 'client_not_found' });
   }
+  await relayOrderChange(write, order.value, changed.value);
   return ok(await orderRecords.update(write, id, changed.value));
 }

@@ -1,0 +1,84 @@
+import type { Instant } from '@vtc/core/calendar/instant';
+import { likelyPickupTime } from '@vtc/core/orders/agenda';
+import type { OrderFields } from '@vtc/core/orders/order';
+import type { ReactNode } from 'react';
+import { useNow } from '../../../data/use-now';
+import { useSave } from '../../../data/use-save';
+import { FormScreen } from '../../../forms/form-screen';
+import { useDraftForm } from '../../../forms/use-draft-form';
+import { replaceScreen } from '../../../navigation/navigate';
+import { usePorts } from '../../../session/contexts';
+import { Button } from '../../../ui/button';
+import { Notice } from '../../../ui/notice';
+import { useProfile } from '../../profile/use-profile';
+import { createOrderCommand } from '../commands';
+import { ClashNotice } from './clash-notice';
+import { asTyped, type OrderForm, orderFormSchema } from './order-form';
+import { RideFields } from './ride-fields';
+import { useTypedRide } from './use-typed-ride';
+
+function PastTimeNotice({ form }: { form: OrderForm }): ReactNode {
+  if (useTypedRide(form).scheduledAt > useNow()) return null;
+  return (
+    <Notice tone="warning">
+      Cette heure est passée : la course sera enregistrée comme terminée, sans justificatif.
+    </Notice>
+  );
+}
+
+interface NewOrderEditorProps {
+  title: string;
+  /** Tells apart the unsaved typing of editors that were opened from different places. */
+  origin: string;
+  fields: Partial<OrderFields>;
+  notBefore?: Instant;
+}
+
+export function NewOrderEditor({
+  title,
+  origin,
+  fields,
+  notBefore,
+}: NewOrderEditorProps): ReactNode {
+  const { clock, newId } = usePorts();
+  const { priceBasis, timeZone } = useProfile();
+  const now = clock.now();
+  const scheduledAt = likelyPickupTime(notBefore && notBefore > now ? notBefore : now);
+  const form = useDraftForm(
+    `newOrder.${origin}`,
+    orderFormSchema(timeZone),
+    asTyped({ priceBasis, ...fields, scheduledAt }, timeZone),
+  );
+
+  const book = useSave(
+    async (save, order: OrderFields & { draft?: true }) => {
+      const body = { ...order, id: newId(), bookedAt: clock.now() };
+      return (await save(createOrderCommand, { body })).map(() => body.id);
+    },
+    {
+      onDone(orderId) {
+        form.draft.forget();
+        replaceScreen('Order', { orderId });
+      },
+    },
+  );
+
+  return (
+    <FormScreen title={title} form={form} action={book}>
+      <RideFields
+        form={form}
+        timeNotices={
+          <>
+            <PastTimeNotice form={form} />
+            <ClashNotice form={form} />
+          </>
+        }
+      />
+      <Button
+        label="Garder en brouillon"
+        variant="secondary"
+        onPress={form.handleSubmit((order) => book.run({ ...order, draft: true }))}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,96 @@
+import { Price } from '@vtc/core/money/price';
+import { formatDuration } from '@vtc/core/orders/duration';
+import type { BookingOrder, Extra } from '@vtc/core/orders/order';
+import { waitingExtra } from '@vtc/core/orders/suggested-fare';
+import { priceTotals } from '@vtc/core/vat/price-totals';
+import { rideVatRate } from '@vtc/core/vat/ride-vat-rate';
+import { type ReactNode, useState } from 'react';
+import { z } from 'zod';
+import { useSave } from '../../data/use-save';
+import { TextField } from '../../forms/text-field';
+import { typedAmount } from '../../forms/typed-values';
+import { useCheckedForm } from '../../forms/use-draft-form';
+import { Amount } from '../../ui/amount';
+import { Button } from '../../ui/button';
+import { Rows } from '../../ui/card';
+import { Chip } from '../../ui/choice';
+import { Inline } from '../../ui/layout';
+import { ProblemNotice } from '../../ui/notice';
+import { Row } from '../../ui/row';
+import { Sheet } from '../../ui/sheet';
+import { useProfile } from '../profile/use-profile';
+import { priceUnit } from './price-unit';
+import { saveChanges } from './save-changes';
+
+const WAITING = 'Attente';
+const LABELS = [WAITING, 'Péage', 'Parking'];
+const WAITING_MINUTES = [10, 15, 30, 45, 60];
+const AmountForm = z.object({ unitPrice: typedAmount(Price) });
+
+interface ExtraSheetProps {
+  order: BookingOrder;
+  label: string;
+  onClose(): void;
+}
+
+function ExtraSheet({ order, label, onClose }: ExtraSheetProps): ReactNode {
+  const profile = useProfile();
+  const { control, handleSubmit } = useCheckedForm(AmountForm, { unitPrice: '' });
+  const add = useSave(
+    (save, extra: Extra) => saveChanges(save, order, { extras: [...order.extras, extra] }),
+    { onDone: onClose },
+  );
+  const vatRate = rideVatRate(order, profile);
+  // The profile's rate may be HT and this order TTC, or the reverse.
+  const waitingRate =
+    profile.waitingRate &&
+    priceTotals(profile.waitingRate, profile.priceBasis, vatRate)[order.priceBasis];
+  const waits =
+    label === WAITING && waitingRate
+      ? WAITING_MINUTES.map((minutes) => ({ minutes, extra: waitingExtra(minutes, waitingRate) }))
+      : [];
+
+  return (
+    <Sheet title={label} onClose={onClose}>
+      {waits.length > 0 && (
+        <Rows>
+          {waits.map(({ minutes, extra }) => (
+            <Row
+              key={minutes}
+              title={formatDuration(minutes)}
+              trailing={<Amount amount={extra.unitPrice} />}
+              onPress={() => add.run(extra)}
+            />
+          ))}
+        </Rows>
+      )}
+      <TextField
+        control={control}
+        name="unitPrice"
+        kind="money"
+        label={waits.length > 0 ? 'Autre montant' : 'Montant'}
+        unit={priceUnit(order.priceBasis, vatRate)}
+        autoFocus={waits.length === 0}
+      />
+      <ProblemNotice problem={add.problem} />
+      <Button
+        label="Ajouter"
+        isPending={add.isPending}
+        onPress={handleSubmit(({ unitPrice }) => add.run({ label, quantity: 1, unitPrice }))}
+      />
+    </Sheet>
+  );
+}
+
+/** What most often adds to a fare at the end of a ride. */
+export function QuickExtras({ order }: { order: BookingOrder }): ReactNode {
+  const [opened, setOpened] = useState<string | null>(null);
+  return (
+    <Inline wrap>
+      {LABELS.map((label) => (
+        <Chip key={label} label={`+ ${label}`} onPress={() => setOpened(label)} />
+      ))}
+      {opened && <ExtraSheet order={order} label={opened} onClose={() => setOpened(null)} />}
+    </Inline>
+  );
+}

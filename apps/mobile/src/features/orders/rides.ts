@@ -1,0 +1,81 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { type CalendarDay, shiftDay } from '@vtc/core/calendar/calendar-day';
+import { addMinutes, type Instant } from '@vtc/core/calendar/instant';
+import { startOfDay, type TimeZone } from '@vtc/core/calendar/time-zone';
+import type { Client } from '@vtc/core/clients/client';
+import { LIMITS } from '@vtc/core/contract/limits';
+import type { Id } from '@vtc/core/identifiers/id';
+import { TO_DRIVE } from '@vtc/core/orders/agenda';
+import type { BookingOrder } from '@vtc/core/orders/order';
+import { BOOKED } from '@vtc/core/orders/order-life';
+import { and, eq, gte, inArray, lt, lte, or, type SQL, sql } from 'drizzle-orm';
+import { compact } from 'es-toolkit';
+import { useLocalQuery } from '../../data/use-local-query';
+import type { Db } from '../../sync/local-database';
+import { clients } from '../clients/tables';
+import { orders } from './tables';
+
+/** An order with its client, as screens show it. */
+export interface Ride {
+  order: BookingOrder;
+  client: Client;
+}
+
+type Rows = PromiseLike<Ride[]>;
+
+export function selectRides(
+  db: Db,
+  condition: SQL | undefined,
+  sorting: SQL = sql`${orders.scheduledAt}`,
+): Rows & { limit(rows: number): Rows & { offset(rows: number): Rows } } {
+  return db
+    .select({ order: orders.record, client: clients.record })
+    .from(orders)
+    .innerJoin(clients, eq(clients.id, orders.clientId))
+    .where(condition)
+    .orderBy(sorting);
+}
+
+export function useRide(orderId: Id): UseQueryResult<Ride | null> {
+  return useLocalQuery(['ride', orderId], async (db) => {
+    const [ride] = await selectRides(db, eq(orders.id, orderId));
+    return ride ?? null;
+  });
+}
+
+/** `isInvoiceable`, as a condition that SQLite answers from its index. */
+export function leftToInvoice(now: Instant): SQL | undefined {
+  const hasStarted = lte(orders.scheduledAt, now);
+  return or(
+    eq(orders.status, 'done'),
+    and(inArray(orders.status, BOOKED), hasStarted),
+    and(eq(orders.status, 'cancelled'), sql`${orders.record} ->> '$.cancellationFee'`),
+    and(
+      eq(orders.status, 'handed_accepted'),
+      hasStarted,
+      sql`${orders.record} ->> '$.handover.subcontracted'`,
+    ),
+  );
+}
+
+/** Open rides that start by the end of `day`, as far back as the longest hire could have begun. */
+export function mayRunOn(day: CalendarDay, zone: TimeZone): SQL | undefined {
+  return and(
+    inArray(orders.status, TO_DRIVE),
+    gte(orders.scheduledAt, addMinutes(startOfDay(day, zone), -LIMITS.durationMinutes)),
+    lt(orders.scheduledAt, startOfDay(shiftDay(day, { days: 1 }), zone)),
+  );
+}
+
+type Route = Pick<BookingOrder, 'pickup' | 'stops' | 'dropoff'>;
+
+export const placesOf = ({ pickup, stops, dropoff }: Route): string[] =>
+  compact([pickup, ...stops, dropoff]);
+
+export const passengerNameOf = ({ order, client }: Ride): string =>
+  order.passengerName ?? client.name;
+
+export const passengerPhoneOf = ({ order, client }: Ride): string | null =>
+  order.passengerPhone ?? client.phone;
+
+export const routeInWords = (route: Route): string => placesOf(route).join(' – ');

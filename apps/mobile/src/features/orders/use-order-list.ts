@@ -1,0 +1,50 @@
+import type { Instant } from '@vtc/core/calendar/instant';
+import { TO_DRIVE } from '@vtc/core/orders/agenda';
+import type { OrderStatus } from '@vtc/core/orders/order';
+import { and, asc, desc, gt, inArray, type SQL } from 'drizzle-orm';
+import { type LocalList, useLocalList } from '../../data/use-local-list';
+import { useLocalQuery } from '../../data/use-local-query';
+import { useNow } from '../../data/use-now';
+import { matchesSearch } from '../../sync/search';
+import { clients } from '../clients/tables';
+import { leftToInvoice, type Ride, selectRides } from './rides';
+import { orders } from './tables';
+
+export const ORDER_FILTERS = [
+  { value: 'all', label: 'Toutes' },
+  { value: 'upcoming', label: 'À venir' },
+  { value: 'toInvoice', label: 'À facturer' },
+  { value: 'invoiced', label: 'Facturées' },
+  { value: 'handedOver', label: 'Confiées' },
+  { value: 'draft', label: 'Brouillons' },
+  { value: 'cancelled', label: 'Annulées' },
+] as const;
+export type OrderFilter = (typeof ORDER_FILTERS)[number]['value'];
+
+const hasStatus = (...statuses: OrderStatus[]): SQL => inArray(orders.status, statuses);
+
+const CONDITIONS: Record<OrderFilter, (now: Instant) => SQL | undefined> = {
+  all: () => undefined,
+  upcoming: (now) => and(hasStatus(...TO_DRIVE, 'handed_accepted'), gt(orders.scheduledAt, now)),
+  toInvoice: leftToInvoice,
+  invoiced: () => hasStatus('invoiced'),
+  handedOver: () => hasStatus('handed_pending', 'handed_accepted'),
+  draft: () => hasStatus('draft'),
+  cancelled: () => hasStatus('cancelled'),
+};
+
+export function useOrderList(filter: OrderFilter, search: string): LocalList<Ride> {
+  const now = useNow();
+  // Keyed on the time itself, the list would lose its place each minute. Only a ride's start moves it.
+  const upcoming = useLocalQuery(['upcoming rides', now], (db) =>
+    db.$count(orders, CONDITIONS.upcoming(now)),
+  );
+  const direction = filter === 'upcoming' ? asc : desc;
+  const condition = and(
+    CONDITIONS[filter](now),
+    matchesSearch(search, orders.search, clients.search),
+  );
+  return useLocalList(['orders', filter, search, upcoming.data], (db) =>
+    selectRides(db, condition, direction(orders.scheduledAt)),
+  );
+}
