@@ -49,6 +49,7 @@ CREATE TABLE `invoices` (
 --> statement-breakpoint
 CREATE INDEX `invoices_by_number` ON `invoices` (`year`,`sequence`);--> statement-breakpoint
 CREATE INDEX `invoices_by_client` ON `invoices` (`client_id`,`year`,`sequence`);--> statement-breakpoint
+CREATE INDEX `invoices_by_client_balance` ON `invoices` (`client_id`,`balance`);--> statement-breakpoint
 CREATE INDEX `invoices_by_order` ON `invoices` (`first_order_id`);--> statement-breakpoint
 CREATE INDEX `invoices_by_day` ON `invoices` (`issued_on`);--> statement-breakpoint
 CREATE INDEX `invoices_overdue` ON `invoices` (`overdue`,`year`,`sequence`,`balance`);--> statement-breakpoint

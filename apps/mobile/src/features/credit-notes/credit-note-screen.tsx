@@ -17,6 +17,7 @@ import { ShareDocumentButton } from '../documents/share-document-button';
 import { BillCard } from '../invoices/bill-card';
 import { InvoiceRow } from '../invoices/invoice-row';
 import { invoiceCollection } from '../invoices/tables';
+import { TransmissionStatus } from '../platform/transmission-status';
 import { creditNoteCollection } from './tables';
 
 function CreditNoteDetail({ creditNote }: { creditNote: CreditNote }): ReactNode {
@@ -40,6 +41,7 @@ function CreditNoteDetail({ creditNote }: { creditNote: CreditNote }): ReactNode
       <Rows>
         <PreviewRow {...document} />
       </Rows>
+      <TransmissionStatus documentId={creditNote.id} />
       <BillCard bill={creditNote} />
       {invoice && (
         <Section title="Facture d’origine">

@@ -15,7 +15,7 @@ export function InvoiceRow({ invoice }: { invoice: Invoice }): ReactNode {
   const isPartlySettled = balance > 0 && balance < gross;
   const name = compact([number, kind === 'depositInvoice' && 'Acompte']).join(' · ');
   const date =
-    balance > 0 ? `Échéance ${formatNumericDay(dueOn)}` : `Émise le ${formatNumericDay(issuedOn)}`;
+    balance > 0 ? `Échéance ${formatNumericDay(dueOn)}` : `Du ${formatNumericDay(issuedOn)}`;
   return (
     <Row
       title={clientName}

@@ -15,6 +15,7 @@ import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { PreviewRow } from '../documents/preview-row';
 import { ShareDocumentButton } from '../documents/share-document-button';
+import { TransmissionStatus } from '../platform/transmission-status';
 import { BillCard } from './bill-card';
 import { InvoiceCreditNotes, InvoicePayments } from './invoice-history';
 import { InvoiceSign } from './invoice-sign';
@@ -65,6 +66,7 @@ function InvoiceDetail({ invoice }: { invoice: Invoice }): ReactNode {
       <Rows>
         <PreviewRow {...document} />
       </Rows>
+      <TransmissionStatus documentId={invoice.id} />
       <BillCard bill={invoice} />
       <InvoicePayments invoiceId={invoice.id} />
       <InvoiceCreditNotes invoiceId={invoice.id} />

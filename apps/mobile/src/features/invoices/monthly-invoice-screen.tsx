@@ -1,6 +1,27 @@
+import type { CalendarDay } from '@vtc/core/calendar/calendar-day';
+import type { Id } from '@vtc/core/identifiers/id';
 import type { ReactNode } from 'react';
-import { Screen } from '../../ui/screen';
+import { Loaded } from '../../ui/loaded';
+import { MonthlyClients } from './monthly-clients';
+import { MonthlyRides } from './monthly-rides';
+import { useLatestDayToInvoice } from './use-rides-to-invoice';
 
-export function MonthlyInvoiceScreen(_: { clientId?: string; month?: string }): ReactNode {
-  return <Screen title="MonthlyInvoice">{null}</Screen>;
+interface MonthlyInvoiceProps {
+  clientId?: Id;
+  month?: CalendarDay;
+}
+
+/** Asks for the client, unless it is given, then for the rides. */
+export function MonthlyInvoiceScreen({ clientId, month }: MonthlyInvoiceProps): ReactNode {
+  return (
+    <Loaded query={useLatestDayToInvoice(clientId)} screenTitle="Facture mensuelle">
+      {(latest) =>
+        clientId ? (
+          <MonthlyRides clientId={clientId} initialMonth={month ?? latest} />
+        ) : (
+          <MonthlyClients initialMonth={month ?? latest} />
+        )
+      }
+    </Loaded>
+  );
 }

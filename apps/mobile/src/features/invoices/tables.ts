@@ -48,6 +48,7 @@ export const invoices = sqliteTable(
   (table) => [
     index('invoices_by_number').on(table.year, table.sequence),
     index('invoices_by_client').on(table.clientId, table.year, table.sequence),
+    index('invoices_by_client_balance').on(table.clientId, table.balance),
     index('invoices_by_order').on(table.firstOrderId),
     index('invoices_by_day').on(table.issuedOn),
     index('invoices_overdue').on(table.overdue, table.year, table.sequence, table.balance),

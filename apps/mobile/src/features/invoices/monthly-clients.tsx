@@ -1,0 +1,53 @@
+import type { CalendarDay } from '@vtc/core/calendar/calendar-day';
+import type { Client } from '@vtc/core/clients/client';
+import { billOrders } from '@vtc/core/invoices/bill-orders';
+import type { BookingOrder } from '@vtc/core/orders/order';
+import { countOf } from '@vtc/core/text/count-of';
+import { groupBy, sortBy } from 'es-toolkit';
+import { type ReactNode, useState } from 'react';
+import { navigate } from '../../navigation/navigate';
+import { Amount } from '../../ui/amount';
+import { List } from '../../ui/list';
+import { Loaded } from '../../ui/loaded';
+import { MonthStepper } from '../../ui/month-stepper';
+import { Row } from '../../ui/row';
+import { Screen } from '../../ui/screen';
+import type { Ride } from '../orders/rides';
+import { useProfile } from '../profile/use-profile';
+import { NoRidesToInvoice } from './no-rides-to-invoice';
+import { useRidesToInvoice } from './use-rides-to-invoice';
+
+/** The client with the most rides comes first. */
+function byClient(rides: Ride[]): { client: Client; orders: BookingOrder[] }[] {
+  const groups = Object.values(groupBy(rides, ({ client }) => client.id)).flatMap((group) =>
+    group[0] ? { client: group[0].client, orders: group.map(({ order }) => order) } : [],
+  );
+  return sortBy(groups, [({ orders }) => -orders.length]);
+}
+
+export function MonthlyClients({ initialMonth }: { initialMonth: CalendarDay }): ReactNode {
+  const profile = useProfile();
+  const [month, setMonth] = useState(initialMonth);
+  return (
+    <Screen title="Facture mensuelle" subtitle="Choisissez le client" scrolls={false}>
+      <MonthStepper month={month} onChange={setMonth} />
+      <Loaded query={useRidesToInvoice(month)}>
+        {(rides) => (
+          <List
+            items={byClient(rides)}
+            keyOf={({ client }) => client.id}
+            empty={<NoRidesToInvoice />}
+            renderItem={({ client, orders }) => (
+              <Row
+                title={client.name}
+                detail={countOf(orders.length, 'course')}
+                trailing={<Amount amount={billOrders(orders, profile).gross} />}
+                onPress={() => navigate('MonthlyInvoice', { clientId: client.id, month })}
+              />
+            )}
+          />
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,116 @@
+import { type CalendarDay, periodOf } from '@vtc/core/calendar/calendar-day';
+import { formatDay, formatInstant } from '@vtc/core/calendar/format-dates';
+import type { Id } from '@vtc/core/identifiers/id';
+import { billOrders } from '@vtc/core/invoices/bill-orders';
+import type { BookingOrder } from '@vtc/core/orders/order';
+import { countOf } from '@vtc/core/text/count-of';
+import { compact, xor } from 'es-toolkit';
+import { type ReactNode, useState } from 'react';
+import { replaceScreen } from '../../navigation/navigate';
+import { Amount } from '../../ui/amount';
+import { Button } from '../../ui/button';
+import { Inline, Stack } from '../../ui/layout';
+import { List } from '../../ui/list';
+import { Loaded } from '../../ui/loaded';
+import { MonthStepper } from '../../ui/month-stepper';
+import { Notice } from '../../ui/notice';
+import { Row } from '../../ui/row';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { routeInWords } from '../orders/rides';
+import { useProfile, useToday } from '../profile/use-profile';
+import { InvoiceOrders } from './invoice-action';
+import { NoRidesToInvoice } from './no-rides-to-invoice';
+import { useRidesToInvoice } from './use-rides-to-invoice';
+
+interface RideToTickProps {
+  order: BookingOrder;
+  checked: boolean;
+  onPress(): void;
+}
+
+function RideToTick({ order, ...checkbox }: RideToTickProps): ReactNode {
+  const profile = useProfile();
+  const booking = compact([order.passengerName, order.clientReference]).join(' · ');
+  return (
+    <Row
+      {...checkbox}
+      title={formatInstant(order.scheduledAt, profile.timeZone)}
+      detail={compact([routeInWords(order), booking]).join('\n')}
+      trailing={<Amount amount={billOrders([order], profile).gross} />}
+    />
+  );
+}
+
+/** A summary invoice is due by the end of the month that it covers (CGI 289 I-3). */
+function LateWarning({ month }: { month: CalendarDay }): ReactNode {
+  const { to: deadline } = periodOf(month, 'month');
+  if (useToday() <= deadline) return null;
+  return (
+    <Notice tone="warning">
+      {`Cette facture était à émettre au plus tard le ${formatDay(deadline)}. Elle portera la date d’aujourd’hui.`}
+    </Notice>
+  );
+}
+
+interface MonthlyRidesProps {
+  clientId: Id;
+  initialMonth: CalendarDay;
+}
+
+export function MonthlyRides({ clientId, initialMonth }: MonthlyRidesProps): ReactNode {
+  const [month, setMonth] = useState(initialMonth);
+  const [untickedIds, setUntickedIds] = useState<Id[]>([]);
+  const rides = useRidesToInvoice(month, clientId);
+  const orders = rides.data?.map(({ order }) => order) ?? [];
+  const ticked = orders.filter(({ id }) => !untickedIds.includes(id));
+  const isAllTicked = ticked.length === orders.length;
+
+  const header = (
+    <Stack gap="xs">
+      <LateWarning month={month} />
+      <Inline spread>
+        <Text variant="label">{`${countOf(ticked.length, 'course')} sur ${orders.length}`}</Text>
+        <Button
+          variant="link"
+          label={isAllTicked ? 'Tout décocher' : 'Tout cocher'}
+          onPress={() => setUntickedIds(isAllTicked ? orders.map(({ id }) => id) : [])}
+        />
+      </Inline>
+    </Stack>
+  );
+  const footer = ticked.length > 0 && (
+    <InvoiceOrders
+      orders={ticked}
+      onIssued={({ id }) => replaceScreen('Invoice', { invoiceId: id })}
+    />
+  );
+
+  return (
+    <Screen
+      title="Facture mensuelle"
+      subtitle={rides.data?.[0]?.client.name}
+      scrolls={false}
+      footer={footer}
+    >
+      <MonthStepper month={month} onChange={setMonth} />
+      <Loaded query={rides}>
+        {() => (
+          <List
+            items={orders}
+            keyOf={({ id }) => id}
+            header={orders.length > 0 ? header : undefined}
+            empty={<NoRidesToInvoice />}
+            renderItem={(order) => (
+              <RideToTick
+                order={order}
+                checked={!untickedIds.includes(order.id)}
+                onPress={() => setUntickedIds(xor(untickedIds, [order.id]))}
+              />
+            )}
+          />
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

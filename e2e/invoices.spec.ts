@@ -1,0 +1,237 @@
+import { aBillingDriver } from '@vtc/server/test/support/billing';
+import { A_HOTEL } from '@vtc/server/test/support/examples';
+import { expect, test } from './support/fixtures';
+import { loseNextReply, openRide, seesTitle, seesTotals } from './support/money';
+
+const YESTERDAY = { inMinutes: -24 * 60 };
+
+test('two taps turn a 50.00 ride at 20 % into the year’s first invoice, which cannot be edited', async ({
+  server,
+  phoneOf,
+}) => {
+  const driver = await server.aDriver({ premium: false, profile: { vatRate: 20_00 } });
+  await driver.addOrder({ ...YESTERDAY, fare: 50_00 });
+  const phone = await phoneOf(driver);
+
+  await openRide(phone);
+  await phone.sees('60,00 € TTC · Anaïs Exemple');
+  await phone.sees('Il vous reste 3 factures gratuites sur 3');
+  await phone.review('invoice-action');
+  await phone.tap('Facturer');
+
+  await seesTitle(phone, 'F-2027-0001');
+  expect(phone.taps).toBe(2);
+  await seesTotals(phone, { 'Total HT': '50,00 €', 'TVA 20 %': '10,00 €', 'Total TTC': '60,00 €' });
+  await expect(phone.page.getByRole('textbox')).toHaveCount(0);
+  await expect(phone.control(/Modifier|Supprimer/)).toHaveCount(0);
+  await phone.review('invoice');
+
+  await phone.tap('Aperçu du PDF');
+  const source = await phone.page.getByTitle('Aperçu de F-2027-0001').getAttribute('src');
+  expect((await fetch(source)).headers.get('content-type')).toBe('application/pdf');
+});
+
+test('four taps give an invoice paid by card to the share sheet, with no VAT under the franchise', async ({
+  server,
+  phoneOf,
+}) => {
+  const driver = await server.aDriver({ profile: { vatRate: 0 } });
+  await driver.addOrder({ ...YESTERDAY, fare: 58_00 });
+  const phone = await phoneOf(driver);
+
+  await openRide(phone);
+  await phone.tap('Payée par carte');
+  await phone.tap('Facturer');
+  await seesTitle(phone, 'F-2027-0001');
+  const { name, bytes } = await phone.sharedFile(() => phone.tap('Partager'));
+
+  expect(phone.taps).toBe(4);
+  expect([name, bytes.toString('latin1', 0, 5)]).toEqual(['F-2027-0001.pdf', '%PDF-']);
+  expect(await driver.records('payment')).toMatchObject([{ method: 'card', amount: 58_00 }]);
+  await seesTotals(phone, { Total: '58,00 €' });
+  await expect(phone.text(/TVA|TTC/)).toHaveCount(0);
+  await phone.review('invoice-paid');
+});
+
+test('two phones that invoice at the same moment get consecutive numbers', async ({
+  server,
+  phoneOf,
+}) => {
+  const driver = await aBillingDriver(server);
+  await driver.addOrder({ ...YESTERDAY, pickup: 'Gare du Nord' });
+  await driver.addOrder({ ...YESTERDAY, pickup: 'Gare Montparnasse' });
+  const phones = [await phoneOf(driver), await phoneOf(driver)];
+  await openRide(phones[0], /Gare du Nord/);
+  await openRide(phones[1], /Gare Montparnasse/);
+
+  await Promise.all(phones.map((phone) => phone.tap('Facturer')));
+
+  const shown = await Promise.all(
+    phones.map(({ page }) => page.getByRole('heading', { name: /^F-/ }).textContent()),
+  );
+  expect(shown.sort()).toEqual(['F-2027-0001', 'F-2027-0002']);
+  expect(await driver.issuedNumbers()).toEqual(shown);
+});
+
+test('offline, invoicing asks for a connection while a new client is kept and synced later', async ({
+  server,
+  phoneOf,
+}) => {
+  const driver = await aBillingDriver(server);
+  await driver.addOrder(YESTERDAY);
+  const phone = await phoneOf(driver);
+  await openRide(phone);
+
+  await phone.goOffline();
+  await phone.sees('Connexion requise pour numéroter la facture');
+  await phone.tap('Facturer');
+  await phone.sees('Connexion impossible, réessayez');
+  await phone.review('invoice-offline');
+  await phone.tap('Retour');
+  await phone.tap('Clients');
+  await phone.tap('Nouveau client');
+  await phone.field(/^Nom/).first().fill('Bruno Exemple');
+  await phone.tap(/^Enregistrer/);
+  await phone.sees('Bruno Exemple');
+  await phone.goOnline();
+
+  await expect
+    .poll(() => driver.records('client'))
+    .toContainEqual(expect.objectContaining({ name: 'Bruno Exemple' }));
+  expect(await driver.issuedNumbers()).toEqual([]);
+});
+
+test('a lost reply, then a double tap, issue one invoice', async ({ server, phoneOf }) => {
+  const driver = await aBillingDriver(server);
+  await driver.addOrder(YESTERDAY);
+  const phone = await phoneOf(driver);
+  await openRide(phone);
+
+  await loseNextReply(phone, '/v1/invoices');
+  await phone.tap('Facturer');
+  await phone.sees('Connexion impossible, réessayez');
+  await phone.control('Facturer').dblclick();
+
+  await seesTitle(phone, 'F-2027-0001');
+  expect(await driver.issuedNumbers()).toEqual(['F-2027-0001']);
+});
+
+test('the insurer is asked for before the first invoice', async ({ server, phoneOf }) => {
+  const driver = await aBillingDriver(server, { profile: { insurance: null } });
+  await driver.addOrder(YESTERDAY);
+  const phone = await phoneOf(driver);
+  await openRide(phone);
+
+  await phone.tap('Facturer');
+  await phone.fill({
+    Assureur: 'Assurances Exemple',
+    'Adresse de l’assureur': '2 rue Fictive, 79000 Niort',
+    'Numéro du contrat': 'RC-0001',
+  });
+  expect(await driver.issuedNumbers()).toEqual([]);
+  await phone.tap('Enregistrer');
+  await phone.tap('Facturer');
+
+  await seesTitle(phone, 'F-2027-0001');
+});
+
+test('five taps put a hotel’s 30 rides on one invoice, without the one unticked', async ({
+  server,
+  phoneOf,
+}) => {
+  const driver = await aBillingDriver(server);
+  const ride = { clientId: (await driver.addClient(A_HOTEL)).id, fare: 60_00, priceBasis: 'gross' };
+  await driver.addOrders(30, { ...ride, scheduledAt: '2027-02-28T22:30:00.000Z' });
+  await driver.addOrder({
+    ...ride,
+    scheduledAt: '2027-01-31T23:30:00.000Z',
+    passengerName: 'M. Litige',
+  });
+  await driver.addOrder({ ...ride, scheduledAt: '2027-01-31T22:30:00.000Z' });
+  await driver.addOrder({ scheduledAt: '2027-02-10T09:00:00.000Z' });
+  const phone = await phoneOf(driver);
+
+  await phone.tap('Factures');
+  await phone.sees('Aucune facture');
+  await phone.tap('Facture mensuelle');
+  await phone.sees('31 courses');
+  await phone.review('monthly-clients');
+  await phone.tap(/Hôtel de l’Étoile/);
+  await phone.sees('à émettre au plus tard le 28 février 2027');
+  await phone.tap(/M. Litige/);
+  await phone.sees('30 courses sur 31');
+  await phone.review('monthly-rides');
+  await phone.tap('Facturer');
+
+  await seesTotals(phone, {
+    'Total HT': '1 636,36 €',
+    'TVA 10 %': '163,64 €',
+    'Total TTC': '1 800,00 €',
+  });
+  expect(phone.taps).toBe(5);
+});
+
+test('a deposit cannot exceed the price, and the final invoice deducts it', async ({
+  server,
+  phoneOf,
+}) => {
+  const driver = await server.aDriver();
+  await driver.addOrder({ ...YESTERDAY, fare: 220_00, priceBasis: 'gross' });
+  const phone = await phoneOf(driver);
+  await openRide(phone);
+
+  await phone.tap('Demander un acompte');
+  await phone.fill({ 'Acompte TTC': '220,01' });
+  await phone.tap('Facturer l’acompte');
+  await phone.sees('ne peut pas dépasser ce qui reste à facturer, soit 220,00 €');
+  await phone.tap('30 %');
+  await phone.review('deposit');
+  await phone.tap('Facturer l’acompte');
+  await seesTitle(phone, 'F-2027-0001');
+  await seesTotals(phone, { 'Total TTC': '66,00 €' });
+
+  await phone.tap('Retour');
+  await phone.sees('154,00 € TTC (acompte déduit)');
+  await phone.tap('Facturer');
+  await phone.sees('Acompte déduit : facture F-2027-0001');
+  await seesTotals(phone, {
+    'Total HT': '140,00 €',
+    'TVA 10 %': '14,00 €',
+    'Total TTC': '154,00 €',
+  });
+});
+
+test('the list keeps invoices and credit notes in number order, with filters and a search', async ({
+  server,
+  phoneOf,
+}) => {
+  const driver = await aBillingDriver(server, { profile: { nextInvoiceNumber: 9999 } });
+  const credited = await driver.invoiceRide();
+  await driver.credit(credited, 55_00);
+  await driver.pay(await driver.invoiceRide(), 55_00);
+  await driver.invoiceRide({ clientId: (await driver.addClient(A_HOTEL)).id });
+  const phone = await phoneOf(driver);
+  // The list recycles its rows, so only their place on screen gives their order.
+  const listed = () =>
+    phone
+      .control(/-2027-/)
+      .evaluateAll((rows) =>
+        rows
+          .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+          .map((row) => row.textContent.match(/[AF]-2027-\d+/)[0]),
+      );
+  const lists = (...numbers) => expect.poll(listed).toEqual(numbers);
+
+  await phone.tap('Factures');
+  await lists('F-2027-10002', 'F-2027-10001', 'A-2027-10000', 'F-2027-9999');
+  await phone.review('invoices');
+  await phone.tap('À encaisser');
+  await lists('F-2027-10002');
+  await phone.tap('Payées');
+  await lists('F-2027-10001');
+  await phone.tap('Avoirs');
+  await lists('A-2027-10000', 'F-2027-9999');
+  await phone.tap('Toutes');
+  await phone.fill({ 'Rechercher une facture': "l'ETOILE" });
+  await lists('F-2027-10002');
+});
