@@ -5,6 +5,7 @@ import type { CreditNote } from '../credit-notes/credit-note';
 import { sirenOf } from '../identifiers/siret';
 import { frenchVatNumberOf } from '../identifiers/vat-number';
 import type { Invoice, IssuedDocument } from '../invoices/invoice';
+import { type Cents, cents, ZERO } from '../money/cents';
 import type { Payment } from '../payments/payment';
 import type { Profile } from '../profile/profile';
 import { chargesVat, type LegalMentions, legalMentions } from './legal-mentions';
@@ -35,6 +36,8 @@ interface FrozenDocument extends Pick<IssuedDocument, (typeof FROZEN_FIELDS)[num
 export interface BillingSnapshot extends FrozenDocument {
   kind: Invoice['kind'] | 'creditNote' | 'depositCreditNote';
   dueOn: CalendarDay;
+  /** What was already paid at issue, as when an invoice replaces one that was part paid. */
+  prepaid: Cents;
   /** Set when the invoice was already paid in full as it was issued. */
   payment: Pick<Payment, 'paidOn' | 'method'> | null;
   /** The deposit invoices that it deducts. */
@@ -46,7 +49,7 @@ export interface BillingSnapshot extends FrozenDocument {
 interface InvoiceFacts {
   profile: Profile;
   client: Client;
-  invoice: IssuedDocument & Pick<Invoice, 'kind' | 'dueOn'>;
+  invoice: IssuedDocument & Pick<Invoice, 'kind' | 'dueOn' | 'paid'>;
   payment?: BillingSnapshot['payment'];
   deposits?: readonly DocumentReference[];
 }
@@ -77,6 +80,7 @@ function invoiceSnapshot(facts: InvoiceFacts): BillingSnapshot {
     ...freeze(invoice, profile, buyerOf(client)),
     kind: invoice.kind,
     dueOn: invoice.dueOn,
+    prepaid: payment ? invoice.gross : invoice.paid,
     payment: payment ? pick(payment, ['paidOn', 'method']) : null,
     deposits: deposits.map(referenceTo),
     credited: null,
@@ -88,11 +92,17 @@ function creditNoteSnapshot({ profile, creditNote, credited }: CreditNoteFacts):
     ...freeze(creditNote, profile, credited.buyer),
     kind: credited.kind === 'depositInvoice' ? 'depositCreditNote' : 'creditNote',
     dueOn: creditNote.issuedOn,
+    prepaid: ZERO,
     payment: null,
     deposits: [],
     credited: { ...referenceTo(credited), reason: creditNote.reason },
   };
 }
+
+export const amountDue = ({ gross, prepaid }: BillingSnapshot): Cents => cents(gross - prepaid);
+
+export const awaitsPayment = (snapshot: BillingSnapshot): boolean =>
+  !snapshot.credited && amountDue(snapshot) > 0;
 
 export function billingSnapshot(facts: InvoiceFacts | CreditNoteFacts): BillingSnapshot {
   return 'invoice' in facts ? invoiceSnapshot(facts) : creditNoteSnapshot(facts);

@@ -4,7 +4,9 @@ import { eq, sql } from 'drizzle-orm';
 import invariant from 'tiny-invariant';
 import type { DriverRead, DriverWrite } from '../../database/driver-scope';
 import { owned } from '../../database/owned-records';
+import { queueJob } from '../../jobs/job';
 import { archivedLogos, logos } from '../logo/tables';
+import { storeDocumentFiles } from './document-files';
 import { documents } from './tables';
 
 /** Freezes a document with the driver's present logo. Its files are made after the commit. */
@@ -24,6 +26,7 @@ export async function archiveDocument(
     insert into ${documents} (owner_id, id, number, retain_until, snapshot, logo_hash)
     values (${ownerId}, ${id}, ${number}, ${retainUntil}, ${JSON.stringify(snapshot)},
       (select hash from ${logos} where owner_id = ${ownerId}))`);
+  await queueJob(write, storeDocumentFiles, { ownerId, id });
 }
 
 export async function archivedSnapshot(read: DriverRead, id: Id): Promise<BillingSnapshot> {

@@ -1,0 +1,39 @@
+import { err, ok } from 'neverthrow';
+import type { Context } from '../../context';
+import { readAs } from '../../database/driver-scope';
+import type { Outcome } from '../../database/write-path';
+import type { ServedFile } from '../../http/handlers';
+import { currentLogo } from '../logo/current-logo';
+import { documentFiles } from './document-files';
+import { DOCUMENT_LINK, type LinkedFile } from './document-links';
+import { proofOfOrder } from './proof-of-order';
+
+const CONTENT_TYPES = { pdf: 'application/pdf', xml: 'application/xml; charset=utf-8' };
+
+async function serveProof(context: Context, { ownerId, id }: LinkedFile): Outcome<ServedFile> {
+  const read = await readAs(context, ownerId);
+  if (!read) return err({ code: 'document_not_found' });
+  return (await proofOfOrder(read, id)).asyncMap(async (proof) => ({
+    contentType: CONTENT_TYPES.pdf,
+    content: await context.renderer.bookingProof(proof, await currentLogo(read)),
+    fileName: `${proof.reference}.pdf`,
+  }));
+}
+
+/** The caller has checked that whoever asks may have this file. */
+export async function serveDocument(context: Context, linked: LinkedFile): Outcome<ServedFile> {
+  const { file } = linked;
+  if (file === 'proof') return serveProof(context, linked);
+  const files = await documentFiles(context, linked);
+  if (!files) return err({ code: 'document_not_found' });
+  return ok({
+    contentType: CONTENT_TYPES[file],
+    content: files[file],
+    fileName: `${files.number}.${file}`,
+  });
+}
+
+export async function downloadDocument(context: Context, token: string): Outcome<ServedFile> {
+  const linked = await context.signer.verify(DOCUMENT_LINK, token);
+  return linked ? serveDocument(context, linked) : err({ code: 'link_expired' });
+}

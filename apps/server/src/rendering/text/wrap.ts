@@ -1,0 +1,40 @@
+import type { Weight } from './face';
+import { graphemesOf, widthOf } from './runs';
+
+interface Line {
+  text: string;
+  width: number;
+}
+
+function wrapParagraph(paragraph: string, weight: Weight, room: number): Line[] {
+  const spaceWidth = widthOf(' ', weight);
+  const lines: Line[] = [];
+
+  function append(text: string, width: number, separator: ' ' | ''): void {
+    const line = lines.at(-1);
+    const added = width + (separator ? spaceWidth : 0);
+    if (line && line.width + added <= room) {
+      line.text += separator + text;
+      line.width += added;
+    } else {
+      lines.push({ text, width });
+    }
+  }
+
+  for (const word of paragraph.split(' ')) {
+    const width = widthOf(word, weight);
+    if (width <= room) {
+      append(word, width, ' ');
+      continue;
+    }
+    for (const [index, grapheme] of graphemesOf(word).entries()) {
+      append(grapheme, widthOf(grapheme, weight), index === 0 ? ' ' : '');
+    }
+  }
+  return lines;
+}
+
+/** Breaks at spaces, and inside a word that is wider than a line. Widths are at a size of one point. */
+export function wrap(text: string, weight: Weight, room: number): Line[] {
+  return text.split('\n').flatMap((paragraph) => wrapParagraph(paragraph, weight, room));
+}
