@@ -31,6 +31,18 @@ CREATE TABLE `month_totals` (
 	`collected` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `handovers` (
+	`id` text PRIMARY KEY NOT NULL,
+	`order_id` text GENERATED ALWAYS AS (record ->> '$.orderId') STORED,
+	`side` text GENERATED ALWAYS AS (record ->> '$.side') STORED NOT NULL,
+	`status` text GENERATED ALWAYS AS (record ->> '$.status') STORED NOT NULL,
+	`scheduled_at` text GENERATED ALWAYS AS (record ->> '$.ride.scheduledAt') STORED NOT NULL,
+	`record` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `handovers_by_order` ON `handovers` (`order_id`);--> statement-breakpoint
+CREATE INDEX `handovers_by_time` ON `handovers` (`scheduled_at`);--> statement-breakpoint
+CREATE INDEX `handovers_by_side` ON `handovers` (`side`,`scheduled_at`);--> statement-breakpoint
 CREATE TABLE `invoices` (
 	`id` text PRIMARY KEY NOT NULL,
 	`client_id` text GENERATED ALWAYS AS (record ->> '$.clientId') STORED NOT NULL,

@@ -1,3 +1,8 @@
 import type { LocalData } from '../../sync/command';
+import { acknowledgeCommand } from './commands';
+import { handoverCollection } from './tables';
 
-export const handoverData: LocalData = { collections: [], commands: [] };
+export const handoverData: LocalData = {
+  collections: [handoverCollection],
+  commands: [acknowledgeCommand],
+};

@@ -8,15 +8,17 @@ import { billOrders } from '@vtc/core/invoices/bill-orders';
 import { isLiveDeposit } from '@vtc/core/invoices/standing';
 import type { BookingOrder } from '@vtc/core/orders/order';
 import { applyEvent } from '@vtc/core/orders/order-life';
+import { eq } from 'drizzle-orm';
 import { err, ok } from 'neverthrow';
 import type { DriverWrite } from '../../database/driver-scope';
+import { owned } from '../../database/owned-records';
 import type { Outcome } from '../../database/write-path';
 import { invoicesOfOrders } from '../invoices/invoices-of-orders';
 import { orderRecords } from '../orders/tables';
 import { partnershipWith } from '../partners/find-partnerships';
 import { getProfile } from '../profile/get-profile';
 import { tell } from './settle';
-import { handoverRecords } from './tables';
+import { handoverRecords, handovers } from './tables';
 
 async function putOnOffer(sender: DriverWrite, request: NewHandover): Outcome<BookingOrder> {
   const order = await orderRecords.find(sender, request.orderId);
@@ -30,6 +32,11 @@ async function putOnOffer(sender: DriverWrite, request: NewHandover): Outcome<Bo
   if (!subcontracted && (await invoicesOfOrders(sender, [order.id])).some(isLiveDeposit)) {
     return err({ code: 'deposit_prevents_transfer' });
   }
+  // Offering the ride again is the sender's answer to an earlier refusal.
+  await sender.db
+    .update(handovers)
+    .set({ needsAttention: false })
+    .where(owned(sender, handovers, eq(handovers.orderId, order.id)));
   return ok(await orderRecords.update(sender, order.id, offered.value));
 }
 

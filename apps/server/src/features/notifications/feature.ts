@@ -1,8 +1,7 @@
 import { routes } from '@vtc/core/contract/routes';
 import { eq } from 'drizzle-orm';
 import { ok } from 'neverthrow';
-import { owned } from '../../database/owned-records';
-import { onWrite } from '../../http/handlers';
+import { onPublic, onWrite } from '../../http/handlers';
 import type { Feature } from '../feature';
 import { registerDeviceToken } from './register-device-token';
 import { sendPush } from './send-push';
@@ -14,10 +13,8 @@ export const notificationFeature: Feature = {
       await registerDeviceToken(write, body);
       return ok({});
     }),
-    onWrite(routes.removeDeviceToken, async (write, { body }) => {
-      await write.db
-        .delete(deviceTokens)
-        .where(owned(write, deviceTokens, eq(deviceTokens.token, body.token)));
+    onPublic(routes.removeDeviceToken, async ({ db }, { body }) => {
+      await db.delete(deviceTokens).where(eq(deviceTokens.token, body.token));
       return ok({});
     }),
   ],

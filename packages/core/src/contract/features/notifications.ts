@@ -12,7 +12,8 @@ export const notificationRoutes = {
   removeDeviceToken: {
     method: 'POST',
     path: '/v1/device-tokens/remove',
-    summary: 'Stop sending notifications to this phone.',
+    summary: 'Stop notifying a phone that has signed out. Only that phone knows its token.',
+    access: 'public',
     body: DeviceToken,
     answer: Done,
   },

@@ -1,0 +1,63 @@
+import { formatInstant } from '@vtc/core/calendar/format-dates';
+import { routes } from '@vtc/core/contract/routes';
+import type { Handover } from '@vtc/core/handovers/handover';
+import { handoverNews } from '@vtc/core/handovers/handover-news';
+import { formatMoney } from '@vtc/core/money/format-money';
+import type { BookingOrder } from '@vtc/core/orders/order';
+import type { ReactNode } from 'react';
+import { useSave } from '../../data/use-save';
+import { useServerAction } from '../../data/use-server-action';
+import { Notice, ProblemNotice } from '../../ui/notice';
+import { NotificationsPrompt } from '../notifications/notifications-prompt';
+import { useProfile } from '../profile/use-profile';
+import { acknowledgeCommand } from './commands';
+import { useLatestHandover } from './use-handovers';
+
+function whoBillsWhom({ side, subcontracted, partnerName, price }: Handover): string {
+  if (side === 'partner') {
+    return subcontracted
+      ? `Course en sous-traitance : vous facturez ${partnerName}, et n’encaissez rien auprès du passager.`
+      : `Course confiée par ${partnerName} : c’est vous qui facturez le client.`;
+  }
+  return subcontracted
+    ? `${partnerName} a accepté cette course et vous facturera ${formatMoney(price)} TTC. Vous facturez votre client.`
+    : `${partnerName} a accepté cette course et la facturera. Pensez à prévenir votre client.`;
+}
+
+function AwaitedAnswer({
+  handover: { id, partnerName, expiresAt },
+}: {
+  handover: Handover;
+}): ReactNode {
+  const deadline = formatInstant(expiresAt, useProfile().timeZone);
+  const withdraw = useServerAction(routes.withdrawHandover, () => ({ params: { id } }));
+  return (
+    <>
+      <Notice action={{ label: 'Retirer la proposition', onPress: withdraw.run }}>
+        {`Proposée à ${partnerName}. Sans réponse le ${deadline}, la course vous revient.`}
+      </Notice>
+      <ProblemNotice problem={withdraw.problem} />
+      <NotificationsPrompt>Soyez prévenu dès que votre partenaire répond.</NotificationsPrompt>
+    </>
+  );
+}
+
+function Upset({ handover }: { handover: Handover }): ReactNode {
+  const { body } = handoverNews(handover, useProfile().timeZone);
+  const acknowledge = useSave((save) => save(acknowledgeCommand, { params: { id: handover.id } }));
+  return (
+    <Notice tone="warning" action={{ label: 'C’est noté', onPress: acknowledge.run }}>
+      {body}
+    </Notice>
+  );
+}
+
+/** For an order's screen: where the ride stands with a partner, if it has been with one. */
+export function HandoverNotice({ order }: { order: BookingOrder }): ReactNode {
+  const handover = useLatestHandover(order.id);
+  if (handover?.needsAttention) return <Upset handover={handover} />;
+  if (handover?.status === 'pending') return <AwaitedAnswer handover={handover} />;
+  return (
+    handover?.status === 'accepted' && <Notice tone="positive">{whoBillsWhom(handover)}</Notice>
+  );
+}

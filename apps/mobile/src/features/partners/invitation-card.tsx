@@ -1,0 +1,25 @@
+import { routes } from '@vtc/core/contract/routes';
+import type { Partnership } from '@vtc/core/partners/partnership';
+import type { ReactNode } from 'react';
+import { useServerAction } from '../../data/use-server-action';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { ProblemNotice } from '../../ui/notice';
+import { Text } from '../../ui/text';
+import { PartnerFacts } from './partner-facts';
+import { partnerName } from './use-partnerships';
+
+export function InvitationCard({ partnership }: { partnership: Partnership }): ReactNode {
+  const request = { params: { id: partnership.id } };
+  const accept = useServerAction(routes.acceptPartnership, () => request);
+  const decline = useServerAction(routes.removePartnership, () => request);
+  return (
+    <Card>
+      <Text variant="heading">{partnerName(partnership)}</Text>
+      <PartnerFacts partnership={partnership} />
+      <ProblemNotice problem={accept.problem ?? decline.problem} />
+      <Button label="Accepter l’invitation" isPending={accept.isPending} onPress={accept.run} />
+      <Button label="Décliner" variant="link" isPending={decline.isPending} onPress={decline.run} />
+    </Card>
+  );
+}
