@@ -55,7 +55,7 @@ export const Client = ClientFields.extend({
 });
 export type Client = z.infer<typeof Client>;
 
-const NOT_APPLICABLE: Record<ClientCategory, ClientChanges> = {
+export const NOT_APPLICABLE: Record<ClientCategory, ClientChanges> = {
   consumer: { siret: null, legalForm: null, vatNumber: null, contactName: null },
   frenchBusiness: {},
   foreignBusiness: { siret: null },

@@ -1,4 +1,4 @@
-import type { Client } from '@vtc/core/clients/client';
+import type { Client, Language } from '@vtc/core/clients/client';
 import { type ClientCategory, clientCategory } from '@vtc/core/clients/client-category';
 import type { SharedDetail } from '@vtc/core/clients/duplicates';
 import { formatPhone } from '@vtc/core/identifiers/phone';
@@ -16,6 +16,11 @@ export const SHARED_DETAIL_LABELS: Record<SharedDetail, string> = {
   email: 'e-mail',
   phone: 'téléphone',
   name: 'nom',
+};
+
+export const LANGUAGE_LABELS: Record<Language, string> = {
+  fr: 'Français',
+  en: 'Français et anglais',
 };
 
 export const paymentTermsLabel = (days: number): string =>

@@ -1,4 +1,9 @@
 import { ClientEditorScreen } from './client-editor-screen';
+import { ClientRidesScreen } from './client-rides';
 import { ClientScreen } from './client-screen';
 
-export const clientScreens = { Client: ClientScreen, ClientEditor: ClientEditorScreen };
+export const clientScreens = {
+  Client: ClientScreen,
+  ClientEditor: ClientEditorScreen,
+  ClientRides: ClientRidesScreen,
+};

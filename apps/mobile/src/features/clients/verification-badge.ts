@@ -34,7 +34,7 @@ export function verificationBadge(client: Client): VerificationBadge | null {
   }
   if (siret === 'pending' || vatNumber === 'pending') {
     return {
-      label: 'À vérifier',
+      label: 'Non vérifié',
       tone: 'warning',
       advice: 'Vérification indisponible. Elle sera retentée automatiquement.',
     };
