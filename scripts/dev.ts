@@ -23,9 +23,12 @@ const expo = execa('expo', ['start', ...target, '--port', appPort], {
   reject: false,
 });
 
+const demo = await server.http.inject({ method: 'POST', url: '/dev/demo' });
+
 console.log(`
   App:           http://${phone ? host : 'localhost'}:${appPort}
   Dev controls:  ${server.url}/dev
+  Demo driver:   ${demo.json().email} (invented data)
   Sign-in codes are printed here as they are sent.
 `);
 

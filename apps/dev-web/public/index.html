@@ -9,6 +9,8 @@
     <style>
       html, body, #root { display: flex; flex: 1; height: 100%; margin: 0; overflow: hidden; }
 
+      #demo { position: fixed; inset: auto 16px 92px; min-height: 48px; border: 1px dashed; border-radius: 10px; background: Canvas; color: CanvasText; font: 17px Barlow_600SemiBold, sans-serif; cursor: pointer; }
+
       /* On a wide window the app sits in a phone-sized frame. The transform keeps its sheets inside. */
       @media (min-width: 600px) {
         html { align-items: center; justify-content: center; background: #59667c; }

@@ -7,8 +7,10 @@ import { browserContacts } from './browser-contacts';
 import { browserFilePicker } from './browser-file-picker';
 import { browserImagePicker } from './browser-image-picker';
 import { browserPush } from './browser-push';
+import { browserSecrets } from './browser-secrets';
 import { browserSharing } from './browser-sharing';
 import { BrowserDatePicker, BrowserPdfView } from './browser-views';
+import { demoButton } from './demo-button';
 
 export function browserPorts(serverUrl: string): Ports {
   const { clock, fetch } = devServerClock(localStorage);
@@ -17,11 +19,7 @@ export function browserPorts(serverUrl: string): Ports {
     serverUrl,
     clock,
     fetch,
-    secrets: {
-      get: async (key) => localStorage.getItem(key),
-      set: async (key, value) => localStorage.setItem(key, value),
-      remove: async (key) => localStorage.removeItem(key),
-    },
+    secrets: browserSecrets(demoButton(serverUrl)),
     sharing: browserSharing,
     purchases: standInPurchases(serverUrl),
     push: browserPush(serverUrl),

@@ -1,16 +1,15 @@
 import cors from '@fastify/cors';
-import { instant } from '@vtc/core/calendar/instant';
-import { eq } from 'drizzle-orm';
 import { mapValues } from 'es-toolkit';
 import { pino } from 'pino';
 import type { Ports } from '../src/context';
-import { drivers } from '../src/database/tables';
 import { RATE_LIMITS } from '../src/security/rate-limits';
 import { createServer, type Server, type ServerOptions } from '../src/server';
 import { TEST_SIGNING_KEY } from '../test/stand-ins/signing-key';
+import { mountDemoControl } from './demo/demo-driver';
 import { controlForm, devPage } from './dev-page';
 import type { DevEnvironment } from './dev-service';
 import { openDevState } from './dev-state';
+import { mountLifetimePremiumControl } from './lifetime-premium';
 import { runDueWork } from './run-due-work';
 import { clockService } from './services/clock';
 import { documentService } from './services/documents';
@@ -58,17 +57,16 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     ].map((start) => start(environment)),
   );
 
-  const server = createServer(
-    Object.assign({}, ...services.map(({ ports }) => ports), options.ports),
-    {
-      database: { url: databaseUrl, poolSize: 10 },
-      signingKeys: [TEST_SIGNING_KEY],
-      rateLimits: mapValues(RATE_LIMITS, ({ minutes }) => ({ minutes, most: 1e9 })),
-      log: pino({ level: 'error' }),
-      ...options.settings,
-    },
-  );
-  const { http, context } = server;
+  const settings: ServerOptions = {
+    database: { url: databaseUrl, poolSize: 10 },
+    signingKeys: [TEST_SIGNING_KEY],
+    rateLimits: mapValues(RATE_LIMITS, ({ minutes }) => ({ minutes, most: 1e9 })),
+    log: pino({ level: 'error' }),
+    ...options.settings,
+  };
+  const ports = Object.assign({}, ...services.map((service) => service.ports), options.ports);
+  const server = createServer(ports, settings);
+  const { http } = server;
 
   // The dev app is served from another port of this machine.
   await http.register(cors, {
@@ -79,11 +77,8 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   });
   for (const service of services) service.mountControls?.(server);
   http.post('/dev/jobs', () => runDueWork(server).then(() => ({ done: true })));
-  http.post<{ Body: { driverId: string } }>('/dev/lifetime-premium', async ({ body }) => {
-    const granted = { premiumUntil: instant('2999-01-01') };
-    await context.db.update(drivers).set(granted).where(eq(drivers.id, body.driverId));
-    return granted;
-  });
+  mountLifetimePremiumControl(server);
+  mountDemoControl(server, settings, environment.state);
   http.get('/dev', (_, reply) => {
     const sections = services.map((service) => service.pageSection?.() ?? '');
     const jobs = `<h2>Jobs</h2>${controlForm('/dev/jobs', 'Run what is due')}`;

@@ -8,7 +8,7 @@ import { err, ok, type Result } from 'neverthrow';
 import invariant from 'tiny-invariant';
 import type { Ports } from '../ports/ports';
 
-const SECRET = 'session';
+export const SESSION_SECRET = 'session';
 
 type SessionPorts = Pick<Ports, 'serverUrl' | 'fetch' | 'secrets'>;
 
@@ -44,7 +44,7 @@ function sessionOf(
     invariant(next.driverId === first.driverId, 'a session serves one driver');
     if (hasEnded) return;
     // Saved before it is used: the server ends a session whose phone falls two tokens behind.
-    await secrets.set(SECRET, JSON.stringify({ ...next, email }));
+    await secrets.set(SESSION_SECRET, JSON.stringify({ ...next, email }));
     tokens = next;
   }
 
@@ -74,7 +74,7 @@ function sessionOf(
     },
     async end() {
       hasEnded = true;
-      await secrets.remove(SECRET);
+      await secrets.remove(SESSION_SECRET);
       // Not awaited: a driver can sign out with no network, and the token then expires unused.
       void api(routes.signOut, { body: { refreshToken: tokens.refreshToken } });
     },
@@ -88,6 +88,6 @@ export async function startSession(ports: SessionPorts, signIn: SignIn): Promise
 }
 
 export async function resumeSession(ports: SessionPorts): Promise<Session | null> {
-  const saved = await ports.secrets.get(SECRET);
+  const saved = await ports.secrets.get(SESSION_SECRET);
   return saved === null ? null : sessionOf(ports, JSON.parse(saved));
 }

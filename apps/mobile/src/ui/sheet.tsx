@@ -39,7 +39,14 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
             style={[styles.backdrop, { minHeight: insets.top + space.xl }]}
           />
           <View
-            style={[styles.sheet, { backgroundColor: colors.ground, paddingBottom: insets.bottom }]}
+            style={[
+              styles.sheet,
+              {
+                backgroundColor: colors.ground,
+                borderColor: colors.rule,
+                paddingBottom: insets.bottom,
+              },
+            ]}
           >
             <View style={styles.header}>
               <Text variant="heading" role="heading" aria-level={2}>
@@ -59,7 +66,12 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
 
 const styles = StyleSheet.create({
   backdrop: { flex: 1 },
-  sheet: { flexShrink: 1, borderTopLeftRadius: radius.sign, borderTopRightRadius: radius.sign },
+  sheet: {
+    flexShrink: 1,
+    borderTopWidth: 1,
+    borderTopLeftRadius: radius.sign,
+    borderTopRightRadius: radius.sign,
+  },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -3,13 +3,13 @@ import { addMinutes } from '@vtc/core/calendar/instant';
 import { routes } from '@vtc/core/contract/routes';
 
 const ORDER_TEXTS = ['pickup', 'dropoff', 'notes', 'passengerName'];
-const CLIENT_TEXTS = ['name', 'contactName'];
+const CLIENT_TEXTS = ['name', 'email'];
 
 /** What a driver might do offline with what their phone shows. Every text typed is unique. */
 export async function pickOfflineChange(phone, dice) {
   const client = dice.pick((await phone.records('client')).filter(({ deletedAt }) => !deletedAt));
   const order = dice.pick(await phone.records('order'));
-  const text = `Texte ${dice.unique()}`;
+  const text = `texte-${dice.unique()}@client.example`;
   const now = phone.clock.now();
 
   const addOrder = client && [

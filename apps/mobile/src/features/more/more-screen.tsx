@@ -47,7 +47,7 @@ export function MoreScreen(): ReactNode {
           <Row icon={Tag} title="Forfaits" onPress={() => navigate('FlatFares')} />
           <Row
             icon={Handshake}
-            title="Confrères"
+            title="Partenaires"
             trailing={locked}
             onPress={() => navigate('Partners')}
           />
