@@ -156,4 +156,16 @@ describe('a deleted account', () => {
     await succeed(take(partner, copy, 'complete'));
     expect(await succeed(partner.invoice([copy.params]))).toMatchObject({ gross: 55_00 });
   });
+
+  test('of a sender who has only just cancelled or moved a ride still reaches the partner', async () => {
+    const { sender, partner, acceptedRide } = await twoPartners(server);
+    const [cancelled, moved] = [await acceptedRide(), await acceptedRide()];
+    await succeed(take(sender, cancelled.ride, 'cancel'));
+    await sender.must.changeOrder({ ...moved.ride, body: { scheduledAt: NOON } });
+
+    await deleteAccount(sender);
+
+    expect(await statusOf(partner, cancelled.copy)).toBe('cancelled');
+    expect(await partner.must.getOrder(moved.copy)).toMatchObject({ scheduledAt: NOON });
+  });
 });

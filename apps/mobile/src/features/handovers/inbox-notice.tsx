@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { navigate } from '../../navigation/navigate';
 import { Notice } from '../../ui/notice';
 import { openDestination } from '../notifications/open-destination';
+import { InvitationNotice } from '../partners/invitation-notice';
 import { useProfile } from '../profile/use-profile';
 import { useOpenHandovers } from './use-handovers';
 
@@ -29,6 +30,7 @@ export function InboxNotice(): ReactNode {
             : handoverNews(soonest, timeZone).body}
         </Notice>
       )}
+      <InvitationNotice />
     </>
   );
 }

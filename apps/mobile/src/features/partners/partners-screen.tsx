@@ -18,13 +18,13 @@ import { usePremium } from '../premium/use-premium';
 import { InvitationCard } from './invitation-card';
 import { InviteSheet } from './invite-sheet';
 import { PartnerSheet } from './partner-sheet';
-import { CHECK_PAPERS, partnerName, usePartnerships } from './use-partnerships';
+import { awaitsMyAnswer, CHECK_PAPERS, partnerName, usePartnerships } from './use-partnerships';
 
 function PartnerList({ partnerships }: { partnerships: Partnership[] }): ReactNode {
   const [opened, setOpened] = useState<Partnership | null>(null);
   const [received, others] = partition(
     sortBy(partnerships, ['status', partnerName]),
-    ({ status, invitedBy }) => status === 'invited' && invitedBy === 'partner',
+    awaitsMyAnswer,
   );
   return (
     <>

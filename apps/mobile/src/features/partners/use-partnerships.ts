@@ -11,3 +11,6 @@ export const usePartnerships = (): UseQueryResult<{ partnerships: Partnership[] 
   useServerQuery(routes.listPartnerships, {}, { keep: true });
 
 export const partnerName = ({ business, email }: Partnership): string => business?.name ?? email;
+
+export const awaitsMyAnswer = ({ status, invitedBy }: Partnership): boolean =>
+  status === 'invited' && invitedBy === 'partner';

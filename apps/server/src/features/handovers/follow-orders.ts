@@ -53,7 +53,8 @@ async function passOnChanges(
   const { ride, price } = sender.handover;
   const records = await recordsOf(sender);
   const offer = currentOffer(sender, records);
-  const changed = copy && changedCopy(partner, copy, records, fields);
+  const moved = OfferedRide.keyof().options.filter((key) => !isEqual(ride[key], offer.ride[key]));
+  const changed = copy && changedCopy(partner, copy, records, union(fields, moved));
   if (isEqual([offer.ride, offer.price, changed], [ride, price, copy])) return;
 
   if (changed) await orderRecords.update(partner, changed.id, changed);

@@ -8,6 +8,7 @@ import type { DriverWrite } from '../../database/driver-scope';
 import { type Outcome, writeAs } from '../../database/write-path';
 import { notify } from '../notifications/notify';
 import { type BothSides, bothSidesOf, orderOf, type Side } from './both-sides';
+import { followOrders } from './follow-orders';
 import { settle } from './settle';
 import { handoverRecords, handovers, isLive } from './tables';
 
@@ -41,9 +42,13 @@ async function warnThatSenderLeft(partner: Side): Promise<void> {
 
 async function leave(leaver: DriverWrite, other?: DriverWrite): Outcome<Done> {
   if (!other) return ok({});
+  const isAhead = sql`${handovers.ride} ->> 'scheduledAt' > ${leaver.now}`;
+  // The job for a last-minute change would find the account gone.
+  for await (const sides of handoversBetween(leaver, other, isLive, isAhead)) {
+    await followOrders(sides, []);
+  }
   await closeOffersBetween(leaver, other);
   const isAccepted = eq(handovers.status, 'accepted');
-  const isAhead = sql`${handovers.ride} ->> 'scheduledAt' > ${leaver.now}`;
   for await (const sides of handoversBetween(leaver, other, isAccepted, isAhead)) {
     if (sides.sender.driver.id === leaver.driver.id) await warnThatSenderLeft(sides.partner);
     else await settle(sides, 'returned');
