@@ -1,3 +1,2 @@
-import type { ImagePicker } from '@vtc/mobile/src/ports/image-picker';
-
-export const browserImagePicker: ImagePicker = {};
+// A browser has one chooser for photos and other files alike.
+export { browserFilePicker as browserImagePicker } from './browser-file-picker';

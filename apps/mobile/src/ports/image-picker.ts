@@ -1,1 +1,4 @@
-export type ImagePicker = object;
+import type { FilePicker } from './file-picker';
+
+/** Picks from the phone's photo library. */
+export type ImagePicker = FilePicker;

@@ -12,7 +12,9 @@ function fallbackFace(packagePath: string): Face {
     draw(pdf, text, { x, baseline, size }) {
       // With `features`, pdfkit shapes the run whole; without, it would reverse Arabic words.
       const options = { features: [], lineBreak: false, baseline: 'alphabetic' as const };
-      pdf.font(font(), size).text(text, x, baseline, options);
+      // Shaped glyphs do not map back to letters, so the text goes with them, to be read or copied.
+      pdf.markContent('Span', { actual: text });
+      pdf.font(font(), size).text(text, x, baseline, options).endMarkedContent();
     },
   };
 }
