@@ -277,6 +277,60 @@ CREATE TABLE "payments" (
 	CONSTRAINT "payments_ownerId_reversedId_unique" UNIQUE("owner_id","reversed_id")
 );
 --> statement-breakpoint
+CREATE TABLE "lifecycle_watches" (
+	"owner_id" uuid NOT NULL,
+	"read_up_to" timestamp with time zone NOT NULL,
+	"until" timestamp with time zone NOT NULL,
+	CONSTRAINT "lifecycle_watches_owner_id_pk" PRIMARY KEY("owner_id")
+);
+--> statement-breakpoint
+CREATE TABLE "platform_arrivals" (
+	"owner_id" uuid NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "platform_arrivals_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"kind" text NOT NULL,
+	"record_id" uuid NOT NULL,
+	"vat_returns" text NOT NULL,
+	CONSTRAINT "platform_arrivals_owner_id_position_pk" PRIMARY KEY("owner_id","position")
+);
+--> statement-breakpoint
+CREATE TABLE "platform_connections" (
+	"owner_id" uuid NOT NULL,
+	"connected_at" timestamp with time zone NOT NULL,
+	"vat_returns" text NOT NULL,
+	CONSTRAINT "platform_connections_owner_id_pk" PRIMARY KEY("owner_id")
+);
+--> statement-breakpoint
+CREATE TABLE "reported_entries" (
+	"owner_id" uuid NOT NULL,
+	"transmission_id" uuid NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "reported_entries_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"version" integer NOT NULL,
+	"entry" jsonb NOT NULL,
+	CONSTRAINT "reported_entries_owner_id_transmission_id_position_pk" PRIMARY KEY("owner_id","transmission_id","position")
+);
+--> statement-breakpoint
+CREATE TABLE "transmissions" (
+	"owner_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"kind" text NOT NULL,
+	"invoice_id" uuid,
+	"document_number" text,
+	"from" date NOT NULL,
+	"to" date NOT NULL,
+	"gross" bigint NOT NULL,
+	"is_correction" boolean DEFAULT false NOT NULL,
+	"status" text DEFAULT 'waiting' NOT NULL,
+	"reason" text,
+	"deposited_at" timestamp with time zone,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "transmissions_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"name" text NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"flow_id" text,
+	"due_at" timestamp with time zone,
+	CONSTRAINT "transmissions_owner_id_id_pk" PRIMARY KEY("owner_id","id"),
+	CONSTRAINT "transmissions_ownerId_name_unique" UNIQUE("owner_id","name")
+);
+--> statement-breakpoint
 CREATE TABLE "subscriptions" (
 	"owner_id" uuid NOT NULL,
 	"store" text NOT NULL,
@@ -378,6 +432,12 @@ ALTER TABLE "orders" ADD CONSTRAINT "orders_owner_id_drivers_id_fk" FOREIGN KEY 
 ALTER TABLE "orders" ADD CONSTRAINT "orders_owner_id_client_id_clients_owner_id_id_fk" FOREIGN KEY ("owner_id","client_id") REFERENCES "public"."clients"("owner_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "partnerships" ADD CONSTRAINT "partnerships_inviter_id_drivers_id_fk" FOREIGN KEY ("inviter_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "partnerships" ADD CONSTRAINT "partnerships_invitee_id_drivers_id_fk" FOREIGN KEY ("invitee_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lifecycle_watches" ADD CONSTRAINT "lifecycle_watches_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "platform_arrivals" ADD CONSTRAINT "platform_arrivals_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "platform_connections" ADD CONSTRAINT "platform_connections_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reported_entries" ADD CONSTRAINT "reported_entries_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reported_entries" ADD CONSTRAINT "reported_entries_transmission_fk" FOREIGN KEY ("owner_id","transmission_id") REFERENCES "public"."transmissions"("owner_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transmissions" ADD CONSTRAINT "transmissions_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "referrals" ADD CONSTRAINT "referrals_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -410,6 +470,11 @@ CREATE INDEX "partnerships_invitee_id_index" ON "partnerships" USING btree ("inv
 CREATE UNIQUE INDEX "partnerships_one_for_each_pair" ON "partnerships" USING btree (least("inviter_id", "invitee_id"),greatest("inviter_id", "invitee_id")) WHERE "partnerships"."status" <> 'removed';--> statement-breakpoint
 CREATE INDEX "payments_owner_id_paid_on_index" ON "payments" USING btree ("owner_id","paid_on");--> statement-breakpoint
 CREATE INDEX "payments_allocations_index" ON "payments" USING gin ("allocations" jsonb_path_ops);--> statement-breakpoint
+CREATE INDEX "lifecycle_watches_until_index" ON "lifecycle_watches" USING btree ("until");--> statement-breakpoint
+CREATE INDEX "transmissions_due_index" ON "transmissions" USING btree ("due_at") WHERE due_at is not null;--> statement-breakpoint
+CREATE INDEX "transmissions_queue_index" ON "transmissions" USING btree ("owner_id","position") WHERE due_at is not null;--> statement-breakpoint
+CREATE INDEX "transmissions_owner_id_invoice_id_index" ON "transmissions" USING btree ("owner_id","invoice_id");--> statement-breakpoint
+CREATE INDEX "transmissions_owner_id_kind_to_index" ON "transmissions" USING btree ("owner_id","kind","to");--> statement-breakpoint
 CREATE INDEX "subscriptions_owner_id_index" ON "subscriptions" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "subscriptions_ask_again_at_index" ON "subscriptions" USING btree ("ask_again_at") WHERE "subscriptions"."ask_again_at" is not null;--> statement-breakpoint
 CREATE INDEX "referrals_referrer_id_index" ON "referrals" USING btree ("referrer_id");--> statement-breakpoint

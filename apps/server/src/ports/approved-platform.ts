@@ -21,16 +21,14 @@ export interface Flow extends FlowFile {
   trackingId: string;
 }
 
-/** What the platform's technical checks made of a flow. */
-export interface Acknowledgement {
-  submittedAt: Instant;
-  status: 'pending' | 'accepted' | 'rejected';
-  /** In French. */
-  reason: string | null;
-}
+/** What the platform's technical checks made of a flow. A `reason` is in French. */
+export type Acknowledgement =
+  | { code: 'pending' }
+  | { code: 'accepted'; submittedAt: Instant }
+  | { code: 'rejected'; reason: string };
 
-/** After `unavailable`, the platform may or may not have acted. A `reason` is in French. */
-export type PlatformFailure = { code: 'unavailable' } | { code: 'rejected'; reason: string };
+/** After `unavailable`, the platform may or may not have acted. A call that is `denied` did nothing. */
+export type PlatformFailure = { code: 'unavailable' } | { code: 'denied'; reason: string };
 
 export type PlatformAnswer<Value> = ResultAsync<Value, PlatformFailure>;
 

@@ -27,7 +27,7 @@ const REASONS = new Map([
 
 export function failureOf(status: number): PlatformFailure {
   const reason = FINAL_STATUSES.get(status);
-  return reason ? { code: 'rejected', reason } : UNAVAILABLE;
+  return reason ? { code: 'denied', reason } : UNAVAILABLE;
 }
 
 export const PostedFlow = z.object({ flowId: z.string(), submittedAt: Instant });
@@ -38,17 +38,16 @@ export const FlowPage = z.object({
   nextCursor: z.string().nullish(),
 });
 
-const STATUSES = { Pending: 'pending', Ok: 'accepted', Error: 'rejected' } as const;
-
 export const CheckedFlow = PostedFlow.extend({
   acknowledgement: z.object({
     status: z.enum(['Pending', 'Ok', 'Error']),
     details: z.array(z.object({ reasonCode: z.string() })).default([]),
   }),
 }).transform(({ submittedAt, acknowledgement: { status, details } }): Acknowledgement => {
+  if (status === 'Pending') return { code: 'pending' };
+  if (status === 'Ok') return { code: 'accepted', submittedAt };
   const reasons = uniq(details.flatMap(({ reasonCode }) => REASONS.get(reasonCode) ?? []));
-  const reason = status === 'Error' ? reasons.join(' – ') || NOT_COMPLIANT : null;
-  return { submittedAt, status: STATUSES[status], reason };
+  return { code: 'rejected', reason: reasons.join(' – ') || NOT_COMPLIANT };
 });
 
 const DirectoryLine = z.object({
