@@ -17,7 +17,13 @@ test.each([
     'Votre abonnement est résilié. Actif jusqu’au 15 avril 2027. Sans renouvellement, Premium vous est offert jusqu’au 15 mai 2027.',
   ],
   ['ended', null, MAY, 'Premium', 'Actif jusqu’au 15 mai 2027.'],
-  ['ended', null, checkedAt, 'Offre gratuite', ''],
+  [
+    'ended',
+    null,
+    checkedAt,
+    'Offre gratuite',
+    '3 factures par mois. Courses et justificatifs illimités.',
+  ],
 ])(
   'a subscription that is %s, paid to %s with Premium to %s, is put into words',
   (status, accessUntil, premiumUntil, name, words) => {

@@ -17,6 +17,7 @@ import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { Sign } from '../../ui/sign';
 import { Text } from '../../ui/text';
+import { FreeInvoicesLeft } from '../invoices/free-invoices-left';
 import { useProfile } from '../profile/use-profile';
 import { LegalLinks } from './legal-links';
 import { PremiumBenefits } from './premium-benefits';
@@ -77,6 +78,7 @@ function Plan({ entitlement }: { entitlement: Entitlement }): ReactNode {
           ))}
         </Stack>
       </Sign>
+      <FreeInvoicesLeft />
       {warning && <Notice tone="warning">{warning}</Notice>}
       <Section title="Avec Premium">
         <PremiumBenefits />

@@ -1,4 +1,5 @@
 import { routes } from '@vtc/core/contract/routes';
+import { ReferralCode } from '@vtc/core/referrals/referral';
 import type { ReactNode } from 'react';
 import { useServerAction } from '../../data/use-server-action';
 import { useServerQuery } from '../../data/use-server-query';
@@ -15,6 +16,11 @@ export function ReferralCodeEntry(): ReactNode {
   const enter = useServerAction(routes.enterReferralCode, (body: { code: string }) => ({ body }));
   const submit = handleSubmit((values) => enter.run(values));
 
+  // A driver who types the code and goes straight on with onboarding must not lose it.
+  function sendOnceComplete(typed: string): void {
+    if (ReferralCode.safeParse(typed).success) enter.run({ code: typed });
+  }
+
   if (codeEntry === 'closed') return null;
   if (codeEntry === 'entered')
     return <Notice tone="positive">Code de parrainage enregistré.</Notice>;
@@ -25,6 +31,7 @@ export function ReferralCodeEntry(): ReactNode {
         name="code"
         label="Code de parrainage"
         kind="code"
+        onChangeText={sendOnceComplete}
         onSubmitEditing={submit}
       />
       <ProblemNotice problem={enter.problem} />
