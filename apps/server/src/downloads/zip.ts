@@ -1,21 +1,58 @@
 import { Readable } from 'node:stream';
-import { makeZip } from 'client-zip';
+import { buffer } from 'node:stream/consumers';
+import { pipeline } from 'node:stream/promises';
+import { crc32, createDeflateRaw } from 'node:zlib';
 import type { ServedFile } from '../http/handlers';
+import { fileHeader, indexEnd, indexEntry, type PackedFile } from './zip-records';
 
 export interface ZipEntry {
   /** Its path in the archive. */
   name: string;
+  /** Text is compressed. Bytes, which are mostly PDFs and pictures, are stored as they are. */
   input: Uint8Array | string | AsyncIterable<string>;
 }
 
+type ZipEntries = AsyncIterable<ZipEntry> | Iterable<ZipEntry>;
+
+async function pack({ name, input }: ZipEntry): Promise<PackedFile> {
+  if (input instanceof Uint8Array) {
+    return { name, method: 'stored', data: input, size: input.length, checksum: crc32(input) };
+  }
+  const measures = { size: 0, checksum: 0 };
+  async function* measure(texts: AsyncIterable<string>): AsyncGenerator<string> {
+    for await (const text of texts) {
+      measures.size += Buffer.byteLength(text);
+      if (text) measures.checksum = crc32(text, measures.checksum);
+      yield text;
+    }
+  }
+  const data = await pipeline(Readable.from(input), measure, createDeflateRaw(), buffer);
+  return { name, method: 'deflated', data, ...measures };
+}
+
+async function* archiveOf(entries: ZipEntries): AsyncGenerator<Uint8Array> {
+  const today = new Date();
+  const indexEntries: Buffer[] = [];
+  let offset = 0;
+  for await (const entry of entries) {
+    const file = await pack(entry);
+    const header = fileHeader(file, today);
+    indexEntries.push(indexEntry(file, today, offset));
+    offset += header.length + file.data.length;
+    yield header;
+    yield file.data;
+  }
+  const index = Buffer.concat(indexEntries);
+  yield index;
+  yield indexEnd({ files: indexEntries.length, start: offset, size: index.length });
+}
+
 /**
- * Entries are asked for only as fast as they are downloaded, and no more once the download is cut,
- * so they must hold no connection or open file in between. If one throws, the connection is cut
- * before the archive's index is written, and no tool takes what was received for a whole archive.
+ * Entries are asked for only as fast as they are downloaded, and no more once the download is cut.
+ * If one throws, the connection is cut before the archive's index is written, so no tool takes
+ * what was received for a whole archive.
  */
-export function zipFile(
-  fileName: string,
-  entries: AsyncIterable<ZipEntry> | Iterable<ZipEntry>,
-): ServedFile {
-  return { contentType: 'application/zip', fileName, content: Readable.fromWeb(makeZip(entries)) };
+export function zipFile(fileName: string, entries: ZipEntries): ServedFile {
+  const content = Readable.from(archiveOf(entries), { objectMode: false });
+  return { contentType: 'application/zip', fileName, content };
 }

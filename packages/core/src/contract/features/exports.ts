@@ -1,5 +1,34 @@
-import type { Routes } from '../route';
+import { z } from 'zod';
+import type { DayRange } from '../../calendar/calendar-day';
+import { formatDay } from '../../calendar/format-dates';
+import { ExportRequest } from '../../exports/export-request';
+import { problemKind } from '../problem-kind';
+import { Download, type Routes } from '../route';
 
-export const exportRoutes = {} as const satisfies Routes;
+/** A ZIP is made as it is downloaded, so its size can only be estimated. */
+export const ZipLink = z.object({ url: z.string(), estimatedBytes: z.int() });
+export type ZipLink = z.infer<typeof ZipLink>;
 
-export const exportProblems = {};
+export const exportRoutes = {
+  createExport: {
+    method: 'POST',
+    path: '/v1/exports',
+    summary: 'A short-lived link to the invoices, credit notes and journals of a period.',
+    access: 'premium',
+    body: ExportRequest,
+    answer: ZipLink,
+  },
+  downloadExport: {
+    method: 'GET',
+    path: '/v1/export-files/:token',
+    summary: 'The ZIP behind an export’s link.',
+    access: 'public',
+    answer: Download,
+  },
+} as const satisfies Routes;
+
+export const exportProblems = {
+  nothing_to_export: problemKind(422, ({ from, to }: DayRange) => {
+    return `Aucune facture ni aucun avoir du ${formatDay(from)} au ${formatDay(to)}. Choisissez une autre période.`;
+  }),
+};

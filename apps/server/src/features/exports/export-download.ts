@@ -1,0 +1,30 @@
+import { routes } from '@vtc/core/contract/routes';
+import { ExportRequest, exportFileName } from '@vtc/core/exports/export-request';
+import { ok } from 'neverthrow';
+import type { Context } from '../../context';
+import type { DriverRead } from '../../database/driver-scope';
+import { signedDownload } from '../../downloads/signed-download';
+import { type ZipEntry, zipFile } from '../../downloads/zip';
+import { openBooks } from './books';
+import { documentEntries } from './document-entries';
+import { fecJournal } from './fec-journal';
+import { paymentsJournal, salesJournal } from './journals';
+
+async function* exportEntries(
+  read: DriverRead,
+  request: ExportRequest,
+  context: Context,
+): AsyncGenerator<ZipEntry> {
+  const books = await openBooks(read, request);
+  yield salesJournal(books);
+  if (request.withPayments) yield paymentsJournal(books);
+  if (request.withFec) yield fecJournal(books, request.accounts, read.driver.timeZone);
+  yield* documentEntries(context, books);
+}
+
+export const exportDownload = signedDownload({
+  route: routes.downloadExport,
+  claims: ExportRequest,
+  serve: async (read, request, context) =>
+    ok(zipFile(exportFileName(request), exportEntries(read, request, context))),
+});

@@ -1,0 +1,106 @@
+import { partition, uniq } from 'es-toolkit';
+import invariant from 'tiny-invariant';
+import type { CalendarDay } from '../calendar/calendar-day';
+import type { Instant } from '../calendar/instant';
+import type { Invoice, InvoiceLine } from '../invoices/invoice';
+import { type Cents, cents, sumCents, ZERO } from '../money/cents';
+import type { Allocation, Payment } from '../payments/payment';
+import { PAYMENT_METHOD_LABELS } from '../payments/payment-method-labels';
+import type { VatRate } from '../vat/vat-rate';
+import { BOOKED_LABELS, type Booked, type BookedDocument, signedAmount } from './booked';
+import type { Accounts } from './export-request';
+
+export interface Posting {
+  account: keyof Accounts;
+  /** Negative for a credit. */
+  debit: Cents;
+  label: string;
+  vatRate?: VatRate;
+  client?: Pick<Invoice, 'clientId' | 'clientName'>;
+}
+
+/** One balanced entry of double-entry books. */
+export interface AccountingEntry {
+  journal: 'sales' | 'bank' | 'cash';
+  day: CalendarDay;
+  recordedAt: Instant;
+  reference: string;
+  postings: Posting[];
+}
+
+/** A deposit is no sale: it waits in an account of its own until the final invoice deducts it. */
+function netPostings(document: BookedDocument, label: string): Posting[] {
+  const creditsDeposit = document.kind === 'creditNote' && document.creditsDeposit;
+  const [deposits, sales] = partition(
+    document.lines,
+    ({ kind }) => creditsDeposit || kind === 'advance' || kind === 'deposit',
+  );
+  const byRate = (account: keyof Accounts, lines: InvoiceLine[]): Posting[] =>
+    uniq(lines.map((line) => line.vatRate)).map((vatRate) => {
+      const net = sumCents(lines, (line) => (line.vatRate === vatRate ? line.net : ZERO));
+      return { account, debit: signedAmount(document, -net), label, vatRate };
+    });
+  return [...byRate('sales', sales), ...byRate('deposits', deposits)];
+}
+
+function documentEntry(document: BookedDocument): AccountingEntry {
+  const label = `${BOOKED_LABELS[document.kind]} ${document.number} ${document.clientName}`;
+  return {
+    journal: 'sales',
+    day: document.issuedOn,
+    recordedAt: document.issuedAt,
+    reference: document.number,
+    postings: [
+      {
+        account: 'clients',
+        debit: signedAmount(document, document.gross),
+        label,
+        client: document,
+      },
+      ...netPostings(document, label),
+      ...document.vatBreakdown.map(({ vat, vatRate }): Posting => {
+        return { account: 'pendingVat', debit: signedAmount(document, -vat), label, vatRate };
+      }),
+    ],
+  };
+}
+
+/** VAT on services falls due when it is collected. */
+function settlementPostings(allocation: Allocation, label: string): Posting[] {
+  return [
+    { account: 'clients', debit: cents(-allocation.amount), label, client: allocation },
+    ...allocation.vatBreakdown.flatMap(({ vat, vatRate }): Posting[] => [
+      { account: 'pendingVat', debit: vat, label, vatRate },
+      { account: 'collectedVat', debit: cents(-vat), label, vatRate },
+    ]),
+  ];
+}
+
+export const paymentReference = ({ sequence }: Payment): string => `P-${sequence}`;
+
+function paymentEntry(payment: Payment): AccountingEntry {
+  const journal = payment.method === 'cash' ? 'cash' : 'bank';
+  const kind = BOOKED_LABELS[payment.kind];
+  return {
+    journal,
+    day: payment.paidOn,
+    recordedAt: payment.recordedAt,
+    reference: paymentReference(payment),
+    postings: [
+      {
+        account: journal,
+        debit: payment.amount,
+        label: `${kind} (${PAYMENT_METHOD_LABELS[payment.method]})`,
+      },
+      ...payment.allocations.flatMap((part) =>
+        settlementPostings(part, `${kind} ${part.invoiceNumber} ${part.clientName}`),
+      ),
+    ],
+  };
+}
+
+export function accountingEntry(booked: Booked): AccountingEntry {
+  const entry = 'allocations' in booked ? paymentEntry(booked) : documentEntry(booked);
+  invariant(sumCents(entry.postings, ({ debit }) => debit) === 0, 'an entry balances');
+  return { ...entry, postings: entry.postings.filter(({ debit }) => debit !== 0) };
+}
