@@ -3,6 +3,7 @@ import { navigate } from '../../navigation/navigate';
 import { Rows } from '../../ui/card';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
+import { NotificationsRow } from '../notifications/notifications-row';
 import { LegalLinks } from '../premium/legal-links';
 import { usePremium } from '../premium/use-premium';
 import { useProfile } from '../profile/use-profile';
@@ -26,6 +27,9 @@ export function SettingsScreen(): ReactNode {
           detail="Votre code et vos mois gagnés"
           onPress={() => navigate('Referral')}
         />
+      </Rows>
+      <Rows>
+        <NotificationsRow />
       </Rows>
       <SignOutButton />
       <LegalLinks />

@@ -1,4 +1,3 @@
-import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
 import { Badge } from '../../ui/badge';
 import { Row } from '../../ui/row';
@@ -9,7 +8,6 @@ export function NotificationsRow(): ReactNode {
   const isGranted = permission === 'granted';
   return (
     <Row
-      icon={Bell}
       title={isGranted ? 'Notifications' : 'Activer les notifications'}
       detail="Courses confiées, factures en retard"
       trailing={
