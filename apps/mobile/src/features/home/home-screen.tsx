@@ -6,6 +6,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { Loaded } from '../../ui/loaded';
 import { Screen } from '../../ui/screen';
 import { Dashboard } from '../dashboard/dashboard';
+import { InboxNotice } from '../handovers/inbox-notice';
 import { NewOrderButton } from '../orders/new-order-button';
 import { VtcRegistrationNotice } from '../orders/vtc-registration-notice';
 import { SyncIndicator } from '../sync/sync-indicator';
@@ -67,6 +68,7 @@ export function HomeScreen(): ReactNode {
       actions={<SyncIndicator />}
       footer={agenda.data?.hasOrders && <NewOrderButton />}
     >
+      <InboxNotice />
       <Loaded query={agenda}>{(loaded) => <Rides {...loaded} />}</Loaded>
       <Dashboard />
     </Screen>

@@ -7,6 +7,7 @@ import { Button } from '../../ui/button';
 import { Loaded } from '../../ui/loaded';
 import { Screen } from '../../ui/screen';
 import { Sign } from '../../ui/sign';
+import { HandoverNotice } from '../handovers/handover-notice';
 import { OrderInvoices } from '../invoices/order-invoices';
 import { NextStep } from './next-step';
 import { orderBadge } from './order-badge';
@@ -36,6 +37,7 @@ export function OrderScreen({ orderId }: { orderId: string }): ReactNode {
             <RideSummary ride={ride} aside={<Badge {...orderBadge(ride.order)} />} />
             <RideTiles ride={ride} />
           </Sign>
+          <HandoverNotice order={ride.order} />
           <OrderPrice order={ride.order} />
           <OrderInvoices order={ride.order} />
           <PassengerMenu ride={ride} />

@@ -2,29 +2,17 @@ import type { Instant } from '@vtc/core/calendar/instant';
 import { likelyPickupTime } from '@vtc/core/orders/agenda';
 import type { OrderFields } from '@vtc/core/orders/order';
 import type { ReactNode } from 'react';
-import { useNow } from '../../../data/use-now';
 import { useSave } from '../../../data/use-save';
 import { FormScreen } from '../../../forms/form-screen';
 import { useDraftForm } from '../../../forms/use-draft-form';
 import { replaceScreen } from '../../../navigation/navigate';
 import { usePorts } from '../../../session/contexts';
 import { Button } from '../../../ui/button';
-import { Notice } from '../../../ui/notice';
 import { useProfile } from '../../profile/use-profile';
 import { createOrderCommand } from '../commands';
-import { ClashNotice } from './clash-notice';
-import { asTyped, type OrderForm, orderFormSchema } from './order-form';
+import { asTyped, orderFormSchema } from './order-form';
 import { RideFields } from './ride-fields';
-import { useTypedRide } from './use-typed-ride';
-
-function PastTimeNotice({ form }: { form: OrderForm }): ReactNode {
-  if (useTypedRide(form).scheduledAt > useNow()) return null;
-  return (
-    <Notice tone="warning">
-      Cette heure est passée : la course sera enregistrée comme terminée, sans justificatif.
-    </Notice>
-  );
-}
+import { TimeNotices } from './time-notices';
 
 interface NewOrderEditorProps {
   title: string;
@@ -65,15 +53,7 @@ export function NewOrderEditor({
 
   return (
     <FormScreen title={title} form={form} action={book}>
-      <RideFields
-        form={form}
-        timeNotices={
-          <>
-            <PastTimeNotice form={form} />
-            <ClashNotice form={form} />
-          </>
-        }
-      />
+      <RideFields form={form} timeNotices={<TimeNotices form={form} />} />
       <Button
         label="Garder en brouillon"
         variant="secondary"

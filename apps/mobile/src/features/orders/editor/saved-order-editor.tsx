@@ -8,9 +8,9 @@ import { useDraftForm } from '../../../forms/use-draft-form';
 import { goBack } from '../../../navigation/navigate';
 import { useProfile } from '../../profile/use-profile';
 import { saveChanges } from '../save-changes';
-import { ClashNotice } from './clash-notice';
 import { asTyped, orderFormSchema } from './order-form';
 import { RideFields } from './ride-fields';
+import { TimeNotices } from './time-notices';
 
 export function SavedOrderEditor({ order }: { order: BookingOrder }): ReactNode {
   const { timeZone } = useProfile();
@@ -36,7 +36,7 @@ export function SavedOrderEditor({ order }: { order: BookingOrder }): ReactNode 
       form={form}
       action={edit}
     >
-      <RideFields form={form} timeNotices={<ClashNotice form={form} orderId={order.id} />} />
+      <RideFields form={form} timeNotices={<TimeNotices form={form} orderId={order.id} />} />
     </FormScreen>
   );
 }
