@@ -1,15 +1,15 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { Provider as AtomsProvider } from 'jotai';
 import type { ComponentType, ReactNode } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { QUERY_DEFAULTS } from './data/query-client';
+import { createQueryClient } from './data/query-client';
 import { Launch } from './navigation/launch';
 import type { Ports } from './ports/ports';
 import { PortsContext } from './session/contexts';
 import { PaletteContext, useSchemePalette } from './ui/theme';
 
 export function createApp(ports: Ports): ComponentType {
-  const signedOutQueries = new QueryClient({ defaultOptions: QUERY_DEFAULTS });
+  const signedOutQueries = createQueryClient();
 
   return function App(): ReactNode {
     return (

@@ -17,6 +17,7 @@ export async function openWorkspace(
   session: Session,
   onStatus: (status: SyncStatus) => void,
 ): Promise<Workspace> {
+  const queryClient = createQueryClient();
   const device = await openDevice(ports, session, localData, {
     onStatus,
     async onChange() {
@@ -25,7 +26,6 @@ export async function openWorkspace(
       await queryClient.invalidateQueries({ queryKey: [LOCAL_QUERIES] });
     },
   });
-  const queryClient = await createQueryClient(device.notes);
   return { session, device, queryClient };
 }
 

@@ -35,8 +35,11 @@ export interface DeviceListener {
 export interface Device {
   db: Db;
   notes: Notes;
-  /** Saves a change on the phone. The next sync sends it. */
-  save<R extends Route>(command: Command<R>, request: RequestOf<R>): Promise<Result<void, Problem>>;
+  /** Saves changes on the phone, all or none. The next sync sends them. */
+  save<R extends Route>(
+    command: Command<R>,
+    ...requests: RequestOf<R>[]
+  ): Promise<Result<void, Problem>>;
   decide(position: number, decision: Decision): Promise<void>;
   /** Sends the outbox, then brings the mirror up to date. */
   sync(): Promise<Result<void, Problem>>;
@@ -98,8 +101,8 @@ export async function openDevice(
     notes,
     sync,
     erase: database.erase,
-    async save(command, request) {
-      const saved = await enqueue(context, command, request);
+    async save(command, ...requests) {
+      const saved = await enqueue(context, command, requests);
       await listener.onChange();
       return saved;
     },

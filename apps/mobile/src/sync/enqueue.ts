@@ -3,7 +3,7 @@ import { type Problem, toProblem } from '@vtc/core/contract/problems';
 import { type RequestOf, type Route, requestSchemaOf } from '@vtc/core/contract/route';
 import type { Id } from '@vtc/core/identifiers/id';
 import { and, eq } from 'drizzle-orm';
-import { err, ok, type Result } from 'neverthrow';
+import { err, ok, Result } from 'neverthrow';
 import invariant from 'tiny-invariant';
 import { findRecord } from './collection';
 import { type Command, commandName } from './command';
@@ -12,29 +12,23 @@ import { requeue } from './refusals';
 import type { SyncContext } from './sync-context';
 import { outbox, serverCopies } from './tables';
 
-/** Changes the local record and queues the command, in one transaction: both happen, or neither. */
-export async function enqueue<R extends Route>(
-  { transaction, data, driverId, newId }: SyncContext,
-  command: Command<R>,
-  typed: RequestOf<R>,
-): Promise<Result<void, Problem>> {
-  const checked = checkInput(requestSchemaOf(command.route), typed, { depth: 1 });
-  if (checked.isErr()) return err(toProblem(checked.error));
-
+/** Gives the id of the record that the command concerns. */
+async function append(
+  { db, data, driverId, newId }: SyncContext,
+  command: Command,
+  request: { params?: { id?: Id }; body?: { id?: Id } },
+): Promise<Id> {
   const { kind, route } = command;
-  const request: { params?: { id?: Id }; body?: { id?: Id } } = checked.value as object;
-  const recordId = request.params?.id ?? request.body?.id ?? driverId;
   const collection = data.collections.find((candidate) => candidate.kind === kind);
-  invariant(
-    collection && data.commands.includes(command),
-    'a command is listed in its feature’s local data',
-  );
+  invariant(collection && data.commands.includes(command), 'a command is listed in the local data');
 
-  await transaction(async (db) => {
-    const record = await findRecord(db, collection, recordId);
-    await db.insert(serverCopies).values({ id: recordId, kind, record }).onConflictDoNothing();
-    const creates = record === null && command.apply(null, checked.value) !== null;
-    await db.insert(outbox).values({
+  const recordId = request.params?.id ?? request.body?.id ?? driverId;
+  const record = await findRecord(db, collection, recordId);
+  const creates = record === null && command.apply(null, request) !== null;
+  await db.insert(serverCopies).values({ id: recordId, kind, record }).onConflictDoNothing();
+  await db
+    .insert(outbox)
+    .values({
       idempotencyKey: newId(),
       command: commandName(command),
       request,
@@ -43,16 +37,33 @@ export async function enqueue<R extends Route>(
       creates,
     });
 
-    // Editing a record that the server would not create is how a driver mends it.
-    if (route.method === 'PATCH') {
-      const isRefusedCreation = and(eq(outbox.creates, true), eq(outbox.state, 'refused'));
-      const [creation] = await db
-        .select()
-        .from(outbox)
-        .where(and(eq(outbox.recordId, recordId), isRefusedCreation));
-      if (creation) await requeue(db, creation);
-    }
-    await replayOutbox(db, data, [recordId]);
+  // Editing a record that the server would not create is how a driver mends it.
+  if (route.method === 'PATCH') {
+    const isRefusedCreation = and(eq(outbox.creates, true), eq(outbox.state, 'refused'));
+    const [creation] = await db
+      .select()
+      .from(outbox)
+      .where(and(eq(outbox.recordId, recordId), isRefusedCreation));
+    if (creation) await requeue(db, creation);
+  }
+  return recordId;
+}
+
+/** Changes the local records and queues their commands in one transaction: all of it, or none. */
+export async function enqueue<R extends Route>(
+  context: SyncContext,
+  command: Command<R>,
+  typed: RequestOf<R>[],
+): Promise<Result<void, Problem>> {
+  const schema = requestSchemaOf<Route>(command.route);
+  const checked = Result.combine(typed.map((request) => checkInput(schema, request, { depth: 1 })));
+  if (checked.isErr()) return err(toProblem(checked.error));
+
+  await context.transaction(async (db) => {
+    const recordIds: Id[] = [];
+    for (const request of checked.value)
+      recordIds.push(await append({ ...context, db }, command, request));
+    await replayOutbox(db, context.data, recordIds);
   });
   return ok();
 }
