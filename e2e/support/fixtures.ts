@@ -1,4 +1,4 @@
-import { test as base, expect } from '@playwright/test';
+import { type BrowserContext, test as base, expect } from '@playwright/test';
 import { A_MONDAY_MORNING } from '@vtc/server/test/support/examples';
 import { scratchStorage } from '@vtc/server/test/support/scratch-storage';
 import { spawnDevServer } from '@vtc/server/test/support/server-process';
@@ -10,7 +10,7 @@ const NOT_OURS = /Failed to load resource|props\.pointerEvents is deprecated/;
 
 interface PerTest {
   /** Opens the app on a new phone, signed in as `driver` if one is given. */
-  phoneOf(driver?: TestDriver): Promise<Phone>;
+  phoneOf(driver?: TestDriver, beforeLaunch?: (context: BrowserContext) => unknown): Promise<Phone>;
   mondayMorning: undefined;
 }
 
@@ -37,7 +37,7 @@ export const test = base.extend<PerTest, { server: Awaited<ReturnType<typeof spa
   async phoneOf({ browser, server }, use) {
     const contexts = [];
     const complaints = [];
-    await use(async (driver) => {
+    await use(async (driver, beforeLaunch) => {
       const context = await browser.newContext();
       contexts.push(context);
       context.on('weberror', (thrown) => complaints.push(thrown.error().stack));
@@ -46,6 +46,7 @@ export const test = base.extend<PerTest, { server: Awaited<ReturnType<typeof spa
           ['error', 'warning'].includes(message.type()) && !NOT_OURS.test(message.text());
         if (isComplaint) complaints.push(message.text());
       });
+      await beforeLaunch?.(context);
       return openPhone(context, server.url, driver);
     });
     await Promise.all(contexts.map((context) => context.close()));

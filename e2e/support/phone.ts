@@ -108,7 +108,10 @@ export async function openPhone(context: BrowserContext, serverUrl: string, driv
       await page.emulateMedia({ colorScheme });
       await page.setViewportSize(viewport);
       await page.evaluate(
-        () => new Promise((drawn) => requestAnimationFrame(() => requestIdleCallback(drawn))),
+        () =>
+          new Promise((drawn) =>
+            requestAnimationFrame(() => requestIdleCallback(drawn, { timeout: 300 })),
+          ),
       );
       await page.screenshot({ path: `${stem}-${look}.png` });
     }

@@ -1,4 +1,5 @@
 import type { QueryClient } from '@tanstack/react-query';
+import { restoreKeptAnswers } from '../data/kept-answers';
 import { createQueryClient, LOCAL_QUERIES } from '../data/query-client';
 import { localData } from '../features/local-data';
 import type { Ports } from '../ports/ports';
@@ -26,6 +27,7 @@ export async function openWorkspace(
       await queryClient.invalidateQueries({ queryKey: [LOCAL_QUERIES] });
     },
   });
+  await restoreKeptAnswers(queryClient, device.notes);
   return { session, device, queryClient };
 }
 

@@ -22,6 +22,7 @@ export interface SyncStatus {
   hasSynced: boolean;
   /** Why the last sync stopped short, if it did. */
   problem: Problem | null;
+  /** What has come in since the app started. */
   progress: PullProgress | null;
 }
 
@@ -67,16 +68,21 @@ export async function openDevice(
   const notes = await loadNotes(db);
 
   const hasOutbox = async (): Promise<boolean> => (await db.$count(outbox)) > 0;
-  const report = (problem: Problem | null, progress: PullProgress | null = null): void =>
+  let progress: PullProgress | null = null;
+  const report = (problem: Problem | null): void =>
     listener.onStatus({ hasSynced: notes.get(HAS_SYNCED) === true, problem, progress });
 
   async function pushThenPull(): Promise<Result<void, Problem>> {
     let hasChanged = await hasOutbox();
     let result = await pushCommands(context);
     if (result.isOk()) {
-      result = await pullChanges(context, (progress) => {
+      result = await pullChanges(context, ({ received, total }) => {
         hasChanged = true;
-        report(null, progress);
+        progress = {
+          received: received + (progress?.received ?? 0),
+          total: progress?.total ?? total,
+        };
+        report(null);
       });
     }
     if (hasChanged) await listener.onChange();

@@ -26,16 +26,14 @@ async function append(
   const record = await findRecord(db, collection, recordId);
   const creates = record === null && command.apply(null, request) !== null;
   await db.insert(serverCopies).values({ id: recordId, kind, record }).onConflictDoNothing();
-  await db
-    .insert(outbox)
-    .values({
-      idempotencyKey: newId(),
-      command: commandName(command),
-      request,
-      kind,
-      recordId,
-      creates,
-    });
+  await db.insert(outbox).values({
+    idempotencyKey: newId(),
+    command: commandName(command),
+    request,
+    kind,
+    recordId,
+    creates,
+  });
 
   // Editing a record that the server would not create is how a driver mends it.
   if (route.method === 'PATCH') {

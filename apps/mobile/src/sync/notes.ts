@@ -5,6 +5,7 @@ import { notes } from './tables';
 /** Read from memory, so that a screen has its draft or its remembered choice on first render. */
 export interface Notes {
   get<Value>(key: string): Value | undefined;
+  entries<Value>(): [string, Value][];
   /** Undefined removes the note. */
   set(key: string, value: unknown): Promise<void>;
 }
@@ -27,6 +28,7 @@ export async function loadNotes(db: Db): Promise<Notes> {
   const values = new Map((await db.select().from(notes)).map(({ key, value }) => [key, value]));
   return {
     get: <Value>(key: string) => values.get(key) as Value | undefined,
+    entries: <Value>() => [...values] as [string, Value][],
     set(key, value) {
       values.set(key, value);
       return writeNote(db, key, value);

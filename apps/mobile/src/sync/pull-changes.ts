@@ -33,10 +33,9 @@ async function dropAccepted(db: Db, data: LocalData): Promise<void> {
 /** Each page is stored with its cursor, so an interrupted pull resumes where it stopped. */
 export async function pullChanges(
   { db, transaction, data, call }: SyncContext,
-  onProgress: (progress: PullProgress) => void,
+  onPage: (progress: PullProgress) => void,
 ): Promise<Result<void, Problem>> {
   let asked = call(routes.listChanges, { query: { after: await readNote<string>(db, CURSOR) } });
-  const progress: PullProgress = { received: 0, total: null };
 
   for (;;) {
     const page = await asked;
@@ -50,9 +49,7 @@ export async function pullChanges(
       await writeNote(open, CURSOR, cursor);
       if (!hasMore) await dropAccepted(open, data);
     });
-    progress.received += changes.length;
-    progress.total ??= total;
-    if (changes.length > 0) onProgress({ ...progress });
+    if (changes.length > 0) onPage({ received: changes.length, total });
     if (!hasMore) return ok();
   }
 }

@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { Readable } from 'node:stream';
 import { checkInput } from '@vtc/core/contract/check-input';
 import { LIMITS } from '@vtc/core/contract/limits';
 import { Download, requestSchemaOf, Upload } from '@vtc/core/contract/route';
@@ -6,6 +7,7 @@ import type { Id } from '@vtc/core/identifiers/id';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { err, ok } from 'neverthrow';
 import type { Context } from '../context';
+import { rootFault } from '../database/database-faults';
 import type { Idempotency } from '../database/idempotency';
 import type { Outcome } from '../database/write-path';
 import { ACCESS_TOKEN } from '../security/access-token';
@@ -42,6 +44,11 @@ async function admit(
 }
 
 function sendFile(reply: FastifyReply, file: ServedFile): FastifyReply {
+  if (file.content instanceof Readable) {
+    file.content.once('error', (fault) =>
+      reply.log.error({ err: rootFault(fault) }, 'download failed'),
+    );
+  }
   if (file.fileName) reply.header('content-disposition', `inline; filename="${file.fileName}"`);
   return reply
     .type(file.contentType)

@@ -1,0 +1,68 @@
+import { chunk } from 'es-toolkit';
+import { expect, test } from './support/fixtures';
+
+test('an expired sign-in hides no proof and keeps unsent work until the driver is back', async ({
+  server,
+  phoneOf,
+}) => {
+  const driver = await server.aDriver();
+  await driver.addOrder({ scheduledAt: '2027-12-01T10:00:00Z' });
+  const phone = await phoneOf(driver);
+  await phone.sees('Gare de Lyon');
+  await server.setClock('2027-12-01T09:30:00Z');
+  await phone.restart();
+
+  await phone.sees('Connexion expirée');
+  await phone.tap('Justificatif');
+  await phone.sees('EVTC075270001');
+  await phone.tap('Retour');
+  await phone.tap('Plus');
+  await phone.tap(/^Profil/);
+  await phone.tap(/^Tarifs/);
+  await phone.fill({ 'Prix au km': '3' });
+  await phone.tap('Enregistrer');
+  await phone.sees('3,00 € le km');
+  await phone.tap('Retour');
+
+  await phone.tap('Connexion expirée');
+  await phone.review('sync-expired');
+  await phone.tap('Se reconnecter');
+  await phone.review('sign-in-again');
+  await phone.tap('Recevoir un code');
+  await phone.sees('Votre code');
+  await phone.fill({ 'Code à 6 chiffres': await server.lastCodeFor(driver.email) });
+  await phone.tap('Se connecter');
+
+  await phone.sees('Tout est à jour');
+  expect(await driver.must.getProfile()).toMatchObject({ perKmRate: 3_00 });
+});
+
+test('a new phone shows how far its first sync has got, and takes it up again after a cut', async ({
+  server,
+  phoneOf,
+}) => {
+  const driver = await server.aDriver();
+  const clients = Array.from({ length: 999 }, (_, n) => ({
+    id: crypto.randomUUID(),
+    type: 'private',
+    name: `Client ${n}`,
+  }));
+  for (const batch of chunk(clients, 100))
+    await driver.must.addClientBatch({ body: { clients: batch } });
+  const phone = await phoneOf(driver, (context) =>
+    context.route(/changes\?after=/, (route) => route.abort()),
+  );
+
+  await phone.sees('Connexion impossible, réessayez');
+  await expect(phone.page.getByRole('progressbar', { name: 'Téléchargement' })).toHaveAttribute(
+    'aria-valuenow',
+    '50',
+  );
+  await phone.review('first-sync');
+  await phone.page.context().unrouteAll();
+  await phone.goOnline();
+
+  await phone.tap('Clients');
+  await phone.page.getByRole('searchbox').fill('998');
+  await phone.sees('Client 998');
+});
