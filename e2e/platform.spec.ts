@@ -61,3 +61,24 @@ test('a driver opts in, sees why an invoice was refused, sends a rejected report
     'À transmettre',
   );
 });
+
+test('where no platform is offered, the driver is told what to do instead', async ({
+  server,
+  phoneOf,
+}) => {
+  const phone = await phoneOf(await server.aDriver());
+  // The dev server always has a platform.
+  await phone.page.route('**/v1/platform', async (route) =>
+    route.fulfill({
+      response: await route.fetch(),
+      json: { platformName: null, connection: null },
+    }),
+  );
+
+  await phone.tap('Plus');
+  await phone.tap(/Facturation électronique/);
+
+  await phone.sees('Choisissez une plateforme');
+  await expect(phone.control('Activer la transmission')).toBeHidden();
+  await phone.review('platform-none');
+});

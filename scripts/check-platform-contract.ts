@@ -1,5 +1,5 @@
 // Holds what the server sends to an approved platform to the official OpenAPI files and XML schemas.
-// Those are not ours to distribute, so the argument names their folder: openapi/, cdar/ and flux10/.
+// Those are kept elsewhere, so the argument names their folder: openapi/, cdar/ and flux10/.
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';

@@ -20,12 +20,12 @@ export function NoPlatform(): ReactNode {
           <Row
             icon={Landmark}
             title="Choisissez une plateforme"
-            detail="La liste est sur impots.gouv.fr. Elle recevra aussi les factures de vos fournisseurs."
+            detail="Elle recevra aussi les factures de vos fournisseurs. La liste est sur impots.gouv.fr."
           />
           <Row
             icon={Building2}
             title="Déposez-y vos factures aux entreprises"
-            detail="Vos PDF sont déjà au format Factur-X. Signalez-y ensuite chaque encaissement. Pour un client public, passez par Chorus Pro."
+            detail="Vos PDF sont déjà au format Factur-X. Signalez ensuite chaque encaissement à la plateforme. Pour un client public, passez par Chorus Pro."
           />
           <Row
             icon={Users}

@@ -23,7 +23,7 @@ const ADVICE: Partial<Record<TransmissionStatus, string>> = {
   delayed: 'La plateforme ne répond pas. L’envoi reprendra tout seul : vous n’avez rien à faire.',
   unlisted:
     'Ce client n’est pas dans l’annuaire de la facturation électronique. Envoyez-lui le PDF : l’annuaire est consulté de nouveau chaque jour. Si son SIRET est faux, corrigez sa fiche, puis la facture.',
-  disputed: 'Le client conteste ce document. Contactez-le, puis émettez un avoir si besoin.',
+  disputed: 'Le client conteste cette facture. Contactez-le, puis émettez un avoir si besoin.',
   refused:
     'Le refus du client est définitif. Annulez la facture par un avoir total, puis refacturez si besoin.',
   rejected: 'La plateforme n’a pas accepté cet envoi. Vous pouvez le relancer.',
@@ -37,5 +37,7 @@ export function adviceFor(transmission: Transmission): string | undefined {
     return `Envoi prévu le ${formatDay(reportDueOn(transmission))}.`;
   if (status === 'rejected' && kind === 'invoice')
     return `${ADVICE.rejected} Si l’erreur vient de la facture, corrigez-la.`;
+  if (kind === 'creditNote' && (status === 'refused' || status === 'disputed'))
+    return 'Contactez le client pour convenir de la suite à donner à cet avoir.';
   return ADVICE[status];
 }
