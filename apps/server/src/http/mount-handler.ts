@@ -70,6 +70,8 @@ export function mountHandler(http: FastifyInstance, context: Context, handler: H
     scope.route({
       method: route.method,
       url: route.path,
+      // A HEAD request would build a whole export only to throw it away.
+      exposeHeadRoute: false,
       bodyLimit: route.body === Upload ? LIMITS.uploadedFile : LIMITS.jsonBody,
       // Before the body is read, so that a stranger's upload costs nothing.
       async onRequest(request, reply) {
