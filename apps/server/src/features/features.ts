@@ -8,7 +8,7 @@ import { creditNoteFeature } from './credit-notes/feature';
 import { declarationFeature } from './declarations/feature';
 import { documentFeature } from './documents/feature';
 import { exportFeature } from './exports/feature';
-import type { Feature } from './feature';
+import type { Feature, Feeds } from './feature';
 import { flatFareFeature } from './flat-fares/feature';
 import { handoverFeature } from './handovers/feature';
 import { invoiceFeature } from './invoices/feature';
@@ -31,7 +31,6 @@ const productFeatures: Feature[] = [
   signInFeature,
   profileFeature,
   logoFeature,
-  accountFeature,
   lookupFeature,
   clientFeature,
   clientImportFeature,
@@ -54,8 +53,11 @@ const productFeatures: Feature[] = [
   platformFeature,
 ];
 
+const feeds: Feeds = Object.assign({}, ...productFeatures.map((feature) => feature.feeds));
+
 export const features: Feature[] = [
   ...productFeatures,
-  syncFeature(Object.assign({}, ...productFeatures.map((feature) => feature.feeds))),
+  syncFeature(feeds),
+  accountFeature(feeds),
   { sweeps: [forgetOldIdempotencyKeys, forgetEndedRateWindows] },
 ];

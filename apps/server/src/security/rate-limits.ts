@@ -1,10 +1,11 @@
 import { addMinutes, minutesBetween } from '@vtc/core/calendar/instant';
 import type { Refusal } from '@vtc/core/contract/problems';
-import { lte, sql } from 'drizzle-orm';
+import { inArray, lte, sql } from 'drizzle-orm';
 import { err, ok, type Result } from 'neverthrow';
 import invariant from 'tiny-invariant';
 import type { Context } from '../context';
 import type { Sweep } from '../jobs/job';
+import type { Signer } from './signer';
 import { rateWindows } from './tables';
 
 /** Limits by network address are wide, as a mobile operator puts many phones behind one address. */
@@ -24,6 +25,9 @@ export const RATE_LIMITS = {
 };
 export type RateLimits = typeof RATE_LIMITS;
 
+const keyOf = (signer: Signer, limit: string, subject: string): string =>
+  signer.digest(`${limit}:${subject}`);
+
 /** Counts one use in the database, where every server sees it. */
 export async function spendAllowance(
   { db, clock, signer, rateLimits }: Context,
@@ -36,7 +40,7 @@ export async function spendAllowance(
   const [window] = await db
     .insert(rateWindows)
     .values({
-      key: signer.digest(`${limit}:${subject}`),
+      key: keyOf(signer, limit, subject),
       used: 1,
       endsAt: addMinutes(now, minutes),
     })
@@ -52,6 +56,16 @@ export async function spendAllowance(
   if (window.used <= most) return ok();
   const retryAfterSeconds = Math.ceil(minutesBetween(now, window.endsAt) * 60);
   return err({ code: 'too_many_requests', retryAfterSeconds });
+}
+
+export async function forgetAllowances(
+  { db, signer, rateLimits }: Context,
+  subjects: string[],
+): Promise<void> {
+  const keys = Object.keys(rateLimits).flatMap((limit) =>
+    subjects.map((subject) => keyOf(signer, limit, subject)),
+  );
+  await db.delete(rateWindows).where(inArray(rateWindows.key, keys));
 }
 
 export const forgetEndedRateWindows: Sweep = {

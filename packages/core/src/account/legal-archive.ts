@@ -12,7 +12,7 @@ export const LegalArchive = z.object({
 export type LegalArchive = z.infer<typeof LegalArchive>;
 
 export const SUBSCRIPTION_GOES_ON =
-  'Un abonnement Premium ne s’arrête pas avec le compte\u00a0: résiliez-le dans l’App Store ou Google Play.';
+  'Un abonnement Premium ne s’arrête pas avec le compte\u00a0: résiliez-le dans l’App Store ou Google Play. Un nouveau compte ne pourra pas le reprendre.';
 
 export function describeRetention({ keptUntil }: LegalArchive): string {
   if (!keptUntil) return 'Vous n’avez aucune facture\u00a0: rien n’est conservé.';
@@ -22,5 +22,5 @@ export function describeRetention({ keptUntil }: LegalArchive): string {
 export function describeNumbering({ lastInvoiceNumber, lastNumber }: LegalArchive): string | null {
   if (!lastInvoiceNumber) return null;
   const last = lastNumber === lastInvoiceNumber ? 'ce numéro' : `l’avoir ${lastNumber}`;
-  return `Votre dernière facture porte le numéro ${lastInvoiceNumber}. Si vous facturez de nouveau, reprenez après ${last}.`;
+  return `Votre dernière facture\u00a0: ${lastInvoiceNumber}. Si vous facturez de nouveau, reprenez après ${last}.`;
 }

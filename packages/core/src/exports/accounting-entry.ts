@@ -30,10 +30,9 @@ export interface AccountingEntry {
 
 /** A deposit is no sale: it waits in an account of its own until the final invoice deducts it. */
 function netPostings(document: BookedDocument, label: string): Posting[] {
-  const creditsDeposit = document.kind === 'creditNote' && document.creditsDeposit;
   const [deposits, sales] = partition(
     document.lines,
-    ({ kind }) => creditsDeposit || kind === 'advance' || kind === 'deposit',
+    ({ kind }) => kind === 'advance' || kind === 'deposit',
   );
   const byRate = (account: keyof Accounts, lines: InvoiceLine[]): Posting[] =>
     uniq(lines.map((line) => line.vatRate)).map((vatRate) => {

@@ -1,0 +1,55 @@
+import { calendarDay, type DayRange, periodOf, shiftDay } from '@vtc/core/calendar/calendar-day';
+import { exportRoutes } from '@vtc/core/contract/features/exports';
+import { Accounts, ExportRequest, exportFileName } from '@vtc/core/exports/export-request';
+import { omit } from 'es-toolkit';
+import { useState } from 'react';
+import { type UseFormReturn, useWatch } from 'react-hook-form';
+import type { z } from 'zod';
+import { useNote } from '../../data/use-note';
+import { useCheckedForm } from '../../forms/use-draft-form';
+import { navigate } from '../../navigation/navigate';
+import { useToday } from '../profile/use-profile';
+import { type SharedZip, useSharedZip } from './use-shared-zip';
+
+const PAYWALL_REASON = 'L’export comptable fait partie de Premium.';
+
+export interface Export {
+  form: UseFormReturn<z.input<typeof ExportRequest>, unknown, ExportRequest>;
+  period: DayRange;
+  setPeriod(period: DayRange): void;
+  zip: SharedZip;
+}
+
+/** Opens on last month, with the options of the last export. */
+export function useExport(): Export {
+  const lastMonth = periodOf(shiftDay(useToday(), { months: -1 }), 'month');
+  const [options, rememberOptions] = useNote<Omit<ExportRequest, keyof DayRange>>('export.options');
+  const form = useCheckedForm(ExportRequest, {
+    accounts: Accounts.parse({}),
+    ...options,
+    ...lastMonth,
+  });
+  const [from, to] = useWatch({ control: form.control, name: ['from', 'to'] });
+
+  const zip = useSharedZip<ExportRequest>({
+    nameOf: exportFileName,
+    linkTo: (body, session) => session.call(exportRoutes.createExport, { body }),
+    onProblem: ({ code }) =>
+      code === 'premium_required' && navigate('Paywall', { reason: PAYWALL_REASON }),
+  });
+  const [tried, setTried] = useState<DayRange>();
+  const submit = form.handleSubmit((request) => {
+    setTried(request);
+    rememberOptions(omit(request, ['from', 'to']));
+    zip.run(request);
+  });
+  const showsProblem =
+    tried?.from === from && tried.to === to && zip.problem?.code !== 'premium_required';
+
+  return {
+    form,
+    period: { from: calendarDay(from), to: calendarDay(to) },
+    setPeriod: (period) => form.reset({ ...form.getValues(), ...period }),
+    zip: { ...zip, run: () => void submit(), problem: showsProblem ? zip.problem : null },
+  };
+}

@@ -1,0 +1,47 @@
+import type { ZipLink } from '@vtc/core/contract/features/exports';
+import type { Problem } from '@vtc/core/contract/problems';
+import type { Result } from 'neverthrow';
+import { useState } from 'react';
+import { type Action, type ActionOptions, useAction } from '../../data/use-action';
+import { useSharing } from '../../data/use-sharing';
+import { useWorkspace } from '../../session/contexts';
+import type { Session } from '../../session/session';
+
+// The size is an estimate, so the bar stops short of its end.
+const MOST_PERCENT = 95;
+
+interface Zip<Input> extends ActionOptions<void, Input> {
+  nameOf(input: Input): string;
+  linkTo(input: Input, session: Session): Promise<Result<ZipLink, Problem>>;
+}
+
+export interface SharedZip<Input = void> extends Action<Input> {
+  percent: number;
+}
+
+/** Sends what is still on the phone, downloads a ZIP and opens the share sheet on it. */
+export function useSharedZip<Input = void>({
+  nameOf,
+  linkTo,
+  ...options
+}: Zip<Input>): SharedZip<Input> {
+  const { session, device } = useWorkspace();
+  const { shareFile } = useSharing();
+  const [percent, setPercent] = useState(0);
+
+  const action = useAction(async (input: Input) => {
+    setPercent(0);
+    const synced = await device.sync();
+    if (synced.isErr()) return synced;
+    return (await linkTo(input, session)).asyncAndThen(({ url, estimatedBytes }) =>
+      shareFile({
+        url,
+        fileName: nameOf(input),
+        mimeType: 'application/zip',
+        onProgress: (bytes) =>
+          setPercent(Math.min(MOST_PERCENT, Math.round((100 * bytes) / (estimatedBytes || 1)))),
+      }),
+    );
+  }, options);
+  return { ...action, percent };
+}

@@ -1,0 +1,75 @@
+import {
+  describeNumbering,
+  describeRetention,
+  type LegalArchive,
+  SUBSCRIPTION_GOES_ON,
+} from '@vtc/core/account/legal-archive';
+import { APP_NAME } from '@vtc/core/app-name';
+import type { Done } from '@vtc/core/contract/route';
+import type { Id } from '@vtc/core/identifiers/id';
+import { eq, sql } from 'drizzle-orm';
+import { compact } from 'es-toolkit';
+import { err, ok } from 'neverthrow';
+import type { Context } from '../../context';
+import type { DriverWrite } from '../../database/driver-scope';
+import { drivers } from '../../database/tables';
+import { type Outcome, writeAs } from '../../database/write-path';
+import type { Mail } from '../../ports/mailer';
+import { forgetAllowances } from '../../security/rate-limits';
+import { storeDocumentFiles } from '../documents/document-files';
+import { leavePartners } from '../handovers/part-ways';
+import { subscriptions } from '../premium/tables';
+import { signInCodes } from '../sign-in/tables';
+import { getLegalArchive } from './get-legal-archive';
+
+function farewellMail(to: string, archive: LegalArchive): Mail {
+  return {
+    to,
+    subject: `Votre compte ${APP_NAME} est supprimé`,
+    text: compact([
+      'Votre profil, vos clients, vos courses et vos devis sont effacés.',
+      describeNumbering(archive),
+      describeRetention(archive),
+      SUBSCRIPTION_GOES_ON,
+      'Vous pouvez créer un nouveau compte avec cette adresse.',
+    ]).join('\n\n'),
+  };
+}
+
+/** Files that are still to be rendered belong to the archive, so their jobs stay. */
+async function dropQueuedJobs({ db, driver }: DriverWrite): Promise<void> {
+  // The queue's public view leaves payloads out.
+  await db.execute(sql`
+    select from graphile_worker.complete_jobs(array(
+      select id from graphile_worker.jobs join graphile_worker._private_jobs using (id)
+      where task_identifier <> ${storeDocumentFiles.name} and (
+        strpos(payload::text, ${driver.id}) > 0
+        or payload ->> 'reference' in (select reference from ${subscriptions} where owner_id = ${driver.id})
+      )))`);
+}
+
+async function erase(write: DriverWrite, context: Context): Outcome<Mail> {
+  const { db, driver } = write;
+  const archive = await getLegalArchive(write);
+  await dropQueuedJobs(write);
+  await forgetAllowances({ ...context, db }, [driver.id, driver.email]);
+  await db.delete(signInCodes).where(eq(signInCodes.email, driver.email));
+  // Every table but the archive's follows, by its foreign key.
+  await db.delete(drivers).where(eq(drivers.id, driver.id));
+  return ok(farewellMail(driver.email, archive));
+}
+
+/** It succeeds for an account that is already gone, so a phone that missed the reply still clears itself. */
+export async function deleteAccount(context: Context, driverId: Id): Outcome<Done> {
+  const left = await leavePartners(context, driverId);
+  if (left.isErr()) return left;
+
+  const erased = await writeAs(context, { driverId }, (write) => erase(write, context));
+  if (erased.isErr()) return erased.error.code === 'sign_in_required' ? ok({}) : err(erased.error);
+
+  // Mailed at once, as a job would have to keep the address.
+  const sent = await context.mailer.send(erased.value);
+  if (sent.isErr())
+    context.log.warn({ reason: sent.error }, 'a deletion was not confirmed by mail');
+  return ok({});
+}

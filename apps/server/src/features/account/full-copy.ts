@@ -1,0 +1,56 @@
+import { APP_NAME } from '@vtc/core/app-name';
+import { pick } from 'es-toolkit';
+import type { Context } from '../../context';
+import type { DriverRead } from '../../database/driver-scope';
+import type { ZipEntry } from '../../downloads/zip';
+import { openBooks } from '../exports/books';
+import { documentEntries } from '../exports/document-entries';
+import { paymentsJournal, salesJournal } from '../exports/journals';
+import type { Feeds } from '../feature';
+import { currentLogo } from '../logo/current-logo';
+import { listPartnerships } from '../partners/find-partnerships';
+import { getPlatformAccess } from '../platform/connection';
+import { getEntitlement } from '../premium/get-entitlement';
+import { getReferralStanding } from '../referrals/get-referral-standing';
+import { copiedRecords } from './copied-records';
+
+const NOTICE = `Copie de vos données ${APP_NAME}
+
+pdf, factur-x\u00a0: vos factures et vos avoirs, tels qu’ils ont été émis.
+Fichiers .csv\u00a0: vos ventes, encaissements, clients et courses, pour un tableur.
+donnees\u00a0: le détail de tout ce que vous avez enregistré, au format JSON. Les montants y sont en centimes, les taux en centièmes de pour cent et les heures en temps universel.
+
+Gardez cette copie dix ans après la fin de votre exercice\u00a0: les bons de commande sont des pièces comptables, et sont effacés avec le compte.
+`;
+
+/** What the server knows of the driver and no phone mirrors. */
+async function accountFacts(read: DriverRead, context: Context): Promise<object> {
+  return {
+    ...pick(read.driver, ['id', 'email', 'createdAt']),
+    entitlement: (await getEntitlement(read, context)).unwrapOr(null),
+    referrals: await getReferralStanding(read),
+    partnerships: await listPartnerships(read),
+    platform: (await getPlatformAccess(read, context)).unwrapOr(null),
+  };
+}
+
+export async function* fullCopy(
+  read: DriverRead,
+  feeds: Feeds,
+  context: Context,
+): AsyncGenerator<ZipEntry> {
+  yield { name: 'lisez-moi.txt', input: NOTICE };
+  yield {
+    name: 'donnees/account.json',
+    input: JSON.stringify(await accountFacts(read, context), null, 2),
+  };
+  yield* copiedRecords(read, feeds);
+
+  const logo = await currentLogo(read);
+  if (logo) yield { name: 'logo.png', input: logo };
+
+  const books = await openBooks(read);
+  yield salesJournal(books);
+  yield paymentsJournal(books);
+  yield* documentEntries(context, books);
+}
