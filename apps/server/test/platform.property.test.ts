@@ -2,7 +2,6 @@ import { addMinutes } from '@vtc/core/calendar/instant';
 import { groupBy, mapValues, pickBy, sumBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { facturXXml } from '../src/rendering/factur-x/factur-x-xml';
 import { readXml } from './stand-ins/platform/flow-rules';
 import { A_MONDAY_MORNING } from './support/examples';
 import {
@@ -12,15 +11,10 @@ import {
   reportIn,
   statusIn,
 } from './support/platform';
+import { quickRenderer } from './support/quick-renderer';
 import { testServer } from './support/test-server';
 
-// Typesetting would take most of the time, so here a PDF is only its XML behind a PDF's first bytes.
-async function facturX(snapshot) {
-  const xml = facturXXml(snapshot);
-  return { pdf: Buffer.from(`%PDF-${xml}`), xml: Buffer.from(xml) };
-}
-
-const server = await testServer({ ports: { renderer: { facturX } } });
+const server = await testServer({ ports: { renderer: quickRenderer } });
 
 const toCents = (text) => Math.round(Number(text) * 100);
 const signOf = (typeCode) => (typeCode === '381' ? -1 : 1);
