@@ -90,7 +90,7 @@ test('offline, invoicing asks for a connection while a new client is kept and sy
   await phone.tap('Retour');
   await phone.tap('Clients');
   await phone.tap('Nouveau client');
-  await phone.field(/^Nom/).first().fill('Bruno Exemple');
+  await phone.fill({ Nom: 'Bruno Exemple' });
   await phone.tap(/^Enregistrer/);
   await phone.sees('Bruno Exemple');
   await phone.goOnline();
@@ -176,7 +176,7 @@ test('a deposit cannot exceed the price, and the final invoice deducts it', asyn
   phoneOf,
 }) => {
   const driver = await server.aDriver();
-  await driver.addOrder({ ...YESTERDAY, fare: 220_00, priceBasis: 'gross' });
+  await driver.addOrder({ inMinutes: 90, fare: 220_00, priceBasis: 'gross' });
   const phone = await phoneOf(driver);
   await openRide(phone);
 
@@ -191,6 +191,7 @@ test('a deposit cannot exceed the price, and the final invoice deducts it', asyn
   await seesTotals(phone, { 'Total TTC': '66,00 €' });
 
   await phone.tap('Retour');
+  await phone.tap('Terminer la course');
   await phone.sees('154,00 € TTC (acompte déduit)');
   await phone.tap('Facturer');
   await phone.sees('Acompte déduit : facture F-2027-0001');

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import type { Phone } from './phone';
 
-/** From Accueil, where the rides left to invoice are listed. */
+/** From Accueil, which shows the next ride and those left to invoice. */
 export const openRide = (phone: Phone, name = /Gare de Lyon/) => phone.tap(name);
 
 export async function openInvoice(phone: Phone, number: string) {

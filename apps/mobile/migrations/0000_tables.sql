@@ -9,10 +9,10 @@ CREATE INDEX `clients_by_name` ON `clients` (`deleted_at`,`search`);--> statemen
 CREATE TABLE `credit_notes` (
 	`id` text PRIMARY KEY NOT NULL,
 	`client_id` text GENERATED ALWAYS AS (record ->> '$.clientId') STORED NOT NULL,
-	`invoice_id` text GENERATED ALWAYS AS (record ->> '$.invoiceId') STORED NOT NULL,
 	`year` integer GENERATED ALWAYS AS (record ->> '$.year') STORED NOT NULL,
 	`sequence` integer GENERATED ALWAYS AS (record ->> '$.sequence') STORED NOT NULL,
 	`search` text NOT NULL,
+	`invoice_id` text GENERATED ALWAYS AS (record ->> '$.invoiceId') STORED NOT NULL,
 	`record` text NOT NULL
 );
 --> statement-breakpoint
@@ -46,16 +46,16 @@ CREATE INDEX `handovers_by_side` ON `handovers` (`side`,`scheduled_at`);--> stat
 CREATE TABLE `invoices` (
 	`id` text PRIMARY KEY NOT NULL,
 	`client_id` text GENERATED ALWAYS AS (record ->> '$.clientId') STORED NOT NULL,
-	`first_order_id` text GENERATED ALWAYS AS (record ->> '$.orderIds[0]') STORED,
 	`year` integer GENERATED ALWAYS AS (record ->> '$.year') STORED NOT NULL,
 	`sequence` integer GENERATED ALWAYS AS (record ->> '$.sequence') STORED NOT NULL,
+	`search` text NOT NULL,
+	`first_order_id` text GENERATED ALWAYS AS (record ->> '$.orderIds[0]') STORED,
 	`issued_on` text GENERATED ALWAYS AS (record ->> '$.issuedOn') STORED NOT NULL,
 	`status` text GENERATED ALWAYS AS (record ->> '$.status') STORED NOT NULL,
 	`overdue` integer GENERATED ALWAYS AS (record ->> '$.overdue') STORED NOT NULL,
 	`gross` integer GENERATED ALWAYS AS (record ->> '$.gross') STORED NOT NULL,
 	`credited` integer GENERATED ALWAYS AS (record ->> '$.credited') STORED NOT NULL,
 	`balance` integer GENERATED ALWAYS AS (record ->> '$.balance') STORED NOT NULL,
-	`search` text NOT NULL,
 	`record` text NOT NULL
 );
 --> statement-breakpoint

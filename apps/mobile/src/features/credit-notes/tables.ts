@@ -1,24 +1,15 @@
 import type { CreditNote } from '@vtc/core/credit-notes/credit-note';
-import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { type Collection, fieldOfRecord } from '../../sync/collection';
+import { documentColumns } from '../invoices/document-columns';
 
 export const creditNotes = sqliteTable(
   'credit_notes',
   {
-    id: text().primaryKey(),
-    clientId: text()
-      .notNull()
-      .generatedAlwaysAs(...fieldOfRecord('clientId')),
+    ...documentColumns,
     invoiceId: text()
       .notNull()
       .generatedAlwaysAs(...fieldOfRecord('invoiceId')),
-    year: integer()
-      .notNull()
-      .generatedAlwaysAs(...fieldOfRecord('year')),
-    sequence: integer()
-      .notNull()
-      .generatedAlwaysAs(...fieldOfRecord('sequence')),
-    search: text().notNull(),
     record: text({ mode: 'json' }).$type<CreditNote>().notNull(),
   },
   (table) => [

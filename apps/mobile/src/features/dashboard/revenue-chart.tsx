@@ -24,26 +24,28 @@ function Bars({ months, width }: { months: MonthTotal[]; width: number }): React
     frontColor: position === months.length - 1 ? colors.accent : colors.outline,
   }));
   return (
-    <BarChart
-      data={bars}
-      maxValue={Math.max(...bars.map(({ value }) => value), 1)}
-      width={width}
-      height={BARS_HEIGHT}
-      barWidth={column - gap}
-      spacing={gap}
-      initialSpacing={gap / 2}
-      endSpacing={0}
-      barBorderTopLeftRadius={radius.badge}
-      barBorderTopRightRadius={radius.badge}
-      xAxisColor={colors.rule}
-      yAxisThickness={0}
-      yAxisLabelWidth={0}
-      yAxisExtraHeight={0}
-      hideYAxisText
-      hideRules
-      disableScroll
-      disablePress
-    />
+    <View style={{ marginLeft: gap / 2 }}>
+      <BarChart
+        data={bars}
+        maxValue={Math.max(...bars.map(({ value }) => value), 1)}
+        width={width - gap}
+        height={BARS_HEIGHT}
+        barWidth={column - gap}
+        spacing={gap}
+        initialSpacing={0}
+        endSpacing={0}
+        barBorderTopLeftRadius={radius.badge}
+        barBorderTopRightRadius={radius.badge}
+        xAxisColor={colors.rule}
+        yAxisThickness={0}
+        yAxisLabelWidth={0}
+        yAxisExtraHeight={0}
+        hideYAxisText
+        hideRules
+        disableScroll
+        disablePress
+      />
+    </View>
   );
 }
 

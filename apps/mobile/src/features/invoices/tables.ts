@@ -3,22 +3,14 @@ import { formatDecimal } from '@vtc/core/money/format-money';
 import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { type Collection, fieldOfRecord } from '../../sync/collection';
+import { documentColumns } from './document-columns';
 
 export const invoices = sqliteTable(
   'invoices',
   {
-    id: text().primaryKey(),
-    clientId: text()
-      .notNull()
-      .generatedAlwaysAs(...fieldOfRecord('clientId')),
+    ...documentColumns,
     /** The only one, for a deposit invoice. */
     firstOrderId: text().generatedAlwaysAs(...fieldOfRecord('orderIds[0]')),
-    year: integer()
-      .notNull()
-      .generatedAlwaysAs(...fieldOfRecord('year')),
-    sequence: integer()
-      .notNull()
-      .generatedAlwaysAs(...fieldOfRecord('sequence')),
     issuedOn: text()
       .$type<Invoice['issuedOn']>()
       .notNull()
@@ -42,7 +34,6 @@ export const invoices = sqliteTable(
       .$type<Invoice['balance']>()
       .notNull()
       .generatedAlwaysAs(...fieldOfRecord('balance')),
-    search: text().notNull(),
     record: text({ mode: 'json' }).$type<Invoice>().notNull(),
   },
   (table) => [
