@@ -9,12 +9,18 @@ export interface Xml {
 /** What is false, null, undefined or empty is left out, so `value && element(…)` reads naturally. */
 export type XmlContent = Xml | string | false | null | undefined | readonly XmlContent[];
 
-export const escapeXml = (text: string): string => escapeMarkup(cleanParagraphs(text));
+/** Most values are codes and figures, with nothing to clean or escape. */
+const PLAIN = /^[\w.:-]*$/;
+
+const escapeXml = (text: string): string =>
+  PLAIN.test(text) ? text : escapeMarkup(cleanParagraphs(text));
 
 function markupOf(content: XmlContent): string {
   if (!content) return '';
   if (typeof content === 'string') return escapeXml(content);
-  return 'markup' in content ? content.markup : content.map(markupOf).join('');
+  return 'markup' in content
+    ? content.markup
+    : content.reduce<string>((markup, part) => markup + markupOf(part), '');
 }
 
 /** An element with nothing in it is not written: e-invoicing rules forbid empty elements. */
@@ -24,8 +30,9 @@ export function element(
   attributes: Record<string, string> = {},
 ): Xml {
   const inner = markupOf(content);
-  const pairs = Object.entries(attributes).map(([key, value]) => ` ${key}="${escapeXml(value)}"`);
-  return { markup: inner && `<${name}${pairs.join('')}>${inner}</${name}>` };
+  let opening = name;
+  for (const key in attributes) opening += ` ${key}="${markupOf(attributes[key])}"`;
+  return { markup: inner && `<${opening}>${inner}</${name}>` };
 }
 
 export const xmlDocument = (root: Xml): string =>

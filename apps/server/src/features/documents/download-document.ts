@@ -35,5 +35,7 @@ export async function serveDocument(context: Context, linked: LinkedFile): Outco
 
 export async function downloadDocument(context: Context, token: string): Outcome<ServedFile> {
   const linked = await context.signer.verify(DOCUMENT_LINK, token);
-  return linked ? serveDocument(context, linked) : err({ code: 'link_expired' });
+  // The archive outlives an account, but its links do not.
+  const isLive = linked && (await readAs(context, linked.ownerId));
+  return isLive ? serveDocument(context, linked) : err({ code: 'link_expired' });
 }

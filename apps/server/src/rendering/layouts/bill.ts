@@ -10,7 +10,7 @@ import type { Block } from '../page/box';
 import type { Section } from '../page/paginate';
 import { lines } from './stationery';
 import { type TableColumn, table } from './table';
-import { flushRight, GAP, RULE, TYPE } from './theme';
+import { GAP, RULE, TYPE } from './theme';
 import { labelled, type Say } from './words';
 
 type PrintedBill = Bill & { mentions: LegalMentions; prepaid?: Cents };
@@ -74,17 +74,17 @@ function linesTable(bill: Bill, say: Say): Section[] {
   return table<InvoiceLine>(
     [
       { title: say('Désignation', 'Description', '\n'), value: description, detail },
-      figures('Qté', 'Qty', 36, ({ quantity }) => String(quantity).replace('.', ',')),
-      figures('Prix unitaire HT', 'Unit price', 66, formatUnitPrice),
+      figures('Qté', 'Qty', 34, ({ quantity }) => String(quantity).replace('.', ',')),
+      figures('Prix unitaire HT', 'Unit price', 64, formatUnitPrice),
       hasVat && figures('TVA', 'VAT', 28, ({ vatRate }) => (vatRate ? formatRate(vatRate) : '–')),
-      figures('Montant HT', 'Net amount', 68, ({ net }) => formatMoney(net)),
+      figures('Montant HT', 'Net amount', 64, ({ net }) => formatMoney(net)),
     ],
     bill.lines,
   );
 }
 
 function amountRow(label: string, amount: Cents, style: TextStyle = TYPE.body): Block {
-  const figure = text(formatMoney(amount), flushRight(style));
+  const figure = text(formatMoney(amount), style, 'right');
   return row([{ block: text(label, style) }, { block: figure, width: style.size * 8.5 }]);
 }
 

@@ -11,9 +11,12 @@ import { labelled, type Say } from './words';
 const COUNTRIES = new Intl.DisplayNames('fr', { type: 'region' });
 
 function addressLines({ street, postcode, city, country }: Address, say: Say): string[] {
-  const countryName = COUNTRIES.of(country) ?? country;
   // « France » goes without saying, except to a reader from abroad.
-  return [street, `${postcode} ${city}`, country === 'FR' ? say('', countryName, '') : countryName];
+  return [
+    street,
+    `${postcode} ${city}`,
+    country === 'FR' ? say('', 'France', '') : (COUNTRIES.of(country) ?? country),
+  ];
 }
 
 function taxIdentifiers({ siret, vatNumber }: Seller | Buyer, say: Say): string[] {

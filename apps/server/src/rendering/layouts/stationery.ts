@@ -2,7 +2,7 @@ import type { Seller } from '@vtc/core/documents/parties';
 import { formatSiret } from '@vtc/core/identifiers/siret';
 import type { Wording } from '@vtc/core/law/wording';
 import { compact } from 'es-toolkit';
-import { row, space, stack, type TextStyle, text } from '../page/blocks';
+import { BASELINE, row, space, stack, type TextStyle, text } from '../page/blocks';
 import type { Block, Optional } from '../page/box';
 import { picture } from '../page/figures';
 import type { Section } from '../page/paginate';
@@ -11,6 +11,8 @@ import { flushRight, GAP, HAIRLINE, TYPE } from './theme';
 import type { Say } from './words';
 
 const LOGO_FRAME: [number, number] = [170, 52];
+const BRAND_WIDTH = 200;
+const LONGEST_LARGE_TITLE = 24;
 const PAGE_NUMBER_WIDTH = 190;
 
 interface Heading {
@@ -22,18 +24,21 @@ interface Heading {
   facts: readonly Optional<string>[];
 }
 
+const onTitleBaseline = (content: string, style: TextStyle): Block =>
+  stack([space((TYPE.title.size - style.size) * BASELINE), text(content, style)]);
+
 export function letterhead({ seller, logo, title, subtitle, facts }: Heading): Section {
   const name = seller.tradeName ?? seller.name;
-  const brand = logo
-    ? picture(logo, name, LOGO_FRAME)
-    : stack([space(7.5), text(name, TYPE.brand)]);
+  const brand = logo ? picture(logo, name, LOGO_FRAME) : onTitleBaseline(name, TYPE.brand);
   const heading = stack([
-    text(title, flushRight(TYPE.title)),
+    title.length > LONGEST_LARGE_TITLE
+      ? onTitleBaseline(title, { ...flushRight(TYPE.heading), role: 'H1' })
+      : text(title, flushRight(TYPE.title)),
     text(subtitle, flushRight(TYPE.lead)),
     space(GAP.line),
     lines(facts, flushRight(TYPE.detail)),
   ]);
-  return { block: row([{ block: brand, width: 200 }, { block: heading }], GAP.cell) };
+  return { block: row([{ block: brand, width: BRAND_WIDTH }, { block: heading }], GAP.cell) };
 }
 
 export function lines(parts: readonly Optional<string>[], style: TextStyle): Optional<Block> {

@@ -1,6 +1,6 @@
 import { compact } from 'es-toolkit';
 import { row, space, stack, type TextStyle, text } from '../page/blocks';
-import { type Block, decorative, type Optional, retagged, type Tag } from '../page/box';
+import { type Block, decorative, type Optional, type Tag, tagged } from '../page/box';
 import type { Section } from '../page/paginate';
 import { GAP, HAIRLINE, RULE, TYPE } from './theme';
 
@@ -26,19 +26,19 @@ export function table<Item>(
     const rowTag: Tag = { type: 'TR' };
     const cells = columns.map((column) => {
       const tags = [tableTag, rowTag, { type }];
-      return { width: column.width, block: retagged(cellOf(column), () => tags) };
+      return { width: column.width, block: tagged(cellOf(column), tags) };
     });
     const padding = space(GAP.row);
     return stack([padding, row(cells, GAP.cell), padding, type === 'TH' ? RULE : HAIRLINE]);
   }
 
   function cellFor(item: Item, { value, detail, align }: TableColumn<Item>): Block {
-    const main = text(value(item), { ...styleOf(item), align });
+    const main = text(value(item), styleOf(item), align);
     const note = detail?.(item);
-    return note ? stack([main, text(note, { ...TYPE.detail, align })]) : main;
+    return note ? stack([main, text(note, TYPE.detail, align)]) : main;
   }
 
-  const header = tableRow('TH', ({ title, align }) => text(title, { ...TYPE.label, align }));
+  const header = tableRow('TH', ({ title, align }) => text(title, TYPE.label, align));
   return [
     { block: header, spaceBefore: GAP.section - GAP.row, staysWithNext: true },
     ...items.map((item, index) => ({

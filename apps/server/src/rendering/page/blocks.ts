@@ -2,10 +2,11 @@ import { compact, sumBy } from 'es-toolkit';
 import type { Weight } from '../text/face';
 import { drawLine } from '../text/runs';
 import { wrap } from '../text/wrap';
-import { type Block, type Mark, moved, type Optional, type Tag } from './box';
+import { type Block, type Mark, move, type Optional, type Tag } from './box';
 
 const LINE_HEIGHT = 1.45;
-const BASELINE = 1.08;
+/** Below the top of a line, as a share of the type size. */
+export const BASELINE = 1.08;
 
 export interface TextStyle {
   size: number;
@@ -21,8 +22,8 @@ export interface Column {
   width?: number;
 }
 
-export function text(content: string, style: TextStyle): Block {
-  const { size, color, weight = 'regular', align, role = 'P' } = style;
+export function text(content: string, style: TextStyle, align = style.align): Block {
+  const { size, color, weight = 'regular', role = 'P' } = style;
   const height = size * LINE_HEIGHT;
   const tags = [{ type: role }];
   return (width) => {
@@ -59,7 +60,7 @@ export function stack(blocks: readonly Optional<Block>[], gap = 0): Block {
     let y = 0;
     for (const block of compact(blocks)) {
       const box = block(width);
-      marks.push(...moved(box.marks, 0, y));
+      marks.push(...move(box.marks, 0, y));
       y += box.height + gap;
     }
     return { height: Math.max(0, y - gap), marks };
@@ -84,7 +85,7 @@ export function row(
     });
     const height = Math.max(0, ...boxes.map(({ box }) => box.height));
     const marks = boxes.flatMap(({ x, box }) =>
-      moved(box.marks, x, (height - box.height) * shareOfSlack),
+      move(box.marks, x, (height - box.height) * shareOfSlack),
     );
     return { height, marks };
   };
@@ -94,6 +95,6 @@ export function panel(block: Block, color: string, padding: number): Block {
   return (width) => {
     const inside = block(width - 2 * padding);
     const { height, marks } = band(inside.height + 2 * padding, color)(width);
-    return { height, marks: [...marks, ...moved(inside.marks, padding, padding)] };
+    return { height, marks: [...marks, ...move(inside.marks, padding, padding)] };
   };
 }

@@ -28,17 +28,22 @@ export type Block = (width: number) => Box;
 /** Lets a list of parts say `condition && part`. */
 export type Optional<Part> = Part | false | '' | null | undefined;
 
-export function moved(marks: readonly Mark[], right: number, down: number): Mark[] {
-  return marks.map((mark) => ({ ...mark, x: mark.x + right, y: mark.y + down }));
+/** In place: a block makes new marks each time that it is laid out, so they have one owner. */
+export function move(marks: Mark[], right: number, down: number): Mark[] {
+  for (const mark of marks) {
+    mark.x += right;
+    mark.y += down;
+  }
+  return marks;
 }
 
-export function retagged(block: Block, change: (tags: readonly Tag[]) => readonly Tag[]): Block {
+export function tagged(block: Block, tags: readonly Tag[]): Block {
   return (width) => {
-    const { height, marks } = block(width);
-    const retag = (mark: Mark): Mark => ({ ...mark, tags: change(mark.tags) });
-    return { height, marks: marks.map((mark) => (mark.tags.length > 0 ? retag(mark) : mark)) };
+    const box = block(width);
+    for (const mark of box.marks) mark.tags = tags;
+    return box;
   };
 }
 
 /** For what repeats on each page, and that a screen reader should skip. */
-export const decorative = (block: Block): Block => retagged(block, () => []);
+export const decorative = (block: Block): Block => tagged(block, []);

@@ -24,9 +24,10 @@ export function qrCode(content: string, alt: string, side: number): Block {
     errorCorrectionLevel: 'M',
     maskPattern: 2,
   });
+  const grid = modules.data.join('');
   const bars: string[] = [];
   for (let line = 0; line < modules.size; line += 1) {
-    const bits = modules.data.subarray(line * modules.size, (line + 1) * modules.size).join('');
+    const bits = grid.slice(line * modules.size, (line + 1) * modules.size);
     for (const bar of bits.matchAll(/1+/g)) bars.push(`${bar.index} ${line} ${bar[0].length} 1 re`);
   }
   return figure(alt, side, (pdf, x, y) => {

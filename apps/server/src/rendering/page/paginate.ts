@@ -1,5 +1,5 @@
 import { minBy, partition } from 'es-toolkit';
-import { type Block, type Box, type Mark, moved } from './box';
+import { type Block, type Box, type Mark, move } from './box';
 
 /** A block in the flow of pages. It stays whole, unless it `splits` or is taller than a page. */
 export interface Section {
@@ -25,7 +25,7 @@ const SHORTEST_START = 40;
 function cut({ height, marks }: Box, room: number): [Mark[], Box | undefined] {
   const [fitting, rest] = partition(marks, (mark) => mark.y + mark.height <= room);
   const first = minBy(rest, (mark) => mark.y);
-  return [fitting, first && { height: height - first.y, marks: moved(rest, 0, -first.y) }];
+  return [fitting, first && { height: height - first.y, marks: move(rest, 0, -first.y) }];
 }
 
 export function paginate(sections: readonly Section[], frame: Frame): Mark[][] {
@@ -39,7 +39,7 @@ export function paginate(sections: readonly Section[], frame: Frame): Mark[][] {
 
   function place(box: Box, pageHeader?: Block): void {
     const [fitting, rest] = cut(box, frame.height - y);
-    pages.at(-1)?.push(...moved(fitting, 0, y));
+    pages.at(-1)?.push(...move(fitting, 0, y));
     y += box.height;
     if (!rest) return;
     turnPage(pageHeader);

@@ -4,7 +4,7 @@ import type { Instant } from '@vtc/core/calendar/instant';
 import { compact } from 'es-toolkit';
 import PDFDocument from 'pdfkit';
 import type { Pdf } from '../text/face';
-import { type Block, decorative, type Mark, moved, type Optional, type Tag } from './box';
+import { type Block, decorative, type Mark, move, type Optional, type Tag } from './box';
 import { paginate, type Section } from './paginate';
 
 const A4 = { width: 595.28, height: 841.89 };
@@ -55,12 +55,15 @@ function paintPages(pdf: Pdf, pages: readonly Mark[][]): void {
   for (const marks of pages) {
     pdf.addPage();
     for (const [index, mark] of marks.entries()) {
-      if (mark.color !== marks[index - 1]?.color) pdf.fillColor(mark.color);
       const tag = mark.tags.at(-1);
-      if (tag) mark.tags.reduce(enter, root).add(pdf.markStructureContent(tag.type));
-      else pdf.markContent('Artifact');
+      if (mark.color !== marks[index - 1]?.color) pdf.fillColor(mark.color);
+      // The lines of a paragraph or of a cell share their tags, and make one piece of content.
+      if (mark.tags !== marks[index - 1]?.tags) {
+        if (tag) mark.tags.reduce(enter, root).add(pdf.markStructureContent(tag.type));
+        else pdf.markContent('Artifact');
+      }
       mark.paint(pdf, MARGIN.side + mark.x, MARGIN.top + mark.y);
-      pdf.endMarkedContent();
+      if (mark.tags !== marks[index + 1]?.tags) pdf.endMarkedContent();
     }
   }
 }
@@ -75,7 +78,7 @@ export async function writePdf(layout: Layout, finish?: (pdf: Pdf) => void): Pro
   });
   const pages = bodies.map((body, index) => {
     const footer = decorative(layout.footer(index + 1, bodies.length))(width);
-    return [...body, ...moved(footer.marks, 0, footerTop)];
+    return [...body, ...move(footer.marks, 0, footerTop)];
   });
 
   const pdf = openPdf(layout);

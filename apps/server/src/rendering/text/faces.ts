@@ -12,9 +12,7 @@ function fallbackFace(packagePath: string): Face {
     draw(pdf, text, { x, baseline, size }) {
       // With `features`, pdfkit shapes the run whole; without, it would reverse Arabic words.
       const options = { features: [], lineBreak: false, baseline: 'alphabetic' as const };
-      // Shaped glyphs do not map back to letters, so the text goes with them, to be read or copied.
-      pdf.markContent('Span', { actual: text });
-      pdf.font(font(), size).text(text, x, baseline, options).endMarkedContent();
+      pdf.font(font(), size).text(text, x, baseline, options);
     },
   };
 }

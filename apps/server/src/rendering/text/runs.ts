@@ -24,7 +24,9 @@ function runFor(grapheme: string, weight: Weight): Run {
   return face ? { face, text: grapheme } : runFor(REPLACEMENT, weight);
 }
 
-function mixedRunsOf(text: string, weight: Weight): Run[] {
+/** The parts of a line from left to right, each in a face that covers it. */
+function runsOf(line: string, weight: Weight): Run[] {
+  const text = line.replace(UNPRINTED, '');
   const embedding = bidi.getEmbeddingLevels(text, 'ltr');
   const runs: (Run & { start: number; level: number; canGrow: boolean })[] = [];
   for (const { segment, index: start } of segmenter.segment(text)) {
@@ -40,22 +42,25 @@ function mixedRunsOf(text: string, weight: Weight): Run[] {
       runs.push({ ...run, start, level, canGrow });
     }
   }
-  const visualOrder = bidi.getReorderedIndices(text, embedding);
-  return sortBy(runs, [({ start }) => visualOrder.indexOf(start)]);
-}
-
-/** The parts of a line from left to right, each in a face that covers it. */
-function runsOf(text: string, weight: Weight): Run[] {
-  const [face] = FACES[weight];
-  return face.covers(text) ? [{ face, text }] : mixedRunsOf(text.replace(UNPRINTED, ''), weight);
+  const places = new Map(
+    bidi.getReorderedIndices(text, embedding).map((index, place) => [index, place]),
+  );
+  return sortBy(runs, [({ start }) => places.get(start)]);
 }
 
 /** At a size of one point. */
 export function widthOf(text: string, weight: Weight): number {
+  const usual = FACES[weight][0];
+  if (usual.covers(text)) return usual.widthOf(text);
   return sumBy(runsOf(text, weight), (run) => run.face.widthOf(run.text));
 }
 
 export function drawLine(pdf: Pdf, line: string, weight: Weight, pen: Pen): void {
+  const usual = FACES[weight][0];
+  if (usual.covers(line)) {
+    usual.draw(pdf, line, pen);
+    return;
+  }
   let { x } = pen;
   for (const { face, text } of runsOf(line, weight)) {
     face.draw(pdf, text, { ...pen, x });

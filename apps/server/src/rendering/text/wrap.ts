@@ -36,5 +36,11 @@ function wrapParagraph(paragraph: string, weight: Weight, room: number): Line[] 
 
 /** Breaks at spaces, and inside a word that is wider than a line. Widths are at a size of one point. */
 export function wrap(text: string, weight: Weight, room: number): Line[] {
-  return text.split('\n').flatMap((paragraph) => wrapParagraph(paragraph, weight, room));
+  const lines: Line[] = [];
+  for (const paragraph of text.split('\n')) {
+    const width = widthOf(paragraph, weight);
+    if (width <= room) lines.push({ text: paragraph, width });
+    else lines.push(...wrapParagraph(paragraph, weight, room));
+  }
+  return lines;
 }
