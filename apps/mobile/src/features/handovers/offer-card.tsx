@@ -18,6 +18,7 @@ import { Notice, ProblemNotice } from '../../ui/notice';
 import { RouteLine } from '../../ui/route-line';
 import { Text } from '../../ui/text';
 import { useToast } from '../../ui/toast';
+import { ClashNotice } from '../orders/clash-notice';
 import { placesOf } from '../orders/rides';
 import { useProfile } from '../profile/use-profile';
 
@@ -105,6 +106,7 @@ export function OfferCard({ offer }: { offer: Handover }): ReactNode {
         amount={price}
         isTotal
       />
+      <ClashNotice slot={ride} />
       <Answer offer={offer} />
       <Text variant="caption" color="muted" align="center">
         {`Répondez avant le ${formatInstant(expiresAt, timeZone)}.`}

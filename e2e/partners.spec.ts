@@ -1,0 +1,120 @@
+import { A_PARTNER_PROFILE, twoPartners } from '@vtc/server/test/support/partners';
+import { expect, test } from './support/fixtures';
+import type { Phone } from './support/phone';
+
+async function tapThrough(phone: Phone, ...controls: (string | RegExp)[]) {
+  for (const control of controls) await phone.tap(control);
+}
+
+const openHandover = (phone: Phone) =>
+  tapThrough(phone, 'Courses', /Anaïs Exemple/, /^Confier à un partenaire/);
+
+test('a driver invites a partner and hands over a ride, then is notified that it is accepted', async ({
+  server,
+  phoneOf,
+}) => {
+  const sender = await server.aDriver();
+  const partner = await server.aDriver({
+    email: 'karim@driver.example',
+    premium: false,
+    profile: A_PARTNER_PROFILE,
+  });
+  const { id } = await sender.addOrder({ inMinutes: 24 * 60, distanceMeters: 18_000 });
+  const [senderPhone, partnerPhone] = await Promise.all([phoneOf(sender), phoneOf(partner)]);
+  await partnerPhone.tap('Plus');
+
+  await tapThrough(senderPhone, 'Plus', /^Partenaires/, 'Inviter un confrère');
+  await senderPhone.fill({ 'Son adresse e-mail': 'karim@nowhere.example' });
+  await senderPhone.tap('Envoyer l’invitation');
+  await senderPhone.sees('Aucun chauffeur n’est inscrit avec cette adresse');
+  await senderPhone.review('partner-invitation');
+  await senderPhone.fill({ 'Son adresse e-mail': 'Karim@driver.example ' });
+  await senderPhone.tap('Envoyer l’invitation');
+
+  await partnerPhone.tap(/^Notification.*Invitation d’un confrère/);
+  await partnerPhone.sees('EVTC075270001');
+  await partnerPhone.review('partners');
+  await partnerPhone.tap('Accepter l’invitation');
+  await expect(senderPhone.control(/^Karim Exemple/)).toBeVisible();
+
+  await senderPhone.restart();
+  await openHandover(senderPhone);
+  await senderPhone.sees(/facturera 55,00.€ TTC au client/);
+  await senderPhone.review('handover');
+  await senderPhone.tap('Proposer la course');
+  await senderPhone.sees('Proposée à Karim Exemple');
+
+  await partnerPhone.tap(/^Notification.*Course proposée/);
+  await partnerPhone.sees('Proposée par Exemple Transport');
+  await expect(partnerPhone.text('Anaïs')).toHaveCount(0);
+  await partnerPhone.review('inbox');
+  await partnerPhone.tap('Accepter');
+
+  await senderPhone.tap(/^Notification.*Course acceptée/);
+  await senderPhone.sees('Karim Exemple a accepté cette course et la facturera');
+  await senderPhone.review('handover-accepted');
+  expect(await sender.must.getOrder({ params: { id } })).toMatchObject({
+    status: 'handed_accepted',
+  });
+  await partnerPhone.sees('Course confiée par Exemple Transport');
+  await partnerPhone.sees('Anaïs Exemple');
+});
+
+test('with notifications denied, the inbox fills on refresh and Settings offers them', async ({
+  server,
+  phoneOf,
+}) => {
+  const { sender, partner, offerRide } = await twoPartners(server);
+  const [senderPhone, partnerPhone] = await Promise.all([phoneOf(sender), phoneOf(partner)]);
+  await partnerPhone.tap('Plus');
+  await partnerPhone.page.evaluate(() => localStorage.setItem('pushDenied', '1'));
+  await partnerPhone.restart();
+  await tapThrough(partnerPhone, 'Plus', /^Courses reçues/);
+  await partnerPhone.sees('Aucune course reçue');
+
+  await offerRide();
+  await tapThrough(partnerPhone, 'Actualiser', 'Refuser');
+  await partnerPhone.sees('Refusée');
+  await partnerPhone.review('inbox-answered');
+
+  await senderPhone.tap('Voir la course');
+  await expect(senderPhone.control(/^Confier à un partenaire/)).toBeVisible();
+  await senderPhone.review('handover-refused');
+  await senderPhone.tap('C’est noté');
+  await expect(senderPhone.control('C’est noté')).toHaveCount(0);
+
+  await tapThrough(partnerPhone, 'Retour', /^Réglages/, /^Activer les notifications/);
+  await partnerPhone.sees(/^Activées$/);
+});
+
+test('a driver keeps the client, and the partner sees only the price set for them', async ({
+  server,
+  phoneOf,
+}) => {
+  const { sender, partner } = await twoPartners(server);
+  await sender.addOrder({ inMinutes: 24 * 60, fare: 120_00, priceBasis: 'gross' });
+  const senderPhone = await phoneOf(sender);
+
+  await openHandover(senderPhone);
+  await senderPhone.tap(/^Je garde le client/);
+  await senderPhone.fill({
+    'Prix du partenaire (TTC)': '85,5',
+    'Message (facultatif)': 'Accueil avec pancarte',
+  });
+  await senderPhone.review('subcontract');
+  await senderPhone.tap('Proposer la course');
+  await senderPhone.sees('Proposée à Karim Exemple');
+
+  const partnerPhone = await phoneOf(partner);
+  await partnerPhone.tap('Répondre');
+  await partnerPhone.sees('Sous-traitance pour Exemple Transport');
+  await partnerPhone.tap('Accepter');
+  await partnerPhone.sees('vous facturez Exemple Transport');
+  await partnerPhone.sees(/85,50.€/);
+  await expect(partnerPhone.text('120,00')).toHaveCount(0);
+  await partnerPhone.review('subcontracted-ride');
+  await partnerPhone.tap('Justificatif');
+  await partnerPhone.sees('EVTC075270002');
+  await partnerPhone.sees('Anaïs Exemple');
+  await senderPhone.sees(/vous facturera 85,50.€ TTC/);
+});
