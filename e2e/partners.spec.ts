@@ -85,6 +85,10 @@ test('with notifications denied, the inbox fills on refresh and Settings offers 
 
   await tapThrough(partnerPhone, 'Retour', /^Réglages/, /^Activer les notifications/);
   await partnerPhone.sees(/^Activées$/);
+
+  const tokenRemoval = partnerPhone.page.waitForResponse('**/v1/device-tokens/remove');
+  await tapThrough(partnerPhone, 'Se déconnecter', 'Me déconnecter');
+  expect((await tokenRemoval).status()).toBe(200);
 });
 
 test('a driver keeps the client, and the partner sees only the price set for them', async ({

@@ -9,6 +9,7 @@ import { useServerAction } from '../../data/use-server-action';
 import { typedAmount } from '../../forms/typed-values';
 import { type DraftForm, useDraftForm } from '../../forms/use-draft-form';
 import { goBack } from '../../navigation/navigate';
+import { useToast } from '../../ui/toast';
 
 const Offer = z.object({
   partnerId: z.string().min(1, 'Choisissez un partenaire.'),
@@ -29,6 +30,7 @@ export function useHandoverForm(
   orderId: Id,
   [first, ...others]: Partnership[],
 ): { form: DraftForm<z.input<typeof HandoverForm>, Checked>; send: Action<Checked> } {
+  const toast = useToast();
   const form = useDraftForm(`handover.${orderId}`, HandoverForm, {
     partnerId: first && others.length === 0 ? first.partnerId : '',
     subcontracted: false,
@@ -43,6 +45,7 @@ export function useHandoverForm(
     {
       onDone() {
         form.draft.forget();
+        toast('Proposition envoyée');
         goBack();
       },
     },

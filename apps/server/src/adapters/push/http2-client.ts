@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { type ClientHttp2Session, connect, type OutgoingHttpHeaders } from 'node:http2';
 import { text } from 'node:stream/consumers';
 import { noop } from 'es-toolkit';
@@ -28,12 +27,13 @@ export function http2Client(origin: string, timeoutMs: number): Post {
     try {
       const signal = AbortSignal.timeout(timeoutMs);
       const stream = session.request({ ...headers, ':method': 'POST', ':path': path }, { signal });
-      stream.end(body);
-      const [[reply], replyText] = await Promise.all([
-        once(stream, 'response', { signal }),
-        text(stream),
-      ]);
-      return ok({ status: reply[':status'], text: replyText });
+      let status: number | undefined;
+      stream.on('response', (reply) => {
+        status = reply[':status'];
+      });
+      const replyText = await text(stream.end(body));
+      // A connection that is cut can end the stream with no response and no error.
+      return status ? ok({ status, text: replyText }) : err('unavailable');
     } catch {
       // A connection that a firewall has dropped still looks open, and would swallow every request.
       session.close();
