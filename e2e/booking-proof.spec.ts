@@ -19,7 +19,7 @@ test('a ride booked offline for a new client has its proof in one tap, and syncs
     Prix: '55',
   });
   await phone.tap('Enregistrer');
-  await phone.sees(/Bon de commande R-\w{6}/);
+  await phone.sees(/^R-\w{6}$/);
 
   await phone.restart();
   await phone.sees('Gare de Lyon, hall 2');
@@ -74,4 +74,23 @@ test('a missing VTC register number is asked for, and can be given offline', asy
   await expect
     .poll(() => driver.must.getProfile())
     .toMatchObject({ vtcRegistration: 'EVTC075270009' });
+});
+
+test('the proof opens without Premium, and after the sign-in has expired', async ({
+  server,
+  phoneOf,
+}) => {
+  const driver = await server.aDriver({ premium: false });
+  await driver.addOrder({ scheduledAt: '2027-12-01T10:00:00.000Z' });
+  const phone = await phoneOf(driver);
+  await phone.sees('Prochaine course');
+
+  await server.setClock('2027-12-01T10:10:00.000Z');
+  await phone.restart();
+  await phone.sees('Connexion expirée');
+  await phone.sees('En cours');
+  await phone.review('home-under-way');
+  await phone.tap('Justificatif');
+
+  await phone.sees('1er décembre 2027 à 11:00');
 });

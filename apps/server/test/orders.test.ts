@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { errorCodes, refusalOf } from './support/test-driver';
 import { testServer } from './support/test-server';
@@ -42,6 +43,27 @@ test.each([
       receivedAt: expect.stringMatching(/^2027-03-15T09/),
     },
   ]);
+});
+
+test('an order for a client whom another phone has deleted is kept, and brings the client back', async () => {
+  const driver = await server.aDriver();
+  const client = await driver.addClient();
+  await driver.must.deleteClient({ params: { id: client.id } });
+
+  await driver.addOrder({ clientId: client.id });
+
+  expect(await driver.records('client')).toEqual([client]);
+});
+
+test('a ride keeps the client who was invoiced its deposit', async () => {
+  const driver = await server.aDriver();
+  const { id } = await driver.addOrder({ inMinutes: 120 });
+  await driver.must.issueDepositInvoice({ body: { id: randomUUID(), orderId: id, gross: 11_00 } });
+  const body = { clientId: (await driver.addClient({ name: 'Paul Exemple' })).id };
+
+  expect(await refusalOf(driver.api.changeOrder({ params: { id }, body }))).toMatchObject({
+    code: 'client_fixed_by_deposit',
+  });
 });
 
 test('two phones that edit different fields both win, and neither moves the booking time', async () => {

@@ -6,7 +6,7 @@ import type { Client, Language } from '../clients/client';
 import type { Refusal } from '../contract/problems';
 import { formatPhone } from '../identifiers/phone';
 import { formatSiret, sirenOf } from '../identifiers/siret';
-import { isSoleTrader } from '../profile/legal-form';
+import { legalNameOf } from '../law/seller-mentions';
 import type { Profile } from '../profile/profile';
 import type { BookingOrder } from './order';
 import { isBookedAhead, statusForbids } from './order-life';
@@ -69,10 +69,10 @@ function item(key: ProofItem['key'], value: string, ...details: (string | null)[
   return { key, label: LABELS[key], value, details: compact(details) };
 }
 
-function operatorItem({ legalName, legalForm, address, phone, email }: Profile): ProofItem {
-  const name = isSoleTrader(legalForm) ? `${legalName} EI` : legalName;
+function operatorItem(profile: Profile): ProofItem {
+  const { address, phone, email } = profile;
   const place = `${address.street}, ${address.postcode} ${address.city}`;
-  return item('operator', name, place, formatPhone(phone), email);
+  return item('operator', legalNameOf(profile), place, formatPhone(phone), email);
 }
 
 function clientItem({ order, client }: ProofFacts): ProofItem {

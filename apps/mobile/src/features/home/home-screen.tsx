@@ -11,8 +11,9 @@ import { NewOrderButton } from '../orders/new-order-button';
 import { VtcRegistrationNotice } from '../orders/vtc-registration-notice';
 import { SyncIndicator } from '../sync/sync-indicator';
 import { CurrentRideSign } from './current-ride-sign';
+import type { Agenda } from './read-agenda';
 import { Timeline } from './timeline';
-import { type Agenda, useAgenda } from './use-agenda';
+import { useAgenda } from './use-agenda';
 
 function Rides({ hasOrders, current, today, later, toInvoice }: Agenda): ReactNode {
   if (!hasOrders) {

@@ -26,7 +26,12 @@ export function Timeline({ title, rides, aside, showsDay, offersRoute }: Timelin
         {rides.map(({ order, client }) => (
           <Inline key={order.id} gap="none" align="stretch">
             <Stack grow>
-              <OrderRow order={order} clientName={client.name} showsDay={showsDay} />
+              <OrderRow
+                order={order}
+                clientName={client.name}
+                showsDay={showsDay}
+                hidesPrice={offersRoute}
+              />
             </Stack>
             {offersRoute && TO_DRIVE.includes(order.status) && (
               <View style={[styles.route, { backgroundColor: surface, borderColor: rule }]}>

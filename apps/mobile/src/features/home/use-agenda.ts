@@ -1,61 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { Instant } from '@vtc/core/calendar/instant';
-import { dayAt, startOfDay, type TimeZone } from '@vtc/core/calendar/time-zone';
-import { currentRide } from '@vtc/core/orders/agenda';
-import { and, desc, gte, notInArray } from 'drizzle-orm';
-import { compact, differenceBy, partition } from 'es-toolkit';
 import { useLocalQuery } from '../../data/use-local-query';
 import { useNow } from '../../data/use-now';
-import type { Db } from '../../sync/local-database';
-import { leftToInvoice, mayRunOn, type Ride, selectRides } from '../orders/rides';
-import { orders } from '../orders/tables';
 import { useProfile } from '../profile/use-profile';
-
-const MOST_READ = 60;
-const MOST_LATER = 5;
-const MOST_TO_INVOICE = 3;
-
-export interface Agenda {
-  hasOrders: boolean;
-  current: Ride | undefined;
-  today: Ride[];
-  later: Ride[];
-  toInvoice: { latest: Ride[]; count: number };
-}
-
-async function readAgenda(db: Db, now: Instant, zone: TimeZone): Promise<Agenda> {
-  const day = dayAt(now, zone);
-  const isPlanned = and(
-    gte(orders.scheduledAt, startOfDay(day, zone)),
-    notInArray(orders.status, ['draft', 'cancelled']),
-  );
-  const [[anyRide], open, planned, latest, count] = await Promise.all([
-    selectRides(db, undefined).limit(1),
-    selectRides(db, mayRunOn(day, zone)),
-    selectRides(db, isPlanned).limit(MOST_READ),
-    selectRides(db, leftToInvoice(now), desc(orders.scheduledAt)).limit(MOST_TO_INVOICE),
-    db.$count(orders, leftToInvoice(now)),
-  ]);
-
-  const candidates = [...open, ...planned];
-  const currentOrder = currentRide(
-    candidates.map(({ order }) => order),
-    now,
-  );
-  const current = candidates.find(({ order }) => order === currentOrder);
-  const notShownYet = differenceBy(planned, compact([current, ...latest]), ({ order }) => order.id);
-  const [today, later] = partition(
-    notShownYet,
-    ({ order }) => dayAt(order.scheduledAt, zone) === day,
-  );
-  return {
-    hasOrders: anyRide !== undefined,
-    current,
-    today,
-    later: later.slice(0, MOST_LATER),
-    toInvoice: { latest, count },
-  };
-}
+import { type Agenda, readAgenda } from './read-agenda';
 
 export function useAgenda(): UseQueryResult<Agenda> {
   const now = useNow();

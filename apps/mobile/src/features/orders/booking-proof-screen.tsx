@@ -18,7 +18,8 @@ import { Sign } from '../../ui/sign';
 import { Text } from '../../ui/text';
 import { ShareDocumentButton } from '../documents/share-document-button';
 import { useProfile } from '../profile/use-profile';
-import { type Ride, useRide } from './rides';
+import type { Ride } from './rides';
+import { useRide } from './use-ride';
 import { useScreenOn } from './use-screen-on';
 import { VtcRegistrationNotice } from './vtc-registration-notice';
 
@@ -32,7 +33,7 @@ function Items({ items }: { items: ProofItem[] }): ReactNode {
         {label.fr}
       </Text>
       <Text variant="heading">{value}</Text>
-      {details.length > 0 && <Text variant="caption">{details.join(' · ')}</Text>}
+      {details.length > 0 && <Text variant="caption">{details.join('\n')}</Text>}
     </Stack>
   ));
 }

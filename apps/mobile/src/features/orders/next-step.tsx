@@ -16,10 +16,16 @@ const STEP_LABELS = {
   restore: 'Rétablir la course',
 };
 
+const nextStepOf = (order: BookingOrder): keyof typeof STEP_LABELS | undefined =>
+  (['confirm', 'complete', 'restore'] as const).find((type) => allows(order, type));
+
+export const hasNextStep = (order: BookingOrder): boolean =>
+  Boolean(order.invoiceId ?? nextStepOf(order)) || allows(order, 'invoice');
+
 function StepButton({ order }: { order: BookingOrder }): ReactNode {
   const { clock } = usePorts();
   const step = useOrderStep(order);
-  const type = (['confirm', 'complete', 'restore'] as const).find((next) => allows(order, next));
+  const type = nextStepOf(order);
   if (!type) return null;
   return (
     <>

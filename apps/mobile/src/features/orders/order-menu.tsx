@@ -13,10 +13,13 @@ import { navigate } from '../../navigation/navigate';
 import { Rows } from '../../ui/card';
 import { ProblemNotice } from '../../ui/notice';
 import { Row } from '../../ui/row';
+import { PremiumBadge } from '../premium/premium-badge';
+import { usePremium } from '../premium/use-premium';
 import { useOrderStep } from './use-order-step';
 
 export function OrderMenu({ order }: { order: BookingOrder }): ReactNode {
   const step = useOrderStep(order);
+  const { isPremium } = usePremium();
   const hasStarted = order.scheduledAt <= useNow();
   const { id: orderId, status } = order;
   const canResume = status === 'done' && allows(order, 'restore') && isBookedAhead(order);
@@ -48,6 +51,7 @@ export function OrderMenu({ order }: { order: BookingOrder }): ReactNode {
           <Row
             icon={Handshake}
             title="Confier à un partenaire"
+            trailing={!isPremium && <PremiumBadge />}
             onPress={() => navigate('Handover', { orderId })}
           />
         )}

@@ -10,19 +10,19 @@ import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
 import { useProfile } from '../profile/use-profile';
 import { orderBadge } from './order-badge';
-import { routeInWords } from './rides';
+import { hasPrice, routeInWords } from './rides';
 
 interface OrderRowProps {
   order: BookingOrder;
   clientName: string;
   /** For a list that is not grouped by day. */
   showsDay?: boolean;
+  hidesPrice?: boolean;
 }
 
-export function OrderRow({ order, clientName, showsDay }: OrderRowProps): ReactNode {
+export function OrderRow({ order, clientName, showsDay, hidesPrice }: OrderRowProps): ReactNode {
   const profile = useProfile();
   const { day, time } = wallTimeAt(order.scheduledAt, profile.timeZone);
-  const isFree = order.status === 'cancelled' && !order.cancellationFee;
   return (
     <Row
       title={clientName}
@@ -42,7 +42,7 @@ export function OrderRow({ order, clientName, showsDay }: OrderRowProps): ReactN
       }
       trailing={
         <>
-          {!isFree && <Amount amount={billOrders([order], profile).gross} />}
+          {!hidesPrice && hasPrice(order) && <Amount amount={billOrders([order], profile).gross} />}
           {order.status !== 'confirmed' && <Badge {...orderBadge(order)} />}
         </>
       }

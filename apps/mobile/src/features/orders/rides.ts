@@ -1,16 +1,13 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import { type CalendarDay, shiftDay } from '@vtc/core/calendar/calendar-day';
 import { addMinutes, type Instant } from '@vtc/core/calendar/instant';
 import { startOfDay, type TimeZone } from '@vtc/core/calendar/time-zone';
 import type { Client } from '@vtc/core/clients/client';
 import { LIMITS } from '@vtc/core/contract/limits';
-import type { Id } from '@vtc/core/identifiers/id';
 import { TO_DRIVE } from '@vtc/core/orders/agenda';
 import type { BookingOrder } from '@vtc/core/orders/order';
 import { BOOKED } from '@vtc/core/orders/order-life';
 import { and, eq, gte, inArray, lt, lte, or, type SQL, sql } from 'drizzle-orm';
 import { compact } from 'es-toolkit';
-import { useLocalQuery } from '../../data/use-local-query';
 import type { Db } from '../../sync/local-database';
 import { clients } from '../clients/tables';
 import { orders } from './tables';
@@ -34,13 +31,6 @@ export function selectRides(
     .innerJoin(clients, eq(clients.id, orders.clientId))
     .where(condition)
     .orderBy(sorting);
-}
-
-export function useRide(orderId: Id): UseQueryResult<Ride | null> {
-  return useLocalQuery(['ride', orderId], async (db) => {
-    const [ride] = await selectRides(db, eq(orders.id, orderId));
-    return ride ?? null;
-  });
 }
 
 /** `isInvoiceable`, as a condition that SQLite answers from its index. */
@@ -79,3 +69,6 @@ export const passengerPhoneOf = ({ order, client }: Ride): string | null =>
   order.passengerPhone ?? client.phone;
 
 export const routeInWords = (route: Route): string => placesOf(route).join(' – ');
+
+export const hasPrice = ({ status, cancellationFee }: BookingOrder): boolean =>
+  status !== 'cancelled' || cancellationFee !== null;

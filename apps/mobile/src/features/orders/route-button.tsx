@@ -77,7 +77,8 @@ export function RouteButton({
   const [isOpen, setOpen] = useState(false);
   const button = {
     label: 'Itinéraire',
-    icon: isPremium ? Navigation : Lock,
+    // With no label beside it, a padlock would not say what is locked.
+    icon: isPremium || iconOnly ? Navigation : Lock,
     onPress: () => ifPremium('L’itinéraire fait partie de Premium.', () => setOpen(true)),
   };
   return (

@@ -1,4 +1,5 @@
 import type { BookingOrder } from '@vtc/core/orders/order';
+import { shortReference } from '@vtc/core/orders/order-reference';
 import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { type Collection, fieldOfRecord } from '../../sync/collection';
 
@@ -32,7 +33,9 @@ export const orderCollection: Collection<'order'> = {
   table: orders,
   searchTexts: (order) => [
     order.number,
+    shortReference(order),
     order.pickup,
+    ...order.stops,
     order.dropoff,
     order.passengerName,
     order.clientReference,

@@ -1,10 +1,12 @@
 import type { Id } from '@vtc/core/identifiers/id';
+import { isLiveDeposit } from '@vtc/core/invoices/standing';
 import { changeOrder, type OrderChanges } from '@vtc/core/orders/change-order';
 import type { BookingOrder } from '@vtc/core/orders/order';
 import { err, ok } from 'neverthrow';
 import type { DriverWrite } from '../../database/driver-scope';
 import type { Outcome } from '../../database/write-path';
 import { relayOrderChange } from '../handovers/relay-order-change';
+import { invoicesOfOrders } from '../invoices/invoices-of-orders';
 import { clientToBook } from './client-to-book';
 import { getOrder } from './get-order';
 import { orderRecords } from './tables';
@@ -18,8 +20,12 @@ export async function editOrder(
   if (order.isErr()) return order;
   const changed = changeOrder(order.value, changes);
   if (changed.isErr()) return changed;
-  if (changes.clientId && !(await clientToBook(write, changes.clientId))) {
-    return err({ code: 'client_not_found' });
+
+  const { clientId } = changed.value;
+  if (clientId !== order.value.clientId) {
+    if (!(await clientToBook(write, clientId))) return err({ code: 'client_not_found' });
+    const invoices = await invoicesOfOrders(write, [id]);
+    if (invoices.some(isLiveDeposit)) return err({ code: 'client_fixed_by_deposit' });
   }
   await relayOrderChange(write, order.value, changed.value);
   return ok(await orderRecords.update(write, id, changed.value));

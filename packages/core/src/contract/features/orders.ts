@@ -71,6 +71,10 @@ export const orderProblems = {
     422,
     'Le client d’une course partagée avec un confrère ne peut plus changer.',
   ),
+  client_fixed_by_deposit: problemKind(
+    422,
+    'Un acompte a été facturé à ce client : annulez-le par un avoir avant de changer de client.',
+  ),
   not_booked_ahead: problemKind(
     422,
     'Cette course a été saisie après son heure de départ : elle n’a pas de justificatif.',

@@ -5,7 +5,7 @@ import { suggestedFare } from '@vtc/core/orders/suggested-fare';
 import { priceTotals } from '@vtc/core/vat/price-totals';
 import { rideVatRate } from '@vtc/core/vat/ride-vat-rate';
 import { formatRate } from '@vtc/core/vat/vat-rate';
-import { compact } from 'es-toolkit';
+import { compact, round } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ChoiceField } from '../../../forms/choice-field';
@@ -28,7 +28,8 @@ const BASES = [
 function DistanceField({ form }: { form: OrderForm }): ReactNode {
   const { control } = form;
   const [pickup, stops, dropoff] = useWatch({ control, name: ['pickup', 'stops', 'dropoff'] });
-  const byRoad = useRoadDistance([pickup, ...stops.map(({ place }) => place), dropoff]);
+  const measured = useRoadDistance([pickup, ...stops.map(({ place }) => place), dropoff]);
+  const byRoad = measured && round(measured, -2);
   useSuggestion(form, 'distanceMeters', byRoad ? formatKilometers(byRoad) : '');
   const hint = byRoad ? `Estimation : ${formatDistance(byRoad)}` : undefined;
   return (
