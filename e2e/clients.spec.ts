@@ -59,6 +59,7 @@ test('a company added offline with a wrong SIRET waits to be corrected, then syn
   await phone.sees('Vérification indisponible');
   await phone.tap('Enregistrer');
   await phone.sees('Réessayer maintenant');
+  await phone.sees('Reste dû');
   await phone.review('client-unverified');
   await phone.tap('Retour');
   await phone.sees('Non vérifié');
@@ -84,7 +85,7 @@ test('a company abroad is saved with its country, its terms and documents in Eng
   const phone = await phoneOf(driver);
   await phone.tap('Clients');
   await phone.tap('Nouveau client');
-  await phone.tap('Entreprise étrangère');
+  await phone.tap('Société étrangère');
   await phone.fill({
     'Raison sociale': 'Exemple Hellas',
     Adresse: '1 Odos',

@@ -8,7 +8,7 @@ import { compact } from 'es-toolkit';
 export const CATEGORY_LABELS: Record<ClientCategory, string> = {
   consumer: 'Particulier',
   frenchBusiness: 'Entreprise',
-  foreignBusiness: 'Entreprise étrangère',
+  foreignBusiness: 'Société étrangère',
 };
 
 export const SHARED_DETAIL_LABELS: Record<SharedDetail, string> = {

@@ -1,0 +1,22 @@
+import { expect, test } from './support/fixtures';
+
+test('recent places are offered offline, and a suggested place brings the distance', async ({
+  server,
+  phoneOf,
+}) => {
+  const driver = await server.aDriver();
+  await driver.addOrder({ pickup: 'Gare de Lyon, Paris', dropoff: '8 avenue Fictive, Paris' });
+  const phone = await phoneOf(driver);
+  await phone.tap('Nouvelle course');
+
+  await phone.goOffline();
+  await phone.tap(phone.field('Prise en charge'));
+  await phone.tap('Gare de Lyon, Paris');
+  await phone.goOnline();
+  await phone.fill({ Destination: 'orly' });
+  await phone.sees('Aéroport de Paris-Orly (ORY)');
+  await phone.review('place-suggestions');
+  await phone.tap('Aéroport de Paris-Orly (ORY)');
+
+  await expect(phone.field(/^Distance/)).toHaveValue(/^17,\d+$/);
+});
