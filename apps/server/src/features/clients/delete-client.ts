@@ -7,6 +7,7 @@ import type { DriverWrite } from '../../database/driver-scope';
 import { owned } from '../../database/owned-records';
 import { type Outcome, writeAs } from '../../database/write-path';
 import type { Sweep } from '../../jobs/job';
+import { invoices } from '../invoices/tables';
 import { orders } from '../orders/tables';
 import { clientRecords, clients } from './tables';
 
@@ -25,16 +26,20 @@ export async function deleteClient(write: DriverWrite, id: Id): Outcome<Client> 
   return ok(deleted);
 }
 
-async function eraseThoseWithoutRides(write: DriverWrite): Outcome<void> {
+async function eraseThoseWithoutHistory(write: DriverWrite): Outcome<void> {
   const { db, now } = write;
   const isDue = lte(clients.erasableAt, now);
-  const rides = db
-    .select({ id: orders.id })
-    .from(orders)
-    .where(owned(write, orders, eq(orders.clientId, clients.id)));
+  const hasNoHistory = [orders, invoices].map((table) =>
+    notExists(
+      db
+        .select({ id: table.id })
+        .from(table)
+        .where(owned(write, table, eq(table.clientId, clients.id))),
+    ),
+  );
   await db
     .delete(clients)
-    .where(owned(write, clients, isDue, isNotNull(clients.deletedAt), notExists(rides)));
+    .where(owned(write, clients, isDue, isNotNull(clients.deletedAt), ...hasNoHistory));
   await db
     .update(clients)
     .set({ erasableAt: null })
@@ -50,6 +55,6 @@ export const eraseDeletedClients: Sweep = {
       .selectDistinct({ driverId: clients.ownerId })
       .from(clients)
       .where(lte(clients.erasableAt, context.clock.now()));
-    for (const owner of owners) await writeAs(context, owner, eraseThoseWithoutRides);
+    for (const owner of owners) await writeAs(context, owner, eraseThoseWithoutHistory);
   },
 };
