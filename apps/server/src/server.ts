@@ -18,6 +18,8 @@ export interface ServerOptions {
   log: Logger;
   /** Where links point. Left out, it is the address that the server listens on. */
   publicUrl?: string;
+  /** The proxies whose `X-Forwarded-For` is believed, so that rate limits see real addresses. */
+  trustedProxies?: string[];
 }
 
 export interface Server {
@@ -31,7 +33,7 @@ export interface Server {
 /** Assembles the server. The entry point then starts `http`, `jobs` or both. */
 export function createServer(ports: Ports, options: ServerOptions): Server {
   const { log, rateLimits } = options;
-  const http = createHttp(log);
+  const http = createHttp(log, options.trustedProxies);
   const context: Context = {
     ...ports,
     ...openDatabase(options.database, log),
@@ -45,8 +47,9 @@ export function createServer(ports: Ports, options: ServerOptions): Server {
     mountHandler(http, context, handler);
   }
   http.get('/openapi.json', once(openApiDocument));
+  http.get('/health/live', () => ({ status: 'alive' }));
   http.get('/health', async () => {
-    await context.pool.query('select 1');
+    await context.db.execute('select 1');
     return { status: 'ready' };
   });
 

@@ -25,3 +25,18 @@ export function isIdTaken(fault: unknown): boolean {
   const error = postgresError(fault);
   return error?.code === UNIQUE_VIOLATION && Boolean(error.constraint?.endsWith('_owner_id_id_pk'));
 }
+
+/** Gives a fault of a direct call to `pg` the wrapper that those made through Drizzle have. */
+export function asQueryFault(cause: Error): never {
+  throw new DrizzleQueryError('transaction', [], cause);
+}
+
+// Classes of PostgreSQL's codes: connection lost, resources exhausted, shutting down, read-only.
+const OUTAGE = /^(08|53|57|25006|25P03)/;
+
+/** The query got no answer, or one that says "not now": the same request may well succeed later. */
+export function isOutage(fault: unknown): boolean {
+  if (!(fault instanceof DrizzleQueryError)) return false;
+  const answer = postgresError(fault);
+  return !answer || OUTAGE.test(answer.code ?? '');
+}

@@ -2,6 +2,7 @@ import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import type { Result } from 'neverthrow';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { asQueryFault } from './database-faults';
 
 /** Runs queries, on the pool or inside one transaction. */
 export type Db = NodePgDatabase;
@@ -26,7 +27,7 @@ export function openDatabase({ url, poolSize }: DatabaseOptions, log: Logger): D
   const pool = new pg.Pool({
     connectionString: url,
     max: poolSize,
-    connectionTimeoutMillis: 10_000,
+    connectionTimeoutMillis: 5_000,
     lock_timeout: 2_500,
     // Frees a driver's lock when the server that holds it vanishes without closing its socket.
     idle_in_transaction_session_timeout: 30_000,
@@ -42,13 +43,13 @@ export function openDatabase({ url, poolSize }: DatabaseOptions, log: Logger): D
     pool,
     db: connect(pool),
     async transaction(work) {
-      const client = await pool.connect();
+      const client = await pool.connect().catch(asQueryFault);
       const db = handles.get(client) ?? connect(client);
       handles.set(client, db);
       try {
-        await client.query('begin');
+        await client.query('begin').catch(asQueryFault);
         const result = await work(db);
-        await client.query(result.isOk() ? 'commit' : 'rollback');
+        await client.query(result.isOk() ? 'commit' : 'rollback').catch(asQueryFault);
         client.release();
         return result;
       } catch (fault) {

@@ -10,6 +10,8 @@ import type { RateLimits } from '../security/rate-limits';
 
 /** The answer of a `Download` route. */
 export interface ServedFile {
+  /** By default, 200. */
+  status?: number;
   contentType: string;
   content: Readable | Buffer | string;
   /** The name to save it under, in ASCII. */
@@ -33,7 +35,7 @@ export interface Call<Request = object> {
 
 export interface Handler {
   route: Route;
-  /** Counted for each driver, on top of the limit on all requests. */
+  /** Counted for each driver, in place of the limit on ordinary requests. */
   rateLimit?: keyof RateLimits;
   handle(call: Call): Outcome<unknown>;
 }

@@ -5,7 +5,7 @@ import { LIMITS } from '@vtc/core/contract/limits';
 import { Download, requestSchemaOf, Upload } from '@vtc/core/contract/route';
 import type { Id } from '@vtc/core/identifiers/id';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import { err, ok } from 'neverthrow';
+import { err } from 'neverthrow';
 import type { Context } from '../context';
 import { rootFault } from '../database/database-faults';
 import type { Idempotency } from '../database/idempotency';
@@ -39,8 +39,8 @@ async function admit(
   const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
   const claims = await context.signer.verify(ACCESS_TOKEN, token);
   if (!claims) return err({ code: 'sign_in_required' });
-  if (!handler.rateLimit) return ok(claims.sub);
-  return (await spendAllowance(context, handler.rateLimit, claims.sub)).map(() => claims.sub);
+  const limit = handler.rateLimit ?? 'requestsPerDriver';
+  return (await spendAllowance(context, limit, claims.sub)).map(() => claims.sub);
 }
 
 function sendFile(reply: FastifyReply, file: ServedFile): FastifyReply {
@@ -51,6 +51,7 @@ function sendFile(reply: FastifyReply, file: ServedFile): FastifyReply {
   }
   if (file.fileName) reply.header('content-disposition', `inline; filename="${file.fileName}"`);
   return reply
+    .status(file.status ?? 200)
     .type(file.contentType)
     .headers(file.headers ?? {})
     .send(file.content);

@@ -1,3 +1,5 @@
+import { EventEmitter } from 'node:events';
+import { noop } from 'es-toolkit';
 import {
   Logger,
   parseCronItems,
@@ -6,6 +8,7 @@ import {
   run,
   runOnce,
   type Task,
+  type WorkerEvents,
 } from 'graphile-worker';
 import type { Context } from '../context';
 import { rootFault } from '../database/database-faults';
@@ -20,11 +23,34 @@ export interface JobRunner {
   /** Lets the jobs under way finish. */
   stop(): Promise<void>;
   runSweeps(): Promise<void>;
-  /** Runs the jobs that are ready, and returns when there is none. */
+  /** Unless the runner is started, runs the jobs that are ready until there is none. */
   runQueued(): Promise<void>;
 }
 
-export function createJobRunner(context: Context, jobs: Job[], sweeps: Sweep[]): JobRunner {
+/**
+ * Left alone, the queue waits four hours before it frees the jobs of a process that was killed.
+ * Each runner names its listening connection after itself, so the dead are those with none.
+ */
+const reclaimAbandonedJobs: Sweep = {
+  name: 'reclaim-abandoned-jobs',
+  every: 'minute',
+  async run({ db }) {
+    await db.execute(`select graphile_worker.force_unlock_workers(array(
+      select distinct locked_by from graphile_worker.jobs
+      where locked_by is not null and not exists (select from pg_stat_activity where application_name = locked_by)))`);
+  },
+};
+
+function namingItsConnection(): WorkerEvents {
+  const events: WorkerEvents = new EventEmitter();
+  return events.on('pool:listen:success', ({ workerPool, client }) => {
+    // A connection that fails here is opened again, and comes back this way.
+    client.query(`select set_config('application_name', $1, false)`, [workerPool.id]).catch(noop);
+  });
+}
+
+export function createJobRunner(context: Context, jobs: Job[], featureSweeps: Sweep[]): JobRunner {
+  const sweeps = [reclaimAbandonedJobs, ...featureSweeps];
   const taskOf = (job: Job): [string, Task] => [
     job.name,
     (payload) =>
@@ -51,12 +77,12 @@ export function createJobRunner(context: Context, jobs: Job[], sweeps: Sweep[]):
 
   return {
     async start() {
-      runner = await run(options);
+      runner = await run({ ...options, events: namingItsConnection() });
     },
     stop: async () => runner?.stop(),
     async runSweeps() {
       for (const sweep of sweeps) await sweep.run(context);
     },
-    runQueued: () => runOnce(options),
+    runQueued: async () => (runner ? undefined : runOnce(options)),
   };
 }
