@@ -2,6 +2,7 @@ import cors from '@fastify/cors';
 import { mapValues } from 'es-toolkit';
 import { pino } from 'pino';
 import type { Ports } from '../src/context';
+import { noticeRestore } from '../src/features/recovery/notice-restore';
 import { RATE_LIMITS } from '../src/security/rate-limits';
 import { createServer, type Server, type ServerOptions } from '../src/server';
 import { TEST_SIGNING_KEY } from '../test/stand-ins/signing-key';
@@ -67,6 +68,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   const ports = Object.assign({}, ...services.map((service) => service.ports), options.ports);
   const server = createServer(ports, settings);
   const { http } = server;
+  await noticeRestore(server.context);
 
   // The dev app is served from another port of this machine.
   await http.register(cors, {

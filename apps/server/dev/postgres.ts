@@ -36,13 +36,13 @@ async function administer(work: (client: pg.Client) => Promise<unknown>): Promis
 }
 
 /** Creates the database if it is missing, migrates it and gives its address. */
-export async function prepareDatabase(name: string): Promise<string> {
+export async function prepareDatabase(name: string, template = 'template0'): Promise<string> {
   await administer(async (client) => {
     await client.query('select pg_advisory_lock(hashtext($1))', [name]);
     const found = await client.query('select from pg_database where datname = $1', [name]);
     if (found.rowCount) return;
     await client.query(
-      `create database ${client.escapeIdentifier(name)} template template0 encoding 'UTF8'`,
+      `create database ${client.escapeIdentifier(name)} template ${client.escapeIdentifier(template)} encoding 'UTF8'`,
     );
   });
   await migrate(urlOfDatabase(name), MIGRATIONS);

@@ -14,6 +14,8 @@ CREATE TABLE "drivers" (
 	"time_zone" text DEFAULT 'Europe/Paris' NOT NULL,
 	"premium_until" timestamp with time zone,
 	"epoch" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"backup_revision" bigint DEFAULT 0 NOT NULL,
+	"is_numbering_confirmed" boolean DEFAULT true NOT NULL,
 	CONSTRAINT "drivers_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
@@ -376,6 +378,21 @@ CREATE TABLE "profiles" (
 	CONSTRAINT "profiles_owner_id_id_pk" PRIMARY KEY("owner_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "database_lives" (
+	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "database_lives_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"fingerprint" text NOT NULL,
+	"seen_at" timestamp with time zone NOT NULL,
+	"ended_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "lost_numbers" (
+	"owner_id" uuid NOT NULL,
+	"year" integer NOT NULL,
+	"first" integer NOT NULL,
+	"last" integer NOT NULL,
+	CONSTRAINT "lost_numbers_owner_id_year_first_pk" PRIMARY KEY("owner_id","year","first")
+);
+--> statement-breakpoint
 CREATE TABLE "referrals" (
 	"owner_id" uuid NOT NULL,
 	"referrer_id" uuid,
@@ -395,8 +412,8 @@ CREATE TABLE "referrers" (
 --> statement-breakpoint
 CREATE TABLE "sessions" (
 	"owner_id" uuid NOT NULL,
-	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
-	"generation" integer DEFAULT 0 NOT NULL,
+	"id" uuid PRIMARY KEY NOT NULL,
+	"generation" integer NOT NULL,
 	"refreshed_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint

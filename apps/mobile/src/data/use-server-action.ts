@@ -31,9 +31,12 @@ export function useServerAction<R extends Route, Input = void>(
     },
     onProblem(problem) {
       if (problem.status === PAYMENT_REQUIRED) navigate('Paywall', { reason: problem.detail });
+      if (problem.code === 'numbering_unconfirmed') navigate('ConfirmNumbering');
       onProblem?.(problem);
     },
   });
-  const problem = action.problem?.status === PAYMENT_REQUIRED ? null : action.problem;
+  const hasOwnScreen =
+    action.problem?.status === PAYMENT_REQUIRED || action.problem?.code === 'numbering_unconfirmed';
+  const problem = hasOwnScreen ? null : action.problem;
   return { ...action, problem, isOffline: useAtomValue(isOfflineAtom) };
 }

@@ -1,4 +1,4 @@
-import type { LocalData } from '../sync/command';
+import type { AllLocalData } from '../sync/command';
 import { clientData } from './clients/local-data';
 import { creditNoteData } from './credit-notes/local-data';
 import { declarationData } from './declarations/local-data';
@@ -10,6 +10,7 @@ import { paymentData } from './payments/local-data';
 import { platformData } from './platform/local-data';
 import { profileData } from './profile/local-data';
 import { quoteData } from './quotes/local-data';
+import { resend } from './recovery/resend';
 import { sendingData } from './sending/local-data';
 
 const parts = [
@@ -27,7 +28,8 @@ const parts = [
   declarationData,
 ];
 
-export const localData: LocalData = {
+export const localData: AllLocalData = {
+  resend,
   collections: parts.flatMap((part) => part.collections),
   commands: parts.flatMap((part) => part.commands),
 };

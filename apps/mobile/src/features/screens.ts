@@ -23,6 +23,7 @@ import { platformScreens } from './platform/screens';
 import { premiumScreens } from './premium/screens';
 import { profileScreens } from './profile/screens';
 import { quoteScreens } from './quotes/screens';
+import { recoveryScreens } from './recovery/screens';
 import { referralScreens } from './referrals/screens';
 import { repeatedRideScreens } from './repeated-rides/screens';
 import { sendingScreens } from './sending/screens';
@@ -62,5 +63,6 @@ export const screens = {
   ...declarationScreens,
   ...platformScreens,
   ...syncScreens,
+  ...recoveryScreens,
   ...signInScreens,
 };

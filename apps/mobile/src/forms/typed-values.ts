@@ -27,6 +27,13 @@ export function typedNumber<Value>(
 export const typedAmount = (rule: z.core.$ZodType<Cents, number>): z.ZodType<Cents, string> =>
   typedNumber(parseAmount, rule);
 
+export function typedWholeNumber(rule: z.ZodNumber): z.ZodType<number, string> {
+  return z
+    .string()
+    .transform((typed) => Number(typed.replace(/\s/g, '') || Number.NaN))
+    .pipe(rule);
+}
+
 /** The text that a money field starts with. */
 export const amountAsTyped = (amount: Cents | null | undefined): string =>
   amount == null ? '' : formatDecimal(amount);

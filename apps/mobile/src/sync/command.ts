@@ -1,5 +1,7 @@
 import type { CheckedRequestOf, Route } from '@vtc/core/contract/route';
-import type { RecordKind, RecordOf } from '@vtc/core/sync/records';
+import type { Id } from '@vtc/core/identifiers/id';
+import type { Change, RecordKind, RecordOf } from '@vtc/core/sync/records';
+import invariant from 'tiny-invariant';
 import type { Collection } from './collection';
 
 /**
@@ -24,5 +26,27 @@ export interface LocalData {
   commands: Command[];
 }
 
+/** One use of a command, with its checked request. */
+export interface Write {
+  command: string;
+  request: { params?: { id?: Id }; body?: object };
+}
+
+/** Turns what this phone has and a restored server lacks into the writes that bring it back. */
+export type Resend = (pairs: { mine: Change; theirs: Change['record'] }[]) => {
+  writes: Write[];
+  lost: Change[];
+};
+
+export interface AllLocalData extends LocalData {
+  resend: Resend;
+}
+
 /** Stored in the outbox, so it must mean the same in every later release. */
-export const commandName = ({ route }: Command): string => `${route.method} ${route.path}`;
+export const commandName = ({ route }: { route: Route }): string => `${route.method} ${route.path}`;
+
+export function commandNamed({ commands }: LocalData, name: string): Command {
+  const command = commands.find((candidate) => commandName(candidate) === name);
+  invariant(command, 'a command is listed in its feature’s local data, and stays so once released');
+  return command;
+}

@@ -1,10 +1,11 @@
 import { type Problem, toProblem } from '@vtc/core/contract/problems';
 import type { AnswerOf, RequestOf, Route } from '@vtc/core/contract/route';
+import { eq } from 'drizzle-orm';
 import { err, type Result } from 'neverthrow';
 import type { Ports } from '../ports/ports';
 import type { Session } from '../session/session';
 import { attemptOnce, forgetOldAttempts, type Intent } from './attempt-once';
-import type { Command, LocalData } from './command';
+import type { AllLocalData, Command } from './command';
 import { enqueue } from './enqueue';
 import { type Db, openLocalDatabase } from './local-database';
 import { loadNotes, type Notes } from './notes';
@@ -42,7 +43,7 @@ export interface Device {
     ...requests: RequestOf<R>[]
   ): Promise<Result<void, Problem>>;
   decide(position: number, decision: Decision): Promise<void>;
-  /** Sends the outbox, then brings the mirror up to date. */
+  /** Sends the outbox and brings the mirror up to date. */
   sync(): Promise<Result<void, Problem>>;
   /** Asks the server for something that cannot be done offline, then mirrors its effects. */
   perform<R extends Route>(route: R, intent: Intent<R>): Promise<Result<AnswerOf<R>, Problem>>;
@@ -52,7 +53,7 @@ export interface Device {
 export async function openDevice(
   ports: Pick<Ports, 'clock' | 'newId' | 'openSqlite'>,
   { driverId, call }: Session,
-  data: LocalData,
+  data: AllLocalData,
   listener: DeviceListener,
 ): Promise<Device> {
   const database = await openLocalDatabase(await ports.openSqlite(`driver-${driverId}.db`));
@@ -72,11 +73,10 @@ export async function openDevice(
   const report = (problem: Problem | null): void =>
     listener.onStatus({ hasSynced: notes.get(HAS_SYNCED) === true, problem, progress });
 
-  async function pushThenPull(): Promise<Result<void, Problem>> {
+  async function exchange(): Promise<Result<void, Problem>> {
     let hasChanged = await hasOutbox();
-    let result = await pushCommands(context);
-    if (result.isOk()) {
-      result = await pullChanges(context, ({ received, total }) => {
+    const pull = (): Promise<Result<void, Problem>> =>
+      pullChanges(context, ({ received, total }) => {
         hasChanged = true;
         progress = {
           received: received + (progress?.received ?? 0),
@@ -84,6 +84,13 @@ export async function openDevice(
         };
         report(null);
       });
+
+    // Pulling comes first, so that a server restored from a backup is noticed before it is written to.
+    let result = await pull();
+    if (result.isOk() && (await db.$count(outbox, eq(outbox.state, 'queued'))) > 0) {
+      hasChanged = true;
+      result = await pushCommands(context);
+      if (result.isOk()) result = await pull();
     }
     if (hasChanged) await listener.onChange();
     if (result.isOk()) {
@@ -95,7 +102,7 @@ export async function openDevice(
   }
 
   const sync = oneAtATime(() =>
-    pushThenPull().catch((fault: unknown) => {
+    exchange().catch((fault: unknown) => {
       report(toProblem({ code: 'phone_fault' }));
       throw fault;
     }),

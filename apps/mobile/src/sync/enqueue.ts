@@ -6,29 +6,29 @@ import { and, eq } from 'drizzle-orm';
 import { err, ok, Result } from 'neverthrow';
 import invariant from 'tiny-invariant';
 import { findRecord } from './collection';
-import { type Command, commandName } from './command';
+import { type Command, commandName, commandNamed, type Write } from './command';
 import { replayOutbox } from './mirror';
 import { requeue } from './refusals';
 import type { SyncContext } from './sync-context';
 import { outbox, serverCopies } from './tables';
 
 /** Gives the id of the record that the command concerns. */
-async function append(
+export async function append(
   { db, data, driverId, newId }: SyncContext,
-  command: Command,
-  request: { params?: { id?: Id }; body?: { id?: Id } },
+  { command: name, request }: Write,
 ): Promise<Id> {
+  const command = commandNamed(data, name);
   const { kind, route } = command;
   const collection = data.collections.find((candidate) => candidate.kind === kind);
-  invariant(collection && data.commands.includes(command), 'a command is listed in the local data');
+  invariant(collection, 'a command concerns a kind of record that the phone keeps');
 
-  const recordId = request.params?.id ?? request.body?.id ?? driverId;
+  const { id: recordId = driverId }: { id?: Id } = { ...request.body, ...request.params };
   const record = await findRecord(db, collection, recordId);
   const creates = record === null && command.apply(null, request) !== null;
   await db.insert(serverCopies).values({ id: recordId, kind, record }).onConflictDoNothing();
   await db.insert(outbox).values({
     idempotencyKey: newId(),
-    command: commandName(command),
+    command: name,
     request,
     kind,
     recordId,
@@ -60,7 +60,7 @@ export async function enqueue<R extends Route>(
   await context.transaction(async (db) => {
     const recordIds: Id[] = [];
     for (const request of checked.value)
-      recordIds.push(await append({ ...context, db }, command, request));
+      recordIds.push(await append({ ...context, db }, { command: commandName(command), request }));
     await replayOutbox(db, context.data, recordIds);
   });
   return ok();

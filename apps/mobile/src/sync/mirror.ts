@@ -1,9 +1,9 @@
 import type { Id } from '@vtc/core/identifiers/id';
 import type { Change } from '@vtc/core/sync/records';
 import { inArray, notInArray, sql } from 'drizzle-orm';
-import { chunk, groupBy, keyBy } from 'es-toolkit';
+import { chunk, groupBy } from 'es-toolkit';
 import type { Collection } from './collection';
-import { commandName, type LocalData } from './command';
+import { commandNamed, type LocalData } from './command';
 import type { Db } from './local-database';
 import { toSearchColumn } from './search';
 import { outbox, serverCopies } from './tables';
@@ -33,7 +33,6 @@ async function store(db: Db, { collections }: LocalData, changes: Change[]): Pro
 
 /** Sets what screens see of these records: the server's version with the outbox applied on top. */
 export async function replayOutbox(db: Db, data: LocalData, recordIds: Id[]): Promise<void> {
-  const commands = keyBy(data.commands, commandName);
   for (const ids of chunk(recordIds, RECORDS_PER_STATEMENT)) {
     const copies = await db.select().from(serverCopies).where(inArray(serverCopies.id, ids));
     const entries = await db
@@ -49,7 +48,7 @@ export async function replayOutbox(db: Db, data: LocalData, recordIds: Id[]): Pr
         // A refused edit gives way to the server's version. A refused new order keeps its proof.
         .filter((entry) => entry.state !== 'refused' || entry.creates)
         .reduce(
-          (record, { command, request }) => commands[command]?.apply(record, request) ?? null,
+          (record, { command, request }) => commandNamed(data, command).apply(record, request),
           copy.record,
         ),
     }));
@@ -64,9 +63,7 @@ export async function replayAndRelease(db: Db, data: LocalData, recordIds: Id[])
   await db.delete(serverCopies).where(notInArray(serverCopies.id, stillWaiting));
 }
 
-/** Takes in records from the change feed, which alone says what the server holds. */
-export async function receiveChanges(db: Db, data: LocalData, changes: Change[]): Promise<void> {
-  if (changes.length === 0) return;
+async function receiveSome(db: Db, data: LocalData, changes: Change[]): Promise<void> {
   await store(db, data, changes);
 
   const copies = await db
@@ -93,4 +90,9 @@ export async function receiveChanges(db: Db, data: LocalData, changes: Change[])
     data,
     contested.map(({ id }) => id),
   );
+}
+
+/** Takes in records from the change feed, which alone says what the server holds. */
+export async function receiveChanges(db: Db, data: LocalData, changes: Change[]): Promise<void> {
+  for (const some of chunk(changes, RECORDS_PER_STATEMENT)) await receiveSome(db, data, some);
 }

@@ -2,6 +2,8 @@ import { eq } from 'drizzle-orm';
 import type { Db } from './local-database';
 import { notes } from './tables';
 
+export const CURSOR = 'sync.cursor';
+
 /** Read from memory, so that a screen has its draft or its remembered choice on first render. */
 export interface Notes {
   get<Value>(key: string): Value | undefined;

@@ -6,11 +6,10 @@ import { err, ok, type Result } from 'neverthrow';
 import type { LocalData } from './command';
 import type { Db } from './local-database';
 import { receiveChanges, replayAndRelease } from './mirror';
-import { readNote, writeNote } from './notes';
+import { CURSOR, readNote, writeNote } from './notes';
+import { recover } from './recover';
 import type { SyncContext } from './sync-context';
 import { outbox } from './tables';
-
-const CURSOR = 'sync.cursor';
 
 export interface PullProgress {
   received: number;
@@ -32,14 +31,20 @@ async function dropAccepted(db: Db, data: LocalData): Promise<void> {
 
 /** Each page is stored with its cursor, so an interrupted pull resumes where it stopped. */
 export async function pullChanges(
-  { db, transaction, data, call }: SyncContext,
+  context: SyncContext,
   onPage: (progress: PullProgress) => void,
 ): Promise<Result<void, Problem>> {
+  const { db, transaction, data, call } = context;
   let asked = call(routes.listChanges, { query: { after: await readNote<string>(db, CURSOR) } });
 
   for (;;) {
     const page = await asked;
     if (page.isErr()) return err(page.error);
+    if (page.value.isCallerAhead) {
+      const recovered = await recover(context, page.value);
+      return recovered.isOk() ? pullChanges(context, onPage) : recovered;
+    }
+
     const { changes, cursor, hasMore, total } = page.value;
     // The next page travels while this one is stored.
     if (hasMore) asked = call(routes.listChanges, { query: { after: cursor } });

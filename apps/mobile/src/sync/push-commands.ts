@@ -2,8 +2,7 @@ import { isPassing, type Problem } from '@vtc/core/contract/problems';
 import type { Id } from '@vtc/core/identifiers/id';
 import { eq, ne } from 'drizzle-orm';
 import { err, ok, type Result } from 'neverthrow';
-import invariant from 'tiny-invariant';
-import { commandName } from './command';
+import { commandNamed } from './command';
 import type { SyncContext } from './sync-context';
 import { type OutboxEntry, outbox } from './tables';
 
@@ -17,9 +16,8 @@ async function send(
   { db, data, call }: SyncContext,
   entry: OutboxEntry,
 ): Promise<Result<'accepted' | 'refused', Problem>> {
-  const command = data.commands.find((candidate) => commandName(candidate) === entry.command);
-  invariant(command, 'a command that was ever released stays known');
-  const answer = await call(command.route, entry.request, entry.idempotencyKey);
+  const { route } = commandNamed(data, entry.command);
+  const answer = await call(route, entry.request, entry.idempotencyKey);
   const problem = answer.isErr() && answer.error.code !== 'id_taken' ? answer.error : null;
   if (problem && isPassing(problem)) return err(problem);
 

@@ -2,6 +2,7 @@ import type { Instant } from '@vtc/core/calendar/instant';
 import type { Problem } from '@vtc/core/contract/problems';
 import type { RecordKind } from '@vtc/core/sync/records';
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import type { Write } from './command';
 
 /** What the driver changed on this phone and the mirror does not yet have from the server. */
 export const outbox = sqliteTable(
@@ -10,7 +11,7 @@ export const outbox = sqliteTable(
     position: integer().primaryKey({ autoIncrement: true }),
     idempotencyKey: text().notNull(),
     command: text().notNull(),
-    request: text({ mode: 'json' }).$type<{ params?: object; body?: object }>().notNull(),
+    request: text({ mode: 'json' }).$type<Write['request']>().notNull(),
     kind: text().$type<RecordKind>().notNull(),
     recordId: text().notNull(),
     /** Whether the record exists only through this command. */

@@ -68,6 +68,6 @@ export function mountDemoControl(
       driverOfDay.cache.delete(day);
     }
     const { id, email } = await driverOfDay(day);
-    return { ...(await openSession(context, id)), email };
+    return { ...(await openSession(context, { id, email })), email };
   });
 }

@@ -29,3 +29,8 @@ export async function readAs({ db, clock }: Context, id: Id): Promise<DriverRead
   const [driver] = await db.select().from(drivers).where(eq(drivers.id, id));
   return driver && scopeOf(db, driver, clock.now());
 }
+
+/** For reading the legal archive alone, which may have outlived its driver's account. */
+export function readArchiveOf({ db, clock }: Context, id: Id): DriverRead {
+  return scopeOf(db, { id, timeZone: 'Europe/Paris' } as Driver, clock.now());
+}

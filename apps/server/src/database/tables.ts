@@ -2,6 +2,7 @@ import type { TimeZone } from '@vtc/core/calendar/time-zone';
 import type { RecordKind } from '@vtc/core/sync/records';
 import {
   bigint,
+  boolean,
   index,
   json,
   pgSequence,
@@ -21,6 +22,10 @@ export const drivers = pgTable('drivers', {
   premiumUntil: instantColumn(),
   /** Part of every sync cursor. It changes when the database is restored from a backup. */
   epoch: uuid().notNull().defaultRandom(),
+  /** The driver's last revision in that backup. */
+  backupRevision: bigint({ mode: 'number' }).notNull().default(0),
+  /** False from a restore until the driver has said which invoice number they used last. */
+  isNumberingConfirmed: boolean().notNull().default(true),
 });
 export type Driver = typeof drivers.$inferSelect;
 

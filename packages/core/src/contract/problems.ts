@@ -20,6 +20,7 @@ import { platformProblems } from './features/platform';
 import { premiumProblems } from './features/premium';
 import { profileProblems } from './features/profile';
 import { quoteProblems } from './features/quotes';
+import { recoveryProblems } from './features/recovery';
 import { referralProblems } from './features/referrals';
 import { sendingProblems } from './features/sending';
 import { signInProblems } from './features/sign-in';
@@ -31,6 +32,7 @@ const PROBLEMS = {
   ...generalProblems,
   ...signInProblems,
   ...syncProblems,
+  ...recoveryProblems,
   ...profileProblems,
   ...logoProblems,
   ...accountProblems,

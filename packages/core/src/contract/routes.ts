@@ -19,6 +19,7 @@ import { platformRoutes } from './features/platform';
 import { premiumRoutes } from './features/premium';
 import { profileRoutes } from './features/profile';
 import { quoteRoutes } from './features/quotes';
+import { recoveryRoutes } from './features/recovery';
 import { referralRoutes } from './features/referrals';
 import { sendingRoutes } from './features/sending';
 import { signInRoutes } from './features/sign-in';
@@ -28,6 +29,7 @@ import { syncRoutes } from './features/sync';
 export const routes = {
   ...signInRoutes,
   ...syncRoutes,
+  ...recoveryRoutes,
   ...profileRoutes,
   ...logoRoutes,
   ...accountRoutes,

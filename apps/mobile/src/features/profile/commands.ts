@@ -1,6 +1,15 @@
 import { routes } from '@vtc/core/contract/routes';
 import { changedProfile, withVatRegime } from '@vtc/core/profile/change-profile';
+import type { Profile } from '@vtc/core/profile/profile';
 import type { Command } from '../../sync/command';
+
+/** Gives a whole profile back to a restored server. Onboarding, for its part, needs the network. */
+export const saveProfile: Command<typeof routes.saveProfile, 'profile'> = {
+  route: routes.saveProfile,
+  kind: 'profile',
+  label: 'Votre profil',
+  apply: (profile, { body }) => profile ?? (body as Profile),
+};
 
 export const changeProfile: Command<typeof routes.changeProfile, 'profile'> = {
   route: routes.changeProfile,

@@ -3,12 +3,10 @@ import type { ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { z } from 'zod';
 import { TextField } from '../../forms/text-field';
+import { typedWholeNumber } from '../../forms/typed-values';
 
 export const NextNumberForm = z.object({
-  nextInvoiceNumber: z
-    .string()
-    .transform((typed) => Number(typed.replace(/\s/g, '')))
-    .pipe(NextInvoiceNumber),
+  nextInvoiceNumber: typedWholeNumber(NextInvoiceNumber),
 });
 
 export function NextNumberField(): ReactNode {

@@ -11,6 +11,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
+import { LostRecordsSection } from '../recovery/lost-records';
 import { RefusedChange } from './refused-change';
 import { useOutbox } from './use-outbox';
 
@@ -48,6 +49,7 @@ export function SyncScreen(): ReactNode {
           hint="Vos données sont sur ce téléphone et sur le serveur."
         />
       )}
+      <LostRecordsSection />
     </Screen>
   );
 }

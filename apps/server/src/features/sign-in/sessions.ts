@@ -1,42 +1,49 @@
-import { addMinutes } from '@vtc/core/calendar/instant';
+import { randomUUID } from 'node:crypto';
+import { addMinutes, Instant } from '@vtc/core/calendar/instant';
 import type { Tokens } from '@vtc/core/contract/features/sign-in';
 import type { Refusal } from '@vtc/core/contract/problems';
 import { Id } from '@vtc/core/identifiers/id';
 import { and, eq, lt, lte } from 'drizzle-orm';
 import { err, ok, type Result } from 'neverthrow';
-import invariant from 'tiny-invariant';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import type { Sweep } from '../../jobs/job';
 import { ACCESS_TOKEN } from '../../security/access-token';
 import type { TokenKind } from '../../security/signer';
+import { reviveAccount } from '../recovery/revive-account';
 import { sessions, signInCodes } from './tables';
 
-const REFRESH_TOKEN: TokenKind<{ id: Id; generation: number }> = {
+const RefreshClaims = z.object({
+  id: Id,
+  generation: z.int(),
+  ownerId: Id,
+  email: z.string(),
+  openedAt: Instant,
+});
+type RefreshClaims = z.infer<typeof RefreshClaims>;
+
+const REFRESH_TOKEN: TokenKind<RefreshClaims> = {
   purpose: 'refresh',
   lifetimeMinutes: 180 * 24 * 60,
-  claims: z.object({ id: Id, generation: z.int() }),
+  claims: RefreshClaims,
 };
 
-async function tokensFor(
-  { signer }: Context,
-  session: typeof sessions.$inferSelect,
-): Promise<Tokens> {
-  const { id, generation, ownerId } = session;
+async function tokensFor({ signer }: Context, claims: RefreshClaims): Promise<Tokens> {
   return {
-    accessToken: await signer.sign(ACCESS_TOKEN, { sub: ownerId }),
-    refreshToken: await signer.sign(REFRESH_TOKEN, { id, generation }),
-    driverId: ownerId,
+    accessToken: await signer.sign(ACCESS_TOKEN, { sub: claims.ownerId }),
+    refreshToken: await signer.sign(REFRESH_TOKEN, claims),
+    driverId: claims.ownerId,
   };
 }
 
-export async function openSession(context: Context, driverId: Id): Promise<Tokens> {
-  const [session] = await context.db
-    .insert(sessions)
-    .values({ ownerId: driverId, refreshedAt: context.clock.now() })
-    .returning();
-  invariant(session, 'an insert returns its row');
-  return tokensFor(context, session);
+export async function openSession(
+  context: Context,
+  driver: { id: Id; email: string },
+): Promise<Tokens> {
+  const session = { id: randomUUID(), generation: 0, ownerId: driver.id };
+  const openedAt = context.clock.now();
+  await context.db.insert(sessions).values({ ...session, refreshedAt: openedAt });
+  return tokensFor(context, { ...session, email: driver.email, openedAt });
 }
 
 export async function endSession({ db, signer }: Context, refreshToken: string): Promise<void> {
@@ -61,7 +68,9 @@ export async function refreshSession(
     .set({ generation, refreshedAt: context.clock.now() })
     .where(and(eq(sessions.id, claims.id), lte(sessions.generation, generation)))
     .returning();
-  if (session) return ok(await tokensFor(context, session));
+  if (session) return ok(await tokensFor(context, { ...claims, generation }));
+  if (await reviveAccount(context, claims))
+    return ok(await openSession(context, { id: claims.ownerId, email: claims.email }));
 
   await endSession(context, refreshToken);
   return err({ code: 'sign_in_required' });

@@ -40,5 +40,5 @@ export async function signIn(
     .from(drivers)
     .where(eq(drivers.email, email));
   invariant(driver, 'the account was just found or created');
-  return ok(await openSession(context, driver.id));
+  return ok(await openSession(context, { ...driver, email }));
 }

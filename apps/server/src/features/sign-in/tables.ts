@@ -18,9 +18,9 @@ export const sessions = pgTable(
   'sessions',
   {
     ...owner,
-    id: uuid().primaryKey().defaultRandom(),
+    id: uuid().primaryKey(),
     /** How many times its refresh token has been replaced. */
-    generation: integer().notNull().default(0),
+    generation: integer().notNull(),
     refreshedAt: instantColumn().notNull(),
   },
   (table) => [index().on(table.ownerId), index().on(table.refreshedAt)],

@@ -34,21 +34,27 @@ export async function listChanges(
   feeds: Feeds,
   cursor = '',
 ): Promise<ChangePage> {
-  const [, epoch, revision] = /^(.+)\.(\d{1,15})$/.exec(cursor) ?? [];
-  const after = epoch === read.driver.epoch ? Number(revision) : 0;
-  const stamps = await read.db
+  const { epoch, backupRevision } = read.driver;
+  const [, seenEpoch = epoch, seen = 0] = /^(.+)\.(\d{1,15})$/.exec(cursor) ?? [];
+  const after = seenEpoch === epoch ? Number(seen) : 0;
+  const next = await read.db
     .select({ kind: changes.kind, id: changes.id, revision: changes.revision })
     .from(changes)
     .where(owned(read, changes, gt(changes.revision, after)))
     .orderBy(changes.revision)
     .limit(PAGE_SIZE);
+  // A page never mixes what a backup held with what was written since.
+  const fromBackup = next.filter(({ revision }) => revision <= backupRevision);
+  const stamps = fromBackup.length > 0 ? fromBackup : next;
 
   const kinds = uniq(stamps.map(({ kind }) => kind));
   const byKind = await Promise.all(kinds.map((kind) => loadKind(read, feeds, kind, stamps)));
   return {
     changes: byKind.flat(),
-    cursor: `${read.driver.epoch}.${stamps.at(-1)?.revision ?? after}`,
-    hasMore: stamps.length === PAGE_SIZE,
+    cursor: `${epoch}.${stamps.at(-1)?.revision ?? after}`,
+    hasMore: next.length === PAGE_SIZE || stamps.length < next.length,
     total: after === 0 ? await read.db.$count(changes, owned(read, changes)) : null,
+    isCallerAhead: seenEpoch !== epoch && Number(seen) > backupRevision,
+    isFromBackup: fromBackup.length > 0,
   };
 }

@@ -10,6 +10,10 @@ const ChangePage = z.object({
   hasMore: z.boolean(),
   /** How many changes there are in all. Given when the page is the first, to show progress. */
   total: z.int().nullable(),
+  /** The caller's cursor had seen changes that a restored backup lacks. The feed has started over. */
+  isCallerAhead: z.boolean(),
+  /** Whether nothing on this page has changed since the database was restored. */
+  isFromBackup: z.boolean(),
 });
 export type ChangePage = z.infer<typeof ChangePage>;
 

@@ -1,0 +1,74 @@
+import { LastSequence, type Numbering } from '@vtc/core/contract/features/recovery';
+import { toProblem } from '@vtc/core/contract/problems';
+import { routes } from '@vtc/core/contract/routes';
+import { documentNumber } from '@vtc/core/numbering/document-number';
+import type { ReactNode } from 'react';
+import { z } from 'zod';
+import { useServerAction } from '../../data/use-server-action';
+import { useServerQuery } from '../../data/use-server-query';
+import { FormScreen } from '../../forms/form-screen';
+import { TextField } from '../../forms/text-field';
+import { typedWholeNumber } from '../../forms/typed-values';
+import { useDraftForm } from '../../forms/use-draft-form';
+import { goBack } from '../../navigation/navigate';
+import { Loaded } from '../../ui/loaded';
+import { Notice } from '../../ui/notice';
+import { LostRecordsSection } from './lost-records';
+import { useLostRecords } from './use-lost-records';
+
+const TITLE = 'Votre dernier numéro';
+
+function ConfirmNumberingForm({ year, lastSequence }: Omit<Numbering, 'isConfirmed'>): ReactNode {
+  const tooLow = toProblem({ code: 'last_number_too_low', lastSequence }).detail;
+  const schema = z.object({
+    lastSequence: typedWholeNumber(LastSequence.min(lastSequence, tooLow)),
+  });
+  const form = useDraftForm('confirm-numbering', schema, { lastSequence: String(lastSequence) });
+  const action = useServerAction(
+    routes.confirmNumbering,
+    (body: z.infer<typeof schema>) => ({ body }),
+    {
+      onDone() {
+        form.draft.forget();
+        goBack();
+      },
+    },
+  );
+  const hint = `Pour ${documentNumber('invoice', year, 12).number}, indiquez 12. Les avoirs comptent aussi. Vérifiez dans vos envois et sur vos autres téléphones\u00a0: ce choix est définitif.`;
+
+  return (
+    <FormScreen title={TITLE} form={form} action={action} submitLabel="Confirmer">
+      <Notice tone="warning">
+        Après un incident, notre serveur est reparti d’une sauvegarde. Pour qu’aucun numéro ne serve
+        deux fois, confirmez le dernier que vous avez utilisé.
+      </Notice>
+      <TextField
+        control={form.control}
+        name="lastSequence"
+        label={`Dernier numéro de ${year}`}
+        hint={hint}
+        kind="digits"
+      />
+      <LostRecordsSection />
+    </FormScreen>
+  );
+}
+
+export function ConfirmNumberingScreen(): ReactNode {
+  const numbering = useServerQuery(routes.getNumbering, {});
+  const lost = useLostRecords();
+  return (
+    <Loaded query={numbering} screenTitle={TITLE}>
+      {({ year, lastSequence }) => {
+        const seenHere = lost?.documents
+          .filter((each) => each.year === year)
+          .map(({ sequence }) => sequence);
+        return (
+          seenHere && (
+            <ConfirmNumberingForm year={year} lastSequence={Math.max(lastSequence, ...seenHere)} />
+          )
+        );
+      }}
+    </Loaded>
+  );
+}

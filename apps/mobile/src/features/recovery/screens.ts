@@ -1,0 +1,3 @@
+import { ConfirmNumberingScreen } from './confirm-numbering-screen';
+
+export const recoveryScreens = { ConfirmNumbering: ConfirmNumberingScreen };

@@ -1,0 +1,25 @@
+import type { IssuedDocument } from '@vtc/core/invoices/invoice';
+import type { Payment } from '@vtc/core/payments/payment';
+import type { Change } from '@vtc/core/sync/records';
+import { sortBy } from 'es-toolkit';
+import { useLocalQuery } from '../../data/use-local-query';
+import { readNote } from '../../sync/notes';
+import { LOST_RECORDS } from '../../sync/recover';
+
+export interface LostRecords {
+  documents: IssuedDocument[];
+  payments: Payment[];
+}
+
+/** What this phone remembers and a restored server does not. Undefined while it is being read. */
+export function useLostRecords(): LostRecords | undefined {
+  return useLocalQuery([LOST_RECORDS], async (db) => {
+    const lost = (await readNote<Change[]>(db, LOST_RECORDS)) ?? [];
+    const ofKinds = <Item>(...kinds: Change['kind'][]): Item[] =>
+      lost.filter(({ kind }) => kinds.includes(kind)).map(({ record }) => record as Item);
+    return {
+      documents: sortBy(ofKinds<IssuedDocument>('invoice', 'creditNote'), ['year', 'sequence']),
+      payments: sortBy(ofKinds<Payment>('payment'), ['sequence']),
+    };
+  }).data;
+}

@@ -1,0 +1,36 @@
+import { z } from 'zod';
+import { problemKind } from '../problem-kind';
+import type { Routes } from '../route';
+
+const Numbering = z.object({ isConfirmed: z.boolean(), year: z.int(), lastSequence: z.int() });
+export type Numbering = z.infer<typeof Numbering>;
+
+export const LastSequence = z
+  .int('Indiquez un nombre entier, par exemple 124.')
+  .min(0)
+  .max(9_999_999);
+
+export const recoveryRoutes = {
+  getNumbering: {
+    method: 'GET',
+    path: '/v1/numbering',
+    summary:
+      'Where this year’s series stands, and whether a restored backup has put that in doubt.',
+    answer: Numbering,
+  },
+  confirmNumbering: {
+    method: 'POST',
+    path: '/v1/numbering/confirmation',
+    summary: 'After a restore, give the last number really used. Nothing is issued until then.',
+    body: z.object({ lastSequence: LastSequence }),
+    answer: Numbering,
+  },
+} as const satisfies Routes;
+
+export const recoveryProblems = {
+  numbering_unconfirmed: problemKind(422, 'Confirmez d’abord votre dernier numéro de facture.'),
+  numbering_already_confirmed: problemKind(422, 'Votre numérotation est déjà confirmée.'),
+  last_number_too_low: problemKind(422, ({ lastSequence }: { lastSequence: number }) => {
+    return `Le numéro ${lastSequence} a déjà servi cette année\u00a0: indiquez au moins celui-là.`;
+  }),
+};
