@@ -20,7 +20,7 @@ const ENGLISH_MONTHS =
   'January February March April May June July August September October November December'.split(
     ' ',
   );
-export const englishDay = (day: CalendarDay): string =>
+const englishDay = (day: CalendarDay): string =>
   `${Number(day.slice(8))} ${ENGLISH_MONTHS[Number(day.slice(5, 7)) - 1]} ${yearOf(day)}`;
 
 const WORDING: Record<Language, Wording> = {
