@@ -2,7 +2,7 @@ import cors from '@fastify/cors';
 import { mapValues } from 'es-toolkit';
 import { pino } from 'pino';
 import type { Ports } from '../src/context';
-import { noticeRestore } from '../src/features/recovery/notice-restore';
+import { declareRestore, noticeRestore } from '../src/features/recovery/notice-restore';
 import { RATE_LIMITS } from '../src/security/rate-limits';
 import { createServer, type Server, type ServerOptions } from '../src/server';
 import { TEST_SIGNING_KEY } from '../test/stand-ins/signing-key';
@@ -79,6 +79,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   });
   for (const service of services) service.mountControls?.(server);
   http.post('/dev/jobs', () => runDueWork(server).then(() => ({ done: true })));
+  http.post('/dev/restored', () => declareRestore(server.context).then(() => ({ done: true })));
   mountLifetimePremiumControl(server);
   mountDemoControl(server, settings, environment.state);
   http.get('/dev', (_, reply) => {

@@ -146,3 +146,17 @@ test('the free tier stops at three invoices a month, credit notes aside, and use
     issuedOn: '2027-04-01',
   });
 });
+
+test('a company is invoiced only once its SIRET is known, and the wait costs no number', async () => {
+  const driver = await server.aDriver();
+  const { id } = await driver.addClient({ type: 'company', name: 'Agence Exemple' });
+  const order = await driver.addOrder({ clientId: id });
+
+  expect(await refusalOf(driver.invoice([order]))).toMatchObject({
+    code: 'client_incomplete',
+    missing: 'siret',
+  });
+  await driver.must.changeClient({ params: { id }, body: { siret: '22233344500013' } });
+
+  expect(await succeed(driver.invoice([order]))).toMatchObject({ number: 'F-2027-0001' });
+});

@@ -1,3 +1,5 @@
+import { missingMention } from '@vtc/core/clients/missing-mention';
+import { toProblem } from '@vtc/core/contract/problems';
 import { chargesVat } from '@vtc/core/documents/legal-mentions';
 import type { Id } from '@vtc/core/identifiers/id';
 import type { Bill } from '@vtc/core/invoices/invoice';
@@ -12,7 +14,7 @@ import { Button } from '../../ui/button';
 import { Choice, type Option } from '../../ui/choice';
 import { ConnectionRequired } from '../../ui/connection-required';
 import { Stack } from '../../ui/layout';
-import { ProblemNotice } from '../../ui/notice';
+import { Notice, ProblemNotice } from '../../ui/notice';
 import { Text } from '../../ui/text';
 import { clientCollection } from '../clients/tables';
 import { useProfile } from '../profile/use-profile';
@@ -59,9 +61,11 @@ export function IssueControls({
   const { insurance } = useProfile();
   const client = useRecord(clientCollection, clientId).data;
   const [paidWith, setPaidWith] = useState<PaidWith>(null);
+  const missing = client && missingMention(client);
 
   function issue(): void {
-    if (insurance) action.run(paidWith);
+    if (missing) navigate('ClientEditor', { clientId });
+    else if (insurance) action.run(paidWith);
     else navigate('Insurance');
   }
 
@@ -69,6 +73,9 @@ export function IssueControls({
     <Stack gap="sm">
       <ConnectionRequired purpose="numéroter la facture" />
       <ProblemNotice problem={action.problem} />
+      {missing && (
+        <Notice tone="warning">{toProblem({ code: 'client_incomplete', missing }).detail}</Notice>
+      )}
       {!isBrief && (
         <Choice
           label="Règlement"

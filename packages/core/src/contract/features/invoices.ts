@@ -1,5 +1,6 @@
 import { uniq } from 'es-toolkit';
 import { z } from 'zod';
+import type { BuyerMention } from '../../clients/missing-mention';
 import { Id } from '../../identifiers/id';
 import { Invoice } from '../../invoices/invoice';
 import type { Cents } from '../../money/cents';
@@ -54,6 +55,10 @@ export const invoiceRoutes = {
 } as const satisfies Routes;
 
 export const invoiceProblems = {
+  client_incomplete: problemKind(422, ({ missing }: { missing: BuyerMention }) => {
+    const mention = missing === 'siret' ? 'son SIRET' : 'son adresse';
+    return `La facture d’une entreprise doit porter ${mention}\u00a0: complétez la fiche de ce client.`;
+  }),
   invoice_not_found: problemKind(404, 'Cette facture n’existe pas.'),
   invoice_quota_reached: problemKind(
     402,
