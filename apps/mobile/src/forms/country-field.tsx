@@ -2,7 +2,7 @@ import { countryName } from '@vtc/core/identifiers/country';
 import { COUNTRY_NAMES } from '@vtc/core/identifiers/country-names';
 import { matchesWords } from '@vtc/core/text/matches-words';
 import { searchWords } from '@vtc/core/text/search-words';
-import { Globe } from 'lucide-react-native';
+import Globe from 'lucide-react-native/icons/globe';
 import { type ReactNode, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { Rows } from '../ui/card';

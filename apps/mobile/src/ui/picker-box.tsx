@@ -1,4 +1,5 @@
-import { ChevronDown, type LucideIcon } from 'lucide-react-native';
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { Icon } from './icon';
 import { InputBox } from './input';

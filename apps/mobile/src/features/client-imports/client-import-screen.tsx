@@ -1,5 +1,8 @@
 import { countOf } from '@vtc/core/text/count-of';
-import { Columns3, FileSpreadsheet, FileUp, ListChecks } from 'lucide-react-native';
+import Columns3 from 'lucide-react-native/icons/columns-3';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import FileUp from 'lucide-react-native/icons/file-up';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactNode } from 'react';
 import type { Action } from '../../data/use-action';
 import { Button } from '../../ui/button';

@@ -1,7 +1,8 @@
 import type { RowProblem } from '@vtc/core/client-imports/import-preview';
 import { countOf } from '@vtc/core/text/count-of';
 import { partition } from 'es-toolkit';
-import { SearchX, TriangleAlert } from 'lucide-react-native';
+import SearchX from 'lucide-react-native/icons/search-x';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useMemo } from 'react';
 import { EmptyState } from '../../ui/empty-state';

@@ -1,4 +1,5 @@
-import { Plus, UserRound } from 'lucide-react-native';
+import Plus from 'lucide-react-native/icons/plus';
+import UserRound from 'lucide-react-native/icons/user-round';
 import { type ReactNode, useEffect, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { useRecord } from '../../data/use-local-query';

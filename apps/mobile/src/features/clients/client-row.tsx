@@ -1,5 +1,6 @@
 import type { Client } from '@vtc/core/clients/client';
-import { Building2, UserRound } from 'lucide-react-native';
+import Building2 from 'lucide-react-native/icons/building-2';
+import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { Badge } from '../../ui/badge';
 import { Row } from '../../ui/row';

@@ -1,6 +1,11 @@
 import type { Client } from '@vtc/core/clients/client';
 import { clientCategory } from '@vtc/core/clients/client-category';
-import { Mail, MessageSquare, Pencil, Phone, Plus, Trash2 } from 'lucide-react-native';
+import Mail from 'lucide-react-native/icons/mail';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Phone from 'lucide-react-native/icons/phone';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { useRecord } from '../../data/use-local-query';
 import { useSave } from '../../data/use-save';

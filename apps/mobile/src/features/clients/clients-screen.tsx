@@ -1,5 +1,8 @@
 import { searchWords } from '@vtc/core/text/search-words';
-import { FileUp, Plus, SearchX, Users } from 'lucide-react-native';
+import FileUp from 'lucide-react-native/icons/file-up';
+import Plus from 'lucide-react-native/icons/plus';
+import SearchX from 'lucide-react-native/icons/search-x';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useState } from 'react';
 import { navigate } from '../../navigation/navigate';

@@ -1,5 +1,5 @@
 import { toProblem } from '@vtc/core/contract/problems';
-import { BookUser } from 'lucide-react-native';
+import BookUser from 'lucide-react-native/icons/book-user';
 import type { ReactNode } from 'react';
 import { useAction } from '../../data/use-action';
 import type { PickedContact } from '../../ports/contacts';

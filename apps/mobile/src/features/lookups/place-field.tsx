@@ -1,6 +1,7 @@
 import type { Destination } from '@vtc/core/orders/route-link';
 import { atom, useAtom } from 'jotai';
-import { History, MapPin } from 'lucide-react-native';
+import History from 'lucide-react-native/icons/history';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import { type ReactNode, useId } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { Keyboard } from 'react-native';

@@ -1,4 +1,6 @@
-import { Building2, Landmark, Users } from 'lucide-react-native';
+import Building2 from 'lucide-react-native/icons/building-2';
+import Landmark from 'lucide-react-native/icons/landmark';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { Rows } from '../../ui/card';
 import { Notice } from '../../ui/notice';

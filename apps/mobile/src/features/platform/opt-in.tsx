@@ -1,6 +1,8 @@
 import { routes } from '@vtc/core/contract/routes';
 import type { VatReturns } from '@vtc/core/platform/connection';
-import { Building2, Inbox, Users } from 'lucide-react-native';
+import Building2 from 'lucide-react-native/icons/building-2';
+import Inbox from 'lucide-react-native/icons/inbox';
+import Users from 'lucide-react-native/icons/users';
 import { type ReactNode, useState } from 'react';
 import { useLocalQuery } from '../../data/use-local-query';
 import { useServerAction } from '../../data/use-server-action';

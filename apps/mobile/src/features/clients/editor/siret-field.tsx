@@ -1,6 +1,6 @@
 import { formatSiret } from '@vtc/core/identifiers/siret';
 import type { Company } from '@vtc/core/lookups/company';
-import { Search } from 'lucide-react-native';
+import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { useState } from 'react';
 import { useFormContext } from 'react-hook-form';
