@@ -66,3 +66,23 @@ test('a new phone shows how far its first sync has got, and takes it up again af
   await phone.page.getByRole('searchbox').fill('998');
   await phone.sees('Client 998');
 });
+
+test('after a restore, invoicing first asks for the last number used', async ({
+  server,
+  phoneOf,
+}) => {
+  const driver = await server.aDriver();
+  await driver.invoiceRide({ inMinutes: -3_000 });
+  await driver.addOrder({ inMinutes: -20 });
+  await server.control('restored', {});
+  const phone = await phoneOf(driver);
+
+  await phone.tap('Facturer');
+  await expect(phone.field('Dernier numéro de 2027')).toHaveValue('1');
+  await phone.review('confirm-numbering');
+  await phone.fill({ 'Dernier numéro de 2027': '3' });
+  await phone.tap('Confirmer');
+  await phone.tap('Facturer');
+
+  await phone.sees('F-2027-0004');
+});

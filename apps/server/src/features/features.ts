@@ -22,6 +22,7 @@ import { platformFeature } from './platform/feature';
 import { premiumFeature } from './premium/feature';
 import { profileFeature } from './profile/feature';
 import { quoteFeature } from './quotes/feature';
+import { recoveryFeature } from './recovery/feature';
 import { referralFeature } from './referrals/feature';
 import { sendingFeature } from './sending/feature';
 import { signInFeature } from './sign-in/feature';
@@ -51,6 +52,7 @@ const productFeatures: Feature[] = [
   notificationFeature,
   declarationFeature,
   platformFeature,
+  recoveryFeature,
 ];
 
 const feeds: Feeds = Object.assign({}, ...productFeatures.map((feature) => feature.feeds));
