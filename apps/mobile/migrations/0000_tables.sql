@@ -114,6 +114,16 @@ CREATE TABLE `profiles` (
 	`record` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `mailings` (
+	`id` text PRIMARY KEY NOT NULL,
+	`document_id` text GENERATED ALWAYS AS (record ->> '$.documentId') STORED,
+	`client_id` text GENERATED ALWAYS AS (record ->> '$.clientId') STORED,
+	`status_at` text GENERATED ALWAYS AS (record ->> '$.statusAt') STORED,
+	`record` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `mailings_by_document` ON `mailings` (`document_id`,`status_at`);--> statement-breakpoint
+CREATE INDEX `mailings_by_client` ON `mailings` (`client_id`,`status_at`);--> statement-breakpoint
 CREATE TABLE `attempts` (
 	`intent` text PRIMARY KEY NOT NULL,
 	`id` text NOT NULL,

@@ -410,6 +410,34 @@ CREATE TABLE "referrers" (
 	CONSTRAINT "referrers_code_unique" UNIQUE("code")
 );
 --> statement-breakpoint
+CREATE TABLE "client_links" (
+	"owner_id" uuid NOT NULL,
+	"document_id" uuid NOT NULL,
+	"token" text NOT NULL,
+	CONSTRAINT "client_links_owner_id_document_id_pk" PRIMARY KEY("owner_id","document_id"),
+	CONSTRAINT "client_links_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
+CREATE TABLE "mailings" (
+	"owner_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"document_id" uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"purpose" text NOT NULL,
+	"automatic" boolean NOT NULL,
+	"recipient" text NOT NULL,
+	"status" text NOT NULL,
+	"status_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "mailings_owner_id_id_pk" PRIMARY KEY("owner_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "reminder_checks" (
+	"owner_id" uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"due_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "reminder_checks_owner_id_client_id_pk" PRIMARY KEY("owner_id","client_id")
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"owner_id" uuid NOT NULL,
 	"id" uuid PRIMARY KEY NOT NULL,
@@ -460,6 +488,11 @@ ALTER TABLE "profiles" ADD CONSTRAINT "profiles_owner_id_drivers_id_fk" FOREIGN 
 ALTER TABLE "referrals" ADD CONSTRAINT "referrals_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "referrals" ADD CONSTRAINT "referrals_referrer_id_referrers_owner_id_fk" FOREIGN KEY ("referrer_id") REFERENCES "public"."referrers"("owner_id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "referrers" ADD CONSTRAINT "referrers_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "client_links" ADD CONSTRAINT "client_links_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mailings" ADD CONSTRAINT "mailings_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mailings" ADD CONSTRAINT "mailings_client_fk" FOREIGN KEY ("owner_id","client_id") REFERENCES "public"."clients"("owner_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reminder_checks" ADD CONSTRAINT "reminder_checks_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reminder_checks" ADD CONSTRAINT "reminder_checks_client_fk" FOREIGN KEY ("owner_id","client_id") REFERENCES "public"."clients"("owner_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "changes_owner_id_revision_index" ON "changes" USING btree ("owner_id","revision");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
@@ -478,6 +511,7 @@ CREATE UNIQUE INDEX "one_live_invoice_per_order" ON "invoiced_orders" USING btre
 CREATE INDEX "invoices_owner_id_issued_on_index" ON "invoices" USING btree ("owner_id","issued_on");--> statement-breakpoint
 CREATE INDEX "invoices_owner_id_client_id_index" ON "invoices" USING btree ("owner_id","client_id");--> statement-breakpoint
 CREATE INDEX "invoices_falling_due_index" ON "invoices" USING btree ("due_on","owner_id") WHERE balance > 0 and not overdue;--> statement-breakpoint
+CREATE INDEX "invoices_overdue_index" ON "invoices" USING btree ("owner_id","client_id") WHERE overdue;--> statement-breakpoint
 CREATE INDEX "ledger_entries_retain_until_index" ON "ledger_entries" USING btree ("retain_until");--> statement-breakpoint
 CREATE INDEX "pushes_owner_id_token_index" ON "pushes" USING btree ("owner_id","token");--> statement-breakpoint
 CREATE INDEX "orders_owner_id_client_id_index" ON "orders" USING btree ("owner_id","client_id");--> statement-breakpoint
@@ -496,6 +530,8 @@ CREATE INDEX "subscriptions_owner_id_index" ON "subscriptions" USING btree ("own
 CREATE INDEX "subscriptions_ask_again_at_index" ON "subscriptions" USING btree ("ask_again_at") WHERE "subscriptions"."ask_again_at" is not null;--> statement-breakpoint
 CREATE INDEX "referrals_referrer_id_index" ON "referrals" USING btree ("referrer_id");--> statement-breakpoint
 CREATE INDEX "referrals_due_at_index" ON "referrals" USING btree ("due_at") WHERE "referrals"."due_at" is not null;--> statement-breakpoint
+CREATE INDEX "mailings_owner_id_client_id_status_at_index" ON "mailings" USING btree ("owner_id","client_id","status_at");--> statement-breakpoint
+CREATE INDEX "reminder_checks_due_at_index" ON "reminder_checks" USING btree ("due_at");--> statement-breakpoint
 CREATE INDEX "sessions_owner_id_index" ON "sessions" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "sessions_refreshed_at_index" ON "sessions" USING btree ("refreshed_at");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_expires_at_index" ON "sign_in_codes" USING btree ("expires_at");--> statement-breakpoint

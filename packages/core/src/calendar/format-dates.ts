@@ -22,6 +22,15 @@ export const formatMonth = (day: CalendarDay): string =>
 /** `7 janvier 2027` */
 export const formatDay = (day: CalendarDay): string => `${dayOfMonth(day)} ${formatMonth(day)}`;
 
+const ENGLISH_MONTHS =
+  'January February March April May June July August September October November December'.split(
+    ' ',
+  );
+
+/** `7 January 2027`: spelled out, since 03/04 is March to an American and April to a Briton. */
+export const formatEnglishDay = (day: CalendarDay): string =>
+  `${Number(day.slice(8))} ${ENGLISH_MONTHS[monthIndex(day)]} ${yearOf(day)}`;
+
 /** `07/01/2027` */
 export const formatNumericDay = (day: CalendarDay): string => day.split('-').reverse().join('/');
 

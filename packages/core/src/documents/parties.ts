@@ -1,4 +1,5 @@
 import { pick } from 'es-toolkit';
+import { billingEmailOf } from '../clients/billing-email';
 import type { Client } from '../clients/client';
 import { type ClientCategory, clientCategory } from '../clients/client-category';
 import {
@@ -59,6 +60,6 @@ export function buyerOf(client: Client): Buyer {
     ...(category !== 'frenchBusiness' && { siret: null }),
     ...(category === 'consumer' && { vatNumber: null }),
     category,
-    email: client.billingEmail ?? client.email,
+    email: billingEmailOf(client),
   };
 }

@@ -6,7 +6,7 @@ export const ANDROID_CHANNEL_ID = 'rides-and-invoices';
 
 /** What a tap on a notification opens. */
 export const Destination = z.discriminatedUnion('kind', [
-  z.object({ kind: z.enum(['order', 'invoice']), id: Id }),
+  z.object({ kind: z.enum(['order', 'invoice', 'creditNote']), id: Id }),
   z.object({ kind: z.enum(['overdueInvoices', 'inbox', 'partners', 'platform']) }),
 ]);
 export type Destination = z.infer<typeof Destination>;

@@ -12,12 +12,12 @@ import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { Sign } from '../../ui/sign';
 import { Text } from '../../ui/text';
-import { PreviewRow } from '../documents/preview-row';
 import { ShareDocumentButton } from '../documents/share-document-button';
 import { BillCard } from '../invoices/bill-card';
 import { InvoiceRow } from '../invoices/invoice-row';
 import { invoiceCollection } from '../invoices/tables';
 import { TransmissionStatus } from '../platform/transmission-status';
+import { SendingRows } from '../sending/sending-rows';
 import { creditNoteCollection } from './tables';
 
 function CreditNoteDetail({ creditNote }: { creditNote: CreditNote }): ReactNode {
@@ -38,9 +38,7 @@ function CreditNoteDetail({ creditNote }: { creditNote: CreditNote }): ReactNode
           </Text>
         </Stack>
       </Sign>
-      <Rows>
-        <PreviewRow {...document} />
-      </Rows>
+      <SendingRows document={creditNote} />
       <TransmissionStatus documentId={creditNote.id} />
       <BillCard bill={creditNote} />
       {invoice && (

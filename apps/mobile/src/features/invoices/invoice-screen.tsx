@@ -13,9 +13,9 @@ import { Loaded } from '../../ui/loaded';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
-import { PreviewRow } from '../documents/preview-row';
 import { ShareDocumentButton } from '../documents/share-document-button';
 import { TransmissionStatus } from '../platform/transmission-status';
+import { SendingRows } from '../sending/sending-rows';
 import { BillCard } from './bill-card';
 import { InvoiceCreditNotes, InvoicePayments } from './invoice-history';
 import { InvoiceSign } from './invoice-sign';
@@ -63,9 +63,7 @@ function InvoiceDetail({ invoice }: { invoice: Invoice }): ReactNode {
       footer={<ShareDocumentButton {...document} />}
     >
       <InvoiceSign invoice={invoice} />
-      <Rows>
-        <PreviewRow {...document} />
-      </Rows>
+      <SendingRows document={invoice} />
       <TransmissionStatus documentId={invoice.id} />
       <BillCard bill={invoice} />
       <InvoicePayments invoiceId={invoice.id} />

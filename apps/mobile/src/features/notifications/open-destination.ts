@@ -11,6 +11,9 @@ export function openDestination(destination: Destination): void {
     case 'invoice':
       navigate('Invoice', { invoiceId: destination.id });
       break;
+    case 'creditNote':
+      navigate('CreditNote', { creditNoteId: destination.id });
+      break;
     case 'overdueInvoices':
       openTab('Invoices', { filter: 'overdue' });
       break;

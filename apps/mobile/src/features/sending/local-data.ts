@@ -1,3 +1,4 @@
 import type { LocalData } from '../../sync/command';
+import { mailingCollection } from './tables';
 
-export const sendingData: LocalData = { collections: [], commands: [] };
+export const sendingData: LocalData = { collections: [mailingCollection], commands: [] };

@@ -1,1 +1,3 @@
-export const sendingScreens = {};
+import { SendingScreen } from './sending-screen';
+
+export const sendingScreens = { Sending: SendingScreen };

@@ -58,6 +58,7 @@ export const invoices = pgTable(
     index('invoices_falling_due_index')
       .on(table.dueOn, table.ownerId)
       .where(sql`balance > 0 and not overdue`),
+    index('invoices_overdue_index').on(table.ownerId, table.clientId).where(sql`overdue`),
     check('invoices_totals', sql`net + vat = gross`),
     check('invoices_balance', sql`balance = gross - credited - paid`),
     check('invoices_limits', sql`credited between 0 and gross and paid <= gross`),

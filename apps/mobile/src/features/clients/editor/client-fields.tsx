@@ -1,3 +1,4 @@
+import { SCHEDULE_IN_WORDS } from '@vtc/core/sending/reminder-schedule';
 import { Language } from '@vtc/core/clients/client';
 import type { ClientCategory } from '@vtc/core/clients/client-category';
 import { uniq } from 'es-toolkit';
@@ -98,7 +99,7 @@ export function BillingFields(): ReactNode {
         control={control}
         name="remindsAutomatically"
         label="Relances automatiques"
-        hint="Par e-mail, quand une facture est en retard."
+        hint={SCHEDULE_IN_WORDS}
       />
       <ChoiceField
         control={control}

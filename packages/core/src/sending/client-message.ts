@@ -1,0 +1,70 @@
+import { compact } from 'es-toolkit';
+import type { Language } from '../clients/client';
+import type { CreditNote } from '../credit-notes/credit-note';
+import { formatIban } from '../identifiers/iban';
+import type { Invoice } from '../invoices/invoice';
+import { sumCents } from '../money/cents';
+import type { Profile } from '../profile/profile';
+import { MESSAGE_WORDING } from './message-wording';
+
+export type SendableDocument = Invoice | CreditNote;
+
+export interface ClientMessage {
+  subject: string;
+  text: string;
+}
+
+interface Letterhead {
+  profile: Pick<Profile, 'legalName' | 'tradeName' | 'iban'>;
+  language: Language;
+  /** The client's link, for a message that cannot carry the file. */
+  link?: string;
+}
+
+export const isUnpaid = (document: SendableDocument): document is Invoice =>
+  'balance' in document && document.balance > 0;
+
+export const senderName = ({ tradeName, legalName }: Letterhead['profile']): string =>
+  tradeName ?? legalName;
+
+function letter(paragraphs: string[], { profile, language, link }: Letterhead): string {
+  const { greeting, farewell } = MESSAGE_WORDING[language];
+  return compact([greeting, ...paragraphs, link, `${farewell}\n${senderName(profile)}`]).join(
+    '\n\n',
+  );
+}
+
+export function documentMessage(document: SendableDocument, letterhead: Letterhead): ClientMessage {
+  const words = MESSAGE_WORDING[letterhead.language];
+  const { number, issuedOn, gross } = document;
+  if ('invoiceNumber' in document) {
+    return {
+      subject: words.creditNoteSubject(number),
+      text: letter([words.creditNote(number, gross, document.invoiceNumber)], letterhead),
+    };
+  }
+  const { balance, dueOn } = document;
+  const transfer = words.transfer(formatIban(letterhead.profile.iban));
+  const standing = balance > 0 ? `${words.toPay(balance, dueOn)}\n${transfer}` : words.nothingToPay;
+  return {
+    subject: words.invoiceSubject(number),
+    text: letter([words.invoice(number, issuedOn, gross), standing], letterhead),
+  };
+}
+
+/** It names what is left to pay, and never an invoice's total. */
+export function reminderMessage(unpaid: readonly Invoice[], letterhead: Letterhead): ClientMessage {
+  const words = MESSAGE_WORDING[letterhead.language];
+  const figures = compact([
+    ...unpaid.map(({ number, balance, dueOn }) => words.unpaidLine(number, balance, dueOn)),
+    unpaid.length > 1 && words.total(sumCents(unpaid, ({ balance }) => balance)),
+    words.transfer(formatIban(letterhead.profile.iban)),
+  ]);
+  return {
+    subject: words.reminderSubject(unpaid.map(({ number }) => number)),
+    text: letter(
+      [words.unpaid(unpaid.length), figures.join('\n'), words.ifAlreadyPaid],
+      letterhead,
+    ),
+  };
+}
