@@ -1,6 +1,6 @@
-import { SCHEDULE_IN_WORDS } from '@vtc/core/sending/reminder-schedule';
 import { Language } from '@vtc/core/clients/client';
 import type { ClientCategory } from '@vtc/core/clients/client-category';
+import { SCHEDULE_IN_WORDS } from '@vtc/core/sending/reminder-schedule';
 import { uniq } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
