@@ -3,8 +3,8 @@ import { nativePorts } from '@vtc/mobile/src/adapters/native-ports';
 import { createApp } from '@vtc/mobile/src/create-app';
 import { devServerClock } from '@vtc/mobile/test/stand-ins/dev-server-clock';
 import { standInPurchases } from '@vtc/mobile/test/stand-ins/stand-in-purchases';
-import { standInPush } from '@vtc/mobile/test/stand-ins/stand-in-push';
 import { registerRootComponent } from 'expo';
+import { devPhonePush } from './dev-phone-push';
 
 const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? '';
 
@@ -13,6 +13,6 @@ registerRootComponent(
     ...nativePorts(serverUrl),
     ...devServerClock(),
     purchases: standInPurchases(serverUrl),
-    push: standInPush(serverUrl),
+    push: devPhonePush(serverUrl),
   }),
 );

@@ -1,8 +1,10 @@
 import type { Notification } from '@vtc/core/notifications/notification';
-import type { Push } from '@vtc/mobile/src/ports/push';
+import type { Push, PushListener } from '@vtc/mobile/src/ports/push';
 import { standInPush } from '@vtc/mobile/test/stand-ins/stand-in-push';
 
 const SHOWN_MS = 8_000;
+
+let appListener: PushListener | undefined;
 
 /** Drawn over the app, as a phone would draw it. */
 function showBanner({ title, body }: Notification, open: () => void): void {
@@ -24,10 +26,22 @@ function showBanner({ title, body }: Notification, open: () => void): void {
   setTimeout(() => banner.remove(), SHOWN_MS);
 }
 
+/** As on a phone, a tap on a local notification reaches the same listener as a tap on a push. */
+export function showLocalNotification(notification: Notification): void {
+  showBanner(notification, () => appListener?.onOpened(notification.opens));
+}
+
 /** To try the app with notifications refused, set `localStorage.pushDenied = 1` and reload. */
 export function browserPush(serverUrl: string): Push {
   const token = localStorage.getItem('pushToken') ?? crypto.randomUUID();
   localStorage.setItem('pushToken', token);
   const permission = localStorage.getItem('pushDenied') ? 'denied' : 'granted';
-  return standInPush(serverUrl, { token, permission, show: showBanner });
+  const push = standInPush(serverUrl, { token, permission, show: showBanner });
+  return {
+    ...push,
+    listen(listener) {
+      appListener = listener;
+      return push.listen(listener);
+    },
+  };
 }

@@ -31,6 +31,14 @@ CREATE TABLE `month_totals` (
 	`collected` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `flat_fares` (
+	`id` text PRIMARY KEY NOT NULL,
+	`client_id` text GENERATED ALWAYS AS (record ->> '$.clientId') STORED,
+	`search` text NOT NULL,
+	`record` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `flat_fares_by_client` ON `flat_fares` (`client_id`);--> statement-breakpoint
 CREATE TABLE `handovers` (
 	`id` text PRIMARY KEY NOT NULL,
 	`order_id` text GENERATED ALWAYS AS (record ->> '$.orderId') STORED,
@@ -114,6 +122,14 @@ CREATE TABLE `profiles` (
 	`record` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `quotes` (
+	`id` text PRIMARY KEY NOT NULL,
+	`issued_at` text GENERATED ALWAYS AS (record ->> '$.issuedAt') STORED NOT NULL,
+	`search` text NOT NULL,
+	`record` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `quotes_by_time` ON `quotes` (`issued_at`);--> statement-breakpoint
 CREATE TABLE `mailings` (
 	`id` text PRIMARY KEY NOT NULL,
 	`document_id` text GENERATED ALWAYS AS (record ->> '$.documentId') STORED,

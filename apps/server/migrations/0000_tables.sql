@@ -28,6 +28,13 @@ CREATE TABLE "idempotency_keys" (
 	CONSTRAINT "idempotency_keys_owner_id_key_pk" PRIMARY KEY("owner_id","key")
 );
 --> statement-breakpoint
+CREATE TABLE "calendar_feeds" (
+	"owner_id" uuid NOT NULL,
+	"token" text NOT NULL,
+	CONSTRAINT "calendar_feeds_owner_id_pk" PRIMARY KEY("owner_id"),
+	CONSTRAINT "calendar_feeds_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
 CREATE TABLE "clients" (
 	"owner_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -103,6 +110,19 @@ CREATE TABLE "documents" (
 	"pdf_hash" text,
 	"xml_hash" text,
 	CONSTRAINT "documents_owner_id_id_pk" PRIMARY KEY("owner_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "flat_fares" (
+	"owner_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"client_id" uuid,
+	"pickup" text NOT NULL,
+	"pickup_coordinates" jsonb,
+	"dropoff" text NOT NULL,
+	"dropoff_coordinates" jsonb,
+	"fare" bigint NOT NULL,
+	"price_basis" text NOT NULL,
+	CONSTRAINT "flat_fares_owner_id_id_pk" PRIMARY KEY("owner_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "handovers" (
@@ -378,6 +398,23 @@ CREATE TABLE "profiles" (
 	CONSTRAINT "profiles_owner_id_id_pk" PRIMARY KEY("owner_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "quotes" (
+	"owner_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"number" text NOT NULL,
+	"issued_at" timestamp with time zone NOT NULL,
+	"valid_until" date NOT NULL,
+	"client_id" uuid NOT NULL,
+	"client_name" text NOT NULL,
+	"ride" jsonb NOT NULL,
+	"bill" jsonb NOT NULL,
+	"snapshot" jsonb NOT NULL,
+	"status" text NOT NULL,
+	"order_id" uuid,
+	CONSTRAINT "quotes_owner_id_id_pk" PRIMARY KEY("owner_id","id"),
+	CONSTRAINT "quotes_ownerId_number_unique" UNIQUE("owner_id","number")
+);
+--> statement-breakpoint
 CREATE TABLE "database_lives" (
 	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "database_lives_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
 	"fingerprint" text NOT NULL,
@@ -460,10 +497,13 @@ CREATE TABLE "rate_windows" (
 --> statement-breakpoint
 ALTER TABLE "changes" ADD CONSTRAINT "changes_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calendar_feeds" ADD CONSTRAINT "calendar_feeds_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clients" ADD CONSTRAINT "clients_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pending_verifications" ADD CONSTRAINT "pending_verifications_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pending_verifications" ADD CONSTRAINT "pending_verifications_client_fk" FOREIGN KEY ("owner_id","client_id") REFERENCES "public"."clients"("owner_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "document_duplicates" ADD CONSTRAINT "document_duplicates_owner_id_id_documents_owner_id_id_fk" FOREIGN KEY ("owner_id","id") REFERENCES "public"."documents"("owner_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "flat_fares" ADD CONSTRAINT "flat_fares_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "flat_fares" ADD CONSTRAINT "flat_fares_owner_id_client_id_clients_owner_id_id_fk" FOREIGN KEY ("owner_id","client_id") REFERENCES "public"."clients"("owner_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "handovers" ADD CONSTRAINT "handovers_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "handovers" ADD CONSTRAINT "handovers_partner_id_drivers_id_fk" FOREIGN KEY ("partner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "handovers" ADD CONSTRAINT "handovers_owner_id_order_id_orders_owner_id_id_fk" FOREIGN KEY ("owner_id","order_id") REFERENCES "public"."orders"("owner_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -485,6 +525,8 @@ ALTER TABLE "reported_entries" ADD CONSTRAINT "reported_entries_transmission_fk"
 ALTER TABLE "transmissions" ADD CONSTRAINT "transmissions_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quotes" ADD CONSTRAINT "quotes_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quotes" ADD CONSTRAINT "quotes_owner_id_client_id_clients_owner_id_id_fk" FOREIGN KEY ("owner_id","client_id") REFERENCES "public"."clients"("owner_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "referrals" ADD CONSTRAINT "referrals_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "referrals" ADD CONSTRAINT "referrals_referrer_id_referrers_owner_id_fk" FOREIGN KEY ("referrer_id") REFERENCES "public"."referrers"("owner_id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "referrers" ADD CONSTRAINT "referrers_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -502,6 +544,7 @@ CREATE INDEX "credit_notes_owner_id_issued_on_index" ON "credit_notes" USING btr
 CREATE INDEX "documents_retain_until_index" ON "documents" USING btree ("retain_until");--> statement-breakpoint
 CREATE INDEX "documents_owner_id_logo_hash_index" ON "documents" USING btree ("owner_id","logo_hash") WHERE logo_hash is not null;--> statement-breakpoint
 CREATE INDEX "documents_pending_index" ON "documents" USING btree ("owner_id") WHERE pdf_hash is null;--> statement-breakpoint
+CREATE INDEX "flat_fares_owner_id_client_id_index" ON "flat_fares" USING btree ("owner_id","client_id");--> statement-breakpoint
 CREATE INDEX "handovers_owner_id_order_id_index" ON "handovers" USING btree ("owner_id","order_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "handovers_one_live_for_each_order" ON "handovers" USING btree ("owner_id","order_id") WHERE status in ('pending', 'accepted');--> statement-breakpoint
 CREATE INDEX "handovers_partner_id_index" ON "handovers" USING btree ("partner_id");--> statement-breakpoint
@@ -528,6 +571,7 @@ CREATE INDEX "transmissions_owner_id_invoice_id_index" ON "transmissions" USING 
 CREATE INDEX "transmissions_owner_id_kind_to_index" ON "transmissions" USING btree ("owner_id","kind","to");--> statement-breakpoint
 CREATE INDEX "subscriptions_owner_id_index" ON "subscriptions" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "subscriptions_ask_again_at_index" ON "subscriptions" USING btree ("ask_again_at") WHERE "subscriptions"."ask_again_at" is not null;--> statement-breakpoint
+CREATE INDEX "quotes_owner_id_client_id_index" ON "quotes" USING btree ("owner_id","client_id");--> statement-breakpoint
 CREATE INDEX "referrals_referrer_id_index" ON "referrals" USING btree ("referrer_id");--> statement-breakpoint
 CREATE INDEX "referrals_due_at_index" ON "referrals" USING btree ("due_at") WHERE "referrals"."due_at" is not null;--> statement-breakpoint
 CREATE INDEX "mailings_owner_id_client_id_status_at_index" ON "mailings" USING btree ("owner_id","client_id","status_at");--> statement-breakpoint

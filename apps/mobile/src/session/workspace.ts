@@ -40,4 +40,5 @@ export async function eraseWorkspace(
   queryClient.clear();
   await device.erase();
   ports.sharing.eraseDownloads();
+  await ports.alarms.erase();
 }

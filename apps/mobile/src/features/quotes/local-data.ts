@@ -1,3 +1,4 @@
 import type { LocalData } from '../../sync/command';
+import { quoteCollection } from './tables';
 
-export const quoteData: LocalData = { collections: [], commands: [] };
+export const quoteData: LocalData = { collections: [quoteCollection], commands: [] };

@@ -7,6 +7,7 @@ import type { DriverWrite } from '../../database/driver-scope';
 import { owned } from '../../database/owned-records';
 import { type Outcome, writeAs } from '../../database/write-path';
 import type { Sweep } from '../../jobs/job';
+import { deleteFlatFaresOf } from '../flat-fares/delete-flat-fares';
 import { invoices } from '../invoices/tables';
 import { orders } from '../orders/tables';
 import { clientRecords, clients } from './tables';
@@ -23,6 +24,7 @@ export async function deleteClient(write: DriverWrite, id: Id): Outcome<Client> 
     .update(clients)
     .set({ ...deleted, erasableAt: addMinutes(write.now, MINUTES_BEFORE_ERASURE) })
     .where(owned(write, clients, eq(clients.id, id)));
+  await deleteFlatFaresOf(write, id);
   return ok(deleted);
 }
 

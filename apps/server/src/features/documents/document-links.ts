@@ -7,10 +7,15 @@ import type { Context } from '../../context';
 import type { DriverRead } from '../../database/driver-scope';
 import type { Outcome } from '../../database/write-path';
 import type { TokenKind } from '../../security/signer';
+import { findQuoteSnapshot } from '../quotes/find-quote-snapshot';
 import { proofOfOrder } from './proof-of-order';
 import { findDocument } from './stored-files';
 
-const LinkedFile = z.object({ ownerId: Id, id: Id, file: z.enum(['pdf', 'xml', 'proof']) });
+const LinkedFile = z.object({
+  ownerId: Id,
+  id: Id,
+  file: z.enum(['pdf', 'xml', 'proof', 'quote']),
+});
 export type LinkedFile = z.infer<typeof LinkedFile>;
 
 export const DOCUMENT_LINK: TokenKind<LinkedFile> = {
@@ -33,5 +38,6 @@ export async function getDocumentLinks(
 
   if (await findDocument(read, key))
     return ok({ pdf: await linkTo('pdf'), facturx: await linkTo('xml') });
+  if (await findQuoteSnapshot(read, id)) return ok({ pdf: await linkTo('quote') });
   return (await proofOfOrder(read, id)).asyncMap(async () => ({ pdf: await linkTo('proof') }));
 }

@@ -4,6 +4,7 @@ import { readAs } from '../../database/driver-scope';
 import type { Outcome } from '../../database/write-path';
 import type { ServedFile } from '../../http/handlers';
 import { currentLogo } from '../logo/current-logo';
+import { findQuoteSnapshot } from '../quotes/find-quote-snapshot';
 import { documentFiles } from './document-files';
 import { DOCUMENT_LINK, type LinkedFile } from './document-links';
 import { proofOfOrder } from './proof-of-order';
@@ -20,10 +21,19 @@ async function serveProof(context: Context, { ownerId, id }: LinkedFile): Outcom
   }));
 }
 
+async function serveQuote(context: Context, { ownerId, id }: LinkedFile): Outcome<ServedFile> {
+  const read = await readAs(context, ownerId);
+  const quote = read && (await findQuoteSnapshot(read, id));
+  if (!quote) return err({ code: 'document_not_found' });
+  const content = await context.renderer.quote(quote, await currentLogo(read));
+  return ok({ contentType: CONTENT_TYPES.pdf, content, fileName: `${quote.number}.pdf` });
+}
+
 /** The caller has checked that whoever asks may have this file. */
 export async function serveDocument(context: Context, linked: LinkedFile): Outcome<ServedFile> {
   const { file } = linked;
   if (file === 'proof') return serveProof(context, linked);
+  if (file === 'quote') return serveQuote(context, linked);
   const files = await documentFiles(context, linked);
   if (!files) return err({ code: 'document_not_found' });
   return ok({

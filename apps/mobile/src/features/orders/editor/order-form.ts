@@ -18,7 +18,7 @@ import { amountAsTyped, pickedMoment, typedAmount, typedNumber } from '../../../
 const rules = OrderFields.shape;
 
 /** A place field, whose address is judged by `rule`. The error goes on the field as a whole. */
-function typedPlace<Address>(
+export function typedPlace<Address>(
   rule: z.ZodType<Address>,
 ): z.ZodType<Omit<Destination, 'address'> & { address: Address }, Destination> {
   return z.custom<Destination>().transform(({ address, coordinates }, check) => {

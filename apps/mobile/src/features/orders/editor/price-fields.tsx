@@ -1,7 +1,6 @@
-import { formatMoney } from '@vtc/core/money/format-money';
+import { formatDecimal, formatMoney } from '@vtc/core/money/format-money';
 import { parseAmount } from '@vtc/core/money/parse-amount';
 import { formatDistance, formatKilometers } from '@vtc/core/orders/distance';
-import { suggestedFare } from '@vtc/core/orders/suggested-fare';
 import { priceTotals } from '@vtc/core/vat/price-totals';
 import { rideVatRate } from '@vtc/core/vat/ride-vat-rate';
 import { formatRate } from '@vtc/core/vat/vat-rate';
@@ -10,20 +9,16 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ChoiceField } from '../../../forms/choice-field';
 import { TextField } from '../../../forms/text-field';
-import { amountAsTyped } from '../../../forms/typed-values';
 import { Inline, Stack } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { useRoadDistance } from '../../lookups/use-road-distance';
 import { useProfile } from '../../profile/use-profile';
-import { priceUnit } from '../price-unit';
+import { PRICE_BASES, priceUnit } from '../price-unit';
+import { routeInWords } from '../rides';
 import type { OrderForm } from './order-form';
+import { useSuggestedFare } from './use-suggested-fare';
 import { useSuggestion } from './use-suggestion';
 import { useTypedRide } from './use-typed-ride';
-
-const BASES = [
-  { value: 'net', label: 'HT' },
-  { value: 'gross', label: 'TTC' },
-];
 
 function DistanceField({ form }: { form: OrderForm }): ReactNode {
   const { control } = form;
@@ -49,15 +44,16 @@ export function PriceFields({ form }: { form: OrderForm }): ReactNode {
   const profile = useProfile();
   const ride = useTypedRide(form);
   const fare = parseAmount(useWatch({ control, name: 'fare' })).unwrapOr(null);
-  const suggested = suggestedFare(ride, profile);
-  useSuggestion(form, 'fare', amountAsTyped(suggested));
+  const { flatFare, metered } = useSuggestedFare(form);
 
   const vatRate = rideVatRate(ride, profile);
   const totals = fare && vatRate > 0 && priceTotals(fare, ride.priceBasis, vatRate);
   const remarks = compact([
     totals &&
       `${formatMoney(totals.net)} HT + TVA ${formatRate(vatRate)} = ${formatMoney(totals.gross)} TTC`,
-    suggested && suggested !== fare && `À votre tarif : ${formatMoney(suggested)}`,
+    flatFare
+      ? `Forfait ${routeInWords({ ...flatFare, stops: [] })}\u00a0: ${formatDecimal(flatFare.fare)}\u00a0${priceUnit(flatFare.priceBasis, vatRate)}`
+      : metered && metered !== fare && `À votre tarif\u00a0: ${formatMoney(metered)}`,
   ]);
 
   return (
@@ -97,7 +93,7 @@ export function PriceFields({ form }: { form: OrderForm }): ReactNode {
           control={control}
           name="priceBasis"
           label="Montants saisis en"
-          options={BASES}
+          options={PRICE_BASES}
         />
       )}
     </>

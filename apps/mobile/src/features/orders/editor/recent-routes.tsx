@@ -1,6 +1,5 @@
 import { billOrders } from '@vtc/core/invoices/bill-orders';
 import { duplicateOf } from '@vtc/core/orders/copy-ride';
-import type { OrderFields } from '@vtc/core/orders/order';
 import { desc, eq } from 'drizzle-orm';
 import { uniqBy } from 'es-toolkit';
 import History from 'lucide-react-native/icons/history';
@@ -8,13 +7,15 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useLocalQuery } from '../../../data/use-local-query';
 import { Field } from '../../../forms/field';
+import { usePorts } from '../../../session/contexts';
 import { Amount } from '../../../ui/amount';
 import { Rows } from '../../../ui/card';
 import { Row } from '../../../ui/row';
+import { FlatFareOffers } from '../../flat-fares/flat-fare-offers';
 import { useProfile } from '../../profile/use-profile';
 import { routeInWords, selectRides } from '../rides';
 import { orders } from '../tables';
-import { asTyped, type OrderForm } from './order-form';
+import { asTyped, type OrderForm, type StartingFields } from './order-form';
 
 const RIDES_READ = 30;
 const ROUTES_OFFERED = 3;
@@ -30,9 +31,10 @@ const ROUTE_FIELDS = [
   'vatRate',
 ] as const;
 
-/** The chosen client's last routes at their last price, for as long as no place has been typed. */
+/** The chosen client's flat fares and last routes, for as long as no place has been typed. */
 export function RecentRoutes({ form }: { form: OrderForm }): ReactNode {
   const profile = useProfile();
+  const { clock } = usePorts();
   const [clientId, pickup] = useWatch({ control: form.control, name: ['clientId', 'pickup'] });
   const { data: routes = [] } = useLocalQuery(['recent routes', clientId], async (db) => {
     const rides = await selectRides(
@@ -44,27 +46,32 @@ export function RecentRoutes({ form }: { form: OrderForm }): ReactNode {
       .slice(0, ROUTES_OFFERED)
       .map(({ order }) => duplicateOf(order));
   });
-  if (routes.length === 0 || pickup.address) return null;
+  if (!clientId || pickup.address) return null;
 
-  function take(route: OrderFields): void {
-    const typed = asTyped(route, profile.timeZone);
+  function take(route: Omit<StartingFields, 'clientId' | 'scheduledAt'>): void {
+    const typed = asTyped({ ...route, scheduledAt: clock.now() }, profile.timeZone);
     for (const name of ROUTE_FIELDS) form.setValue(name, typed[name]);
     form.clearErrors(ROUTE_FIELDS);
   }
 
   return (
-    <Field label="Trajets récents">
-      <Rows>
-        {routes.map((route) => (
-          <Row
-            key={routeInWords(route)}
-            icon={History}
-            title={routeInWords(route)}
-            trailing={<Amount amount={billOrders([route], profile).gross} />}
-            onPress={() => take(route)}
-          />
-        ))}
-      </Rows>
-    </Field>
+    <>
+      <FlatFareOffers clientId={clientId} onPick={take} />
+      {routes.length > 0 && (
+        <Field label="Trajets récents">
+          <Rows>
+            {routes.map((route) => (
+              <Row
+                key={routeInWords(route)}
+                icon={History}
+                title={routeInWords(route)}
+                trailing={<Amount amount={billOrders([route], profile).gross} />}
+                onPress={() => take(route)}
+              />
+            ))}
+          </Rows>
+        </Field>
+      )}
+    </>
   );
 }

@@ -1,0 +1,40 @@
+import type { FlatFare, FlatFareFields } from '@vtc/core/flat-fares/flat-fare';
+import type { Id } from '@vtc/core/identifiers/id';
+import { useState } from 'react';
+import type { Action } from '../../data/use-action';
+import { useSave } from '../../data/use-save';
+import { changedFields } from '../../forms/changed-fields';
+import { type DraftForm, useDraftForm } from '../../forms/use-draft-form';
+import { goBack } from '../../navigation/navigate';
+import { usePorts } from '../../session/contexts';
+import { useProfile } from '../profile/use-profile';
+import { changeFlatFare, createFlatFare, deleteFlatFare } from './commands';
+import { flatFareAsTyped, TypedFlatFare } from './flat-fare-form';
+
+interface FlatFareEditor {
+  form: DraftForm<TypedFlatFare, FlatFareFields>;
+  submit: Action<FlatFareFields>;
+  remove: Action<Id>;
+}
+
+export function useFlatFareEditor(saved: FlatFare | undefined): FlatFareEditor {
+  const { newId } = usePorts();
+  const [opened] = useState(saved);
+  const initial = flatFareAsTyped(opened, useProfile().priceBasis);
+  const form = useDraftForm(`flatFare.${opened?.id ?? 'new'}`, TypedFlatFare, initial);
+
+  function onDone(): void {
+    form.draft.forget();
+    goBack();
+  }
+
+  const submit = useSave(
+    (save, fields: FlatFareFields) =>
+      opened
+        ? save(changeFlatFare, { params: { id: opened.id }, body: changedFields(opened, fields) })
+        : save(createFlatFare, { body: { ...fields, id: newId() } }),
+    { onDone },
+  );
+  const remove = useSave((save, id: Id) => save(deleteFlatFare, { params: { id } }), { onDone });
+  return { form, submit, remove };
+}

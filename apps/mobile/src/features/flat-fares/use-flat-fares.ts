@@ -1,0 +1,73 @@
+import type { Client } from '@vtc/core/clients/client';
+import type { FlatFare } from '@vtc/core/flat-fares/flat-fare';
+import { flatFaresOf, matchFlatFare } from '@vtc/core/flat-fares/match-flat-fare';
+import type { Id } from '@vtc/core/identifiers/id';
+import { rideVatRate } from '@vtc/core/vat/ride-vat-rate';
+import type { VatRate } from '@vtc/core/vat/vat-rate';
+import { and, eq, isNull, or } from 'drizzle-orm';
+import { compact, isEqual } from 'es-toolkit';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { type LocalList, useLocalList } from '../../data/use-local-list';
+import { useLocalQuery } from '../../data/use-local-query';
+import { usePorts } from '../../session/contexts';
+import { matchesSearch } from '../../sync/search';
+import { clients } from '../clients/tables';
+import type { OrderForm } from '../orders/editor/order-form';
+import { useProfile } from '../profile/use-profile';
+import { flatFares } from './tables';
+
+/** General fares first, then each client's. Those of a client deleted offline are already gone. */
+export function useFlatFareList(
+  search: string,
+): LocalList<{ flatFare: FlatFare; client: Client | null }> {
+  return useLocalList(['flat fares', search], (db) =>
+    db
+      .select({ flatFare: flatFares.record, client: clients.record })
+      .from(flatFares)
+      .leftJoin(clients, eq(clients.id, flatFares.clientId))
+      .where(
+        and(isNull(clients.deletedAt), matchesSearch(search, flatFares.search, clients.search)),
+      )
+      .orderBy(clients.search, flatFares.search),
+  );
+}
+
+export function useFlatFaresOf(clientId: Id): FlatFare[] {
+  const { data = [] } = useLocalQuery(['flat fares of', clientId], async (db) => {
+    const rows = await db
+      .select({ record: flatFares.record })
+      .from(flatFares)
+      .where(or(eq(flatFares.clientId, clientId), isNull(flatFares.clientId)))
+      .orderBy(flatFares.search);
+    return flatFaresOf(
+      clientId,
+      rows.map(({ record }) => record),
+    );
+  });
+  return data;
+}
+
+/** None until the client or the route is changed, so that opening a ride never reprices it. */
+export function useMatchingFlatFare({ control }: OrderForm): FlatFare | undefined {
+  const [clientId, kind, pickup, stops, dropoff] = useWatch({
+    control,
+    name: ['clientId', 'kind', 'pickup', 'stops', 'dropoff'],
+  });
+  const ride = {
+    clientId,
+    kind,
+    pickup: pickup.address,
+    stops: compact(stops.map(({ place }) => place.address)),
+    dropoff: dropoff.address,
+  };
+  const [opened] = useState(ride);
+  const candidates = useFlatFaresOf(clientId);
+  return isEqual(ride, opened) ? undefined : matchFlatFare(ride, candidates);
+}
+
+/** The rate of a transfer made today. */
+export function useTransferVatRate(): VatRate {
+  const scheduledAt = usePorts().clock.now();
+  return rideVatRate({ kind: 'transfer', scheduledAt, vatRate: null }, useProfile());
+}

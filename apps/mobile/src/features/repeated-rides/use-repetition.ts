@@ -1,0 +1,73 @@
+import { shiftDay, weekdayOf } from '@vtc/core/calendar/calendar-day';
+import { laterOf } from '@vtc/core/calendar/earlier-and-later';
+import type { Instant } from '@vtc/core/calendar/instant';
+import { dayAt } from '@vtc/core/calendar/time-zone';
+import { duplicateOf } from '@vtc/core/orders/copy-ride';
+import type { BookingOrder } from '@vtc/core/orders/order';
+import { planRepeats, Repetition } from '@vtc/core/repeated-rides/plan-repeats';
+import { countOf } from '@vtc/core/text/count-of';
+import { and, eq, gt } from 'drizzle-orm';
+import { type Control, useWatch } from 'react-hook-form';
+import type { Action } from '../../data/use-action';
+import { useLocalQuery } from '../../data/use-local-query';
+import { useNow } from '../../data/use-now';
+import { useSave } from '../../data/use-save';
+import { useCheckedForm } from '../../forms/use-draft-form';
+import { openTab } from '../../navigation/navigate';
+import { usePorts } from '../../session/contexts';
+import { useToast } from '../../ui/toast';
+import { createOrderCommand } from '../orders/commands';
+import { selectRides } from '../orders/rides';
+import { orders } from '../orders/tables';
+import { useProfile } from '../profile/use-profile';
+
+interface RepetitionForm {
+  control: Control<{ weekdays: number[]; until: string }, unknown, Repetition>;
+  /** Undefined until the client's rides have been read. */
+  plan: ReturnType<typeof planRepeats> | undefined;
+}
+
+export function useRepetition(order: BookingOrder): RepetitionForm {
+  const { timeZone } = useProfile();
+  const now = useNow();
+  const start = dayAt(laterOf(order.scheduledAt, now), timeZone);
+  const { control } = useCheckedForm(Repetition, {
+    weekdays: [weekdayOf(dayAt(order.scheduledAt, timeZone))],
+    until: shiftDay(start, { months: 1 }),
+  });
+  const repetition = Repetition.safeParse(useWatch({ control })).data;
+
+  const { data: clientOrders } = useLocalQuery(['coming orders', order.clientId], async (db) => {
+    const rides = await selectRides(
+      db,
+      and(eq(orders.clientId, order.clientId), gt(orders.scheduledAt, now)),
+    );
+    return rides.map((ride) => ride.order);
+  });
+  return {
+    control,
+    plan:
+      repetition && clientOrders && planRepeats(order, repetition, { now, timeZone, clientOrders }),
+  };
+}
+
+/** Books the same ride at each of the times: all of them, or none. */
+export function useBookRepeats(order: BookingOrder): Action<Instant[]> {
+  const { clock, newId } = usePorts();
+  const toast = useToast();
+  return useSave(
+    (save, times: Instant[]) => {
+      const copy = { ...duplicateOf(order), bookedAt: clock.now() };
+      const requests = times.map((scheduledAt) => ({
+        body: { ...copy, id: newId(), scheduledAt },
+      }));
+      return save(createOrderCommand, ...requests);
+    },
+    {
+      onDone(_, times) {
+        toast(countOf(times.length, 'course créée', 'courses créées'));
+        openTab('Orders', { filter: 'upcoming' });
+      },
+    },
+  );
+}

@@ -1,0 +1,3 @@
+CALL mirror_table('flat_fares', 'flatFare');
+--> statement-breakpoint
+CALL mirror_table('quotes', 'quote');

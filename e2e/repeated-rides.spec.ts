@@ -1,0 +1,39 @@
+import { wallTimeAt } from '@vtc/core/calendar/time-zone';
+import { expect, test } from './support/fixtures';
+
+test('a ride is repeated a hundred times offline, at the same hour in summer, and only once', async ({
+  server,
+  phoneOf,
+}) => {
+  const driver = await server.aDriver({ premium: false });
+  await driver.addOrder({ scheduledAt: '2027-03-22T05:30:00Z' });
+  const phone = await phoneOf(driver);
+  await phone.tap('Courses');
+  await phone.goOffline();
+
+  async function repeatOnWorkingDays() {
+    await phone.tap(phone.control(/06:30.*Anaïs Exemple/).first());
+    await phone.tap('Répéter');
+    for (const day of ['Mardi', 'Mercredi', 'Jeudi', 'Vendredi']) await phone.tap(day);
+    await phone.fill({ 'Jusqu’au': '2029-01-01' });
+    await phone.sees('plus de 200 courses');
+    await phone.fill({ 'Jusqu’au': '2027-08-09' });
+  }
+
+  await repeatOnWorkingDays();
+  await phone.sees('lun. 9 août à 06:30');
+  await phone.review('repeat-order');
+  await phone.tap(/Créer 100\scourses/);
+  await phone.sees(/100\scourses créées/);
+
+  await repeatOnWorkingDays();
+  await phone.sees('Toutes ces courses existent déjà.');
+  await expect(phone.control('Créer les courses')).toBeDisabled();
+
+  await phone.goOnline();
+  const pickupTimes = async () =>
+    (await driver.records('order')).map(
+      ({ scheduledAt }) => wallTimeAt(scheduledAt, 'Europe/Paris').time,
+    );
+  await expect.poll(pickupTimes, { timeout: 60_000 }).toEqual(Array(101).fill('06:30'));
+});
