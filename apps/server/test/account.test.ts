@@ -127,6 +127,18 @@ test('only the archive is left of an account that used every feature', async () 
   expect(await tablesHolding(own)).toEqual(ARCHIVE);
 });
 
+test('every table with an owner, but the archive, is tied to the account that erases it', async () => {
+  const { rows } = await server.context.pool.query(`
+    select table_name from information_schema.columns
+    where table_schema = 'public' and column_name = 'owner_id'
+    except select conrelid::regclass::text from pg_constraint
+    where confrelid = 'drivers'::regclass and confdeltype = 'c'`);
+
+  expect(rows.map((row) => row.table_name).sort()).toEqual(
+    [...ARCHIVE, 'document_duplicates'].sort(),
+  );
+});
+
 test('the archive, files included, is kept to the end of the tenth year and then destroyed', async () => {
   const own = await aServerOfItsOwn();
   const { driver } = await aBusyDriver(own);

@@ -1,5 +1,4 @@
 import { describe, expect, test } from 'vitest';
-import { leavePartners } from '../src/features/handovers/part-ways';
 import { twoPartners } from './support/partners';
 import { refusalOf, succeed } from './support/test-driver';
 import { testServer } from './support/test-server';
@@ -109,11 +108,6 @@ test('ending a partnership closes its offers, and accepted rides stay linked', a
 });
 
 describe('a deleted account', () => {
-  async function deleteAccount({ id }) {
-    await succeed(leavePartners(server.context, id));
-    await server.context.pool.query('delete from drivers where id = $1', [id]);
-  }
-
   async function tablesNaming({ id }) {
     const { rows } = await server.context.pool.query(
       `select tablename from pg_tables where schemaname = 'public'
@@ -129,7 +123,7 @@ describe('a deleted account', () => {
     await server.setClock('2027-03-15T12:00:00Z');
     await sender.pushes();
 
-    await deleteAccount(partner);
+    await partner.must.deleteAccount();
 
     expect((await sender.pushTitles()).sort()).toEqual(['Course refusée', 'Course rendue']);
     expect(await Promise.all(rides.map(({ ride }) => statusOf(sender, ride)))).toEqual([
@@ -146,7 +140,7 @@ describe('a deleted account', () => {
     const { copy } = await acceptedRide();
     await partner.pushes();
 
-    await deleteAccount(sender);
+    await sender.must.deleteAccount();
 
     expect((await partner.pushTitles()).sort()).toEqual([
       'Course à confirmer',
@@ -163,7 +157,7 @@ describe('a deleted account', () => {
     await succeed(take(sender, cancelled.ride, 'cancel'));
     await sender.must.changeOrder({ ...moved.ride, body: { scheduledAt: NOON } });
 
-    await deleteAccount(sender);
+    await sender.must.deleteAccount();
 
     expect(await statusOf(partner, cancelled.copy)).toBe('cancelled');
     expect(await partner.must.getOrder(moved.copy)).toMatchObject({ scheduledAt: NOON });

@@ -32,17 +32,18 @@ async function pack({ name, input }: ZipEntry): Promise<PackedFile> {
 
 async function* archiveOf(entries: ZipEntries): AsyncGenerator<Uint8Array> {
   const today = new Date();
-  const indexEntries: Buffer[] = [];
+  // Kept as text, since each small Buffer would hold on to a whole slab of Node's pool.
+  const indexEntries: string[] = [];
   let offset = 0;
   for await (const entry of entries) {
     const file = await pack(entry);
     const header = fileHeader(file, today);
-    indexEntries.push(indexEntry(file, today, offset));
+    indexEntries.push(indexEntry(file, today, offset).toString('latin1'));
     offset += header.length + file.data.length;
     yield header;
     yield file.data;
   }
-  const index = Buffer.concat(indexEntries);
+  const index = Buffer.from(indexEntries.join(''), 'latin1');
   yield index;
   yield indexEnd({ files: indexEntries.length, start: offset, size: index.length });
 }

@@ -3,10 +3,12 @@ import { navigate } from '../../navigation/navigate';
 import { Rows } from '../../ui/card';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
+import { Section } from '../../ui/section';
 import { NotificationsRow } from '../notifications/notifications-row';
 import { LegalLinks } from '../premium/legal-links';
 import { usePremium } from '../premium/use-premium';
 import { useProfile } from '../profile/use-profile';
+import { FullCopyButton } from './full-copy-button';
 import { SignOutButton } from './sign-out-button';
 
 export function SettingsScreen(): ReactNode {
@@ -31,6 +33,17 @@ export function SettingsScreen(): ReactNode {
       <Rows>
         <NotificationsRow />
       </Rows>
+      <Section title="Vos données">
+        <Rows>
+          <Row
+            title="Contrôle du registre"
+            detail="Vérifie vos factures et encaissements"
+            onPress={() => navigate('LedgerCheck')}
+          />
+          <Row title="Supprimer le compte" onPress={() => navigate('DeleteAccount')} />
+        </Rows>
+        <FullCopyButton variant="secondary" />
+      </Section>
       <SignOutButton />
       <LegalLinks />
     </Screen>

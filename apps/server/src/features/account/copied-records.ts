@@ -16,7 +16,7 @@ import { clientRecords } from '../clients/tables';
 import type { Feeds } from '../feature';
 import { orderRecords } from '../orders/tables';
 
-const PAGE_SIZE = 200;
+const PAGE_SIZE = 100;
 
 /** Its headings are those that the import of clients understands. */
 const CLIENTS: Columns<Client> = {

@@ -6,6 +6,7 @@ import { type Job, queueJob } from '../../jobs/job';
 import type { FacturXFiles } from '../../ports/renderer';
 import { archivedLogos } from '../logo/tables';
 import {
+  type ArchivedDocument,
   type DocumentKey,
   findDocument,
   isDocument,
@@ -47,12 +48,11 @@ export const storeDocumentFiles: Job<DocumentKey> = {
  * The files of an invoice or a credit note, checked against their hashes. Files that are pending,
  * lost or altered are made from the snapshot, and are given even if the volume cannot keep them.
  */
-export async function documentFiles(
+export async function filesOfDocument(
   context: Context,
-  { ownerId, id }: DocumentKey,
-): Promise<DocumentFiles | undefined> {
-  const document = await findDocument(context, { ownerId, id });
-  if (!document) return undefined;
+  document: ArchivedDocument,
+): Promise<DocumentFiles> {
+  const { ownerId, id } = document;
 
   async function leaveToJob(fault: Error): Promise<undefined> {
     context.log.warn({ err: rootFault(fault) }, 'a document’s files could not be read or stored');
@@ -63,4 +63,12 @@ export async function documentFiles(
   const files = stored ?? (await renderFromSnapshot(context, document));
   if (!stored) await storeFiles(context, document, files).catch(leaveToJob);
   return { number: document.number, ...files };
+}
+
+export async function documentFiles(
+  context: Context,
+  key: DocumentKey,
+): Promise<DocumentFiles | undefined> {
+  const document = await findDocument(context, key);
+  return document && filesOfDocument(context, document);
 }

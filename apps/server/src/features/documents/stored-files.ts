@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import type { Id } from '@vtc/core/identifiers/id';
-import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, type SQL, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { FacturXFiles } from '../../ports/renderer';
 import { documentDuplicates, documents } from './tables';
@@ -31,16 +31,24 @@ export function fileKey(
 export const isDocument = ({ ownerId, id }: DocumentKey): SQL | undefined =>
   and(eq(documents.ownerId, ownerId), eq(documents.id, id));
 
-export async function findDocument(
+/** In no particular order. */
+export function findDocuments(
   { db }: Pick<Context, 'db'>,
-  key: DocumentKey,
-): Promise<ArchivedDocument | undefined> {
+  owner: Id,
+  ids: Id[],
+): Promise<ArchivedDocument[]> {
   const { ownerId, id, number, pdfHash, xmlHash } = documents;
-  const [document] = await db
+  return db
     .select({ ownerId, id, number, pdfHash, xmlHash })
     .from(documents)
-    .where(isDocument(key));
-  return document;
+    .where(and(eq(ownerId, owner), sql`${id} = any(${sql.param(ids)})`));
+}
+
+export async function findDocument(
+  context: Pick<Context, 'db'>,
+  { ownerId, id }: DocumentKey,
+): Promise<ArchivedDocument | undefined> {
+  return (await findDocuments(context, ownerId, [id]))[0];
 }
 
 function hashesOf({ pdf, xml }: FacturXFiles): Hashes {

@@ -13,7 +13,7 @@ import { creditNoteRecords, creditNotes } from '../credit-notes/tables';
 import { invoiceRecords, invoices } from '../invoices/tables';
 import { paymentRecords, payments } from '../payments/tables';
 
-const PAGE_SIZE = 200;
+const PAGE_SIZE = 100;
 
 /** Payments are numbered in one run, so they have no year. */
 type Listed = { id: Id; year: number | null; sequence: number };
