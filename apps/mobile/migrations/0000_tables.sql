@@ -31,6 +31,27 @@ CREATE TABLE `month_totals` (
 	`collected` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `day_totals` (
+	`basis` text NOT NULL,
+	`day` text NOT NULL,
+	`vat_rate` integer NOT NULL,
+	`net` integer NOT NULL,
+	`vat` integer NOT NULL,
+	PRIMARY KEY(`basis`, `day`, `vat_rate`)
+);
+--> statement-breakpoint
+CREATE TABLE `outside_takings` (
+	`id` text PRIMARY KEY NOT NULL,
+	`collected_on` text GENERATED ALWAYS AS (record ->> '$.collectedOn') STORED NOT NULL,
+	`record` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `outside_takings_by_day` ON `outside_takings` (`collected_on`);--> statement-breakpoint
+CREATE TABLE `tax_settings` (
+	`id` text PRIMARY KEY NOT NULL,
+	`record` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `flat_fares` (
 	`id` text PRIMARY KEY NOT NULL,
 	`client_id` text GENERATED ALWAYS AS (record ->> '$.clientId') STORED,

@@ -91,6 +91,31 @@ CREATE TABLE "credit_notes" (
 	CONSTRAINT "credit_notes_totals" CHECK (net + vat = gross)
 );
 --> statement-breakpoint
+CREATE TABLE "outside_takings" (
+	"owner_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"source" text NOT NULL,
+	"collected_on" date NOT NULL,
+	"gross" bigint NOT NULL,
+	"vat_rate" integer NOT NULL,
+	"method" text NOT NULL,
+	"reference" text,
+	"already_declared" boolean NOT NULL,
+	CONSTRAINT "outside_takings_owner_id_id_pk" PRIMARY KEY("owner_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "tax_settings" (
+	"owner_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"declares_by" text NOT NULL,
+	"started_on" date,
+	"has_acre" boolean NOT NULL,
+	"pays_flat_income_tax" boolean NOT NULL,
+	"pays_chamber_levy" boolean NOT NULL,
+	"own_rate" integer,
+	CONSTRAINT "tax_settings_owner_id_id_pk" PRIMARY KEY("owner_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "document_duplicates" (
 	"owner_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -501,6 +526,8 @@ ALTER TABLE "calendar_feeds" ADD CONSTRAINT "calendar_feeds_owner_id_drivers_id_
 ALTER TABLE "clients" ADD CONSTRAINT "clients_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pending_verifications" ADD CONSTRAINT "pending_verifications_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pending_verifications" ADD CONSTRAINT "pending_verifications_client_fk" FOREIGN KEY ("owner_id","client_id") REFERENCES "public"."clients"("owner_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "outside_takings" ADD CONSTRAINT "outside_takings_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tax_settings" ADD CONSTRAINT "tax_settings_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "document_duplicates" ADD CONSTRAINT "document_duplicates_owner_id_id_documents_owner_id_id_fk" FOREIGN KEY ("owner_id","id") REFERENCES "public"."documents"("owner_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "flat_fares" ADD CONSTRAINT "flat_fares_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "flat_fares" ADD CONSTRAINT "flat_fares_owner_id_client_id_clients_owner_id_id_fk" FOREIGN KEY ("owner_id","client_id") REFERENCES "public"."clients"("owner_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -541,6 +568,7 @@ CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btr
 CREATE INDEX "clients_erasable_at_index" ON "clients" USING btree ("erasable_at") WHERE "clients"."erasable_at" is not null;--> statement-breakpoint
 CREATE INDEX "pending_verifications_due_at_index" ON "pending_verifications" USING btree ("due_at");--> statement-breakpoint
 CREATE INDEX "credit_notes_owner_id_issued_on_index" ON "credit_notes" USING btree ("owner_id","issued_on");--> statement-breakpoint
+CREATE INDEX "outside_takings_owner_id_collected_on_index" ON "outside_takings" USING btree ("owner_id","collected_on");--> statement-breakpoint
 CREATE INDEX "documents_retain_until_index" ON "documents" USING btree ("retain_until");--> statement-breakpoint
 CREATE INDEX "documents_owner_id_logo_hash_index" ON "documents" USING btree ("owner_id","logo_hash") WHERE logo_hash is not null;--> statement-breakpoint
 CREATE INDEX "documents_pending_index" ON "documents" USING btree ("owner_id") WHERE pdf_hash is null;--> statement-breakpoint

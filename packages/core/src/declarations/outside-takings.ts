@@ -1,5 +1,34 @@
 import { z } from 'zod';
+import { CalendarDay } from '../calendar/calendar-day';
+import { LIMITS } from '../contract/limits';
 import { Id } from '../identifiers/id';
+import { Price } from '../money/price';
+import { PaymentMethod } from '../payments/payment';
+import { line, orNull } from '../text/text-fields';
+import { priceTotals } from '../vat/price-totals';
+import { VatRate } from '../vat/vat-rate';
+import type { DayTotals } from './turnover';
 
-export const OutsideTakings = z.object({ id: Id });
+export const TakingsFields = z.object({
+  source: line(LIMITS.name, 'Indiquez d’où viennent ces recettes.'),
+  collectedOn: CalendarDay,
+  gross: Price,
+  vatRate: VatRate,
+  method: PaymentMethod,
+  /** Of the statement that supports the amount. */
+  reference: orNull(line(LIMITS.reference)),
+  /** A total over many months, from before the app: it counts towards yearly thresholds only. */
+  alreadyDeclared: z.boolean(),
+});
+export type TakingsFields = z.infer<typeof TakingsFields>;
+
+/** Money earned without an invoice from the app, such as a ride platform's, entered as a total. */
+export const OutsideTakings = TakingsFields.extend({ id: Id });
 export type OutsideTakings = z.infer<typeof OutsideTakings>;
+
+export const takingsTotals = ({ collectedOn, gross, vatRate }: TakingsFields): DayTotals => ({
+  day: collectedOn,
+  ...priceTotals(gross, 'gross', vatRate),
+});
+
+export const isToDeclare = ({ alreadyDeclared }: TakingsFields): boolean => !alreadyDeclared;

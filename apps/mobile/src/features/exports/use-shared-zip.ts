@@ -1,26 +1,34 @@
-import type { ZipLink } from '@vtc/core/contract/features/exports';
 import type { Problem } from '@vtc/core/contract/problems';
 import type { Result } from 'neverthrow';
 import { useState } from 'react';
 import { type Action, type ActionOptions, useAction } from '../../data/use-action';
 import { useSharing } from '../../data/use-sharing';
+import type { RemoteFile } from '../../ports/sharing';
 import { useWorkspace } from '../../session/contexts';
 import type { Session } from '../../session/session';
 
 // The size is an estimate, so the bar stops short of its end.
 const MOST_PERCENT = 95;
 
+interface Link {
+  url: string;
+  estimatedBytes?: number;
+}
+
 interface Zip<Input> extends ActionOptions<void, Input> {
+  /** A ZIP by default. */
+  mimeType?: RemoteFile['mimeType'];
   nameOf(input: Input): string;
-  linkTo(input: Input, session: Session): Promise<Result<ZipLink, Problem>>;
+  linkTo(input: Input, session: Session): Promise<Result<Link, Problem>>;
 }
 
 export interface SharedZip<Input = void> extends Action<Input> {
   percent: number;
 }
 
-/** Sends what is still on the phone, downloads a ZIP and opens the share sheet on it. */
+/** Sends what is still on the phone, downloads a file and opens the share sheet on it. */
 export function useSharedZip<Input = void>({
+  mimeType = 'application/zip',
   nameOf,
   linkTo,
   ...options
@@ -37,7 +45,7 @@ export function useSharedZip<Input = void>({
       shareFile({
         url,
         fileName: nameOf(input),
-        mimeType: 'application/zip',
+        mimeType,
         onProgress: (bytes) =>
           setPercent(Math.min(MOST_PERCENT, Math.round((100 * bytes) / (estimatedBytes || 1)))),
       }),

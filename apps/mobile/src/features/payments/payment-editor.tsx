@@ -1,6 +1,5 @@
 import { formatNumericDay } from '@vtc/core/calendar/format-dates';
 import type { Invoice } from '@vtc/core/invoices/invoice';
-import { PAYMENT_METHOD_LABELS } from '@vtc/core/payments/payment-method-labels';
 import { compact } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { ChoiceField } from '../../forms/choice-field';
@@ -12,9 +11,8 @@ import { Amount } from '../../ui/amount';
 import { Rows } from '../../ui/card';
 import { ConnectionRequired } from '../../ui/connection-required';
 import { Row } from '../../ui/row';
+import { METHOD_OPTIONS } from './method-options';
 import { type EntryKind, usePaymentForm } from './use-payment-form';
-
-const METHODS = Object.entries(PAYMENT_METHOD_LABELS).map(([value, label]) => ({ value, label }));
 
 const WORDING = {
   payment: {
@@ -61,7 +59,12 @@ export function PaymentEditor({ kind, invoices: current }: PaymentEditorProps): 
         label={amount}
         hint={isGrouped ? 'Il règle d’abord les factures cochées les plus anciennes.' : hint}
       />
-      <ChoiceField control={control} name="method" label="Moyen de paiement" options={METHODS} />
+      <ChoiceField
+        control={control}
+        name="method"
+        label="Moyen de paiement"
+        options={METHOD_OPTIONS}
+      />
       <DayField control={control} name="paidOn" label={`Date du ${noun}`} />
       {isGrouped && (
         <Field label="Factures réglées" error={formState.errors.invoiceIds?.message}>

@@ -39,11 +39,15 @@ const SEALED_FIELDS: { [Kind in ChainedKind]: readonly (keyof RecordOf<Kind>)[] 
   ],
 };
 
-const sha256 = (text: string): string => createHash('sha256').update(text).digest('hex');
+export const sha256 = (text: string): string => createHash('sha256').update(text).digest('hex');
+
+export function sealedText<Kind extends ChainedKind>(kind: Kind, record: RecordOf<Kind>): string {
+  // Keys are sorted, as PostgreSQL gives JSON back in an order of its own.
+  return stringify([kind, pick(record, SEALED_FIELDS[kind])]);
+}
 
 export function digestOf<Kind extends ChainedKind>(kind: Kind, record: RecordOf<Kind>): string {
-  // Keys are sorted, as PostgreSQL gives JSON back in an order of its own.
-  return sha256(stringify([kind, pick(record, SEALED_FIELDS[kind])]));
+  return sha256(sealedText(kind, record));
 }
 
 export const nextHash = (previousHash: string, digest: string): string =>

@@ -1,0 +1,66 @@
+import { CalendarDay } from '@vtc/core/calendar/calendar-day';
+import { type OutsideTakings, TakingsFields } from '@vtc/core/declarations/outside-takings';
+import { Price } from '@vtc/core/money/price';
+import { vatRegimeOn } from '@vtc/core/vat/vat-regime';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import type { z } from 'zod';
+import type { Action } from '../../data/use-action';
+import { useSave } from '../../data/use-save';
+import { amountAsTyped, typedAmount } from '../../forms/typed-values';
+import { type DraftForm, useDraftForm } from '../../forms/use-draft-form';
+import { goBack } from '../../navigation/navigate';
+import { usePorts } from '../../session/contexts';
+import { useProfile, useToday } from '../profile/use-profile';
+import { deleteTakings, saveTakings } from './commands';
+
+const TakingsForm = TakingsFields.extend({ gross: typedAmount(Price) });
+
+interface TakingsEditor {
+  form: DraftForm<z.input<typeof TakingsForm>, TakingsFields>;
+  /** Whether the driver charged VAT on the day that the form holds. */
+  hasVat: boolean;
+  submit: Action<TakingsFields>;
+  remove: Action<void>;
+}
+
+export function useTakingsForm(takings: OutsideTakings | null): TakingsEditor {
+  const { vatRegimes } = useProfile();
+  const today = useToday();
+  const { newId } = usePorts();
+  const [params] = useState(() => ({ id: takings?.id ?? newId() }));
+  const chargesVatOn = (day: string): boolean =>
+    vatRegimeOn(vatRegimes, CalendarDay.catch(today).parse(day)).vatRate > 0;
+
+  const schema = TakingsForm.refine(({ collectedOn }) => collectedOn <= today, {
+    path: ['collectedOn'],
+    error: 'La date ne peut pas dépasser aujourd’hui.',
+  });
+  const form = useDraftForm(`takings.${takings?.id ?? 'new'}`, schema, {
+    source: '',
+    collectedOn: today,
+    vatRate: vatRegimeOn(vatRegimes, today).vatRate,
+    method: 'transfer',
+    alreadyDeclared: false,
+    ...takings,
+    reference: takings?.reference ?? '',
+    gross: amountAsTyped(takings?.gross),
+  });
+
+  function onDone(): void {
+    form.draft.forget();
+    goBack();
+  }
+  return {
+    form,
+    hasVat: chargesVatOn(useWatch({ control: form.control, name: 'collectedOn' })),
+    submit: useSave(
+      (save, fields: TakingsFields) => {
+        const vatRate = chargesVatOn(fields.collectedOn) ? fields.vatRate : 0;
+        return save(saveTakings, { params, body: { ...fields, vatRate } });
+      },
+      { onDone },
+    ),
+    remove: useSave((save) => save(deleteTakings, { params }), { onDone }),
+  };
+}
