@@ -26,7 +26,7 @@ const ARCHIVE = [
   'payments',
 ];
 // The `dev` schema is where the stand-in store and platform keep what real ones would.
-const MACHINERY = /^dev\.|migrations$|_private_(tasks|known_crontabs)$/;
+const MACHINERY = /^dev\.|migrations$|^database_lives$|_private_(tasks|known_crontabs)$/;
 
 /** For a test that looks at the whole database. */
 async function aServerOfItsOwn() {
@@ -75,6 +75,7 @@ test('the full copy holds every record that a phone mirrors, every document and 
     'clients.csv',
     'courses.csv',
     'logo.png',
+    'devis/D-2027-0001.pdf',
     'journal-des-ventes.csv',
     'journal-des-encaissements.csv',
     ...['F-2027-0001', 'F-2027-0002', 'A-2027-0003'].flatMap((number) => [
@@ -135,7 +136,7 @@ test('every table with an owner, but the archive, is tied to the account that er
     where confrelid = 'drivers'::regclass and confdeltype = 'c'`);
 
   expect(rows.map((row) => row.table_name).sort()).toEqual(
-    [...ARCHIVE, 'document_duplicates'].sort(),
+    [...ARCHIVE, 'document_duplicates', 'lost_numbers'].sort(),
   );
 });
 
@@ -163,6 +164,8 @@ test('deletion ends every sign-in and every link, and can be repeated after a lo
     (await driver.must.getDocumentLinks({ params: { id: invoice.id } })).pdf,
     (await driver.must.createExport({ body: MARCH })).url,
     (await driver.must.createFullCopy()).url,
+    (await driver.must.createClientLink({ params: { id: invoice.id } })).url,
+    (await driver.must.openCalendarFeed()).url,
   ];
 
   await driver.must.deleteAccount();

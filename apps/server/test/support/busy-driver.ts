@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { aLogo } from './documents';
 import { A_HOTEL } from './examples';
+import { aFlatFare } from './flat-fares';
 import { twoPartners } from './partners';
+import { aQuoteFor } from './quotes';
 import { subscribe } from './subscribers';
 import { succeed } from './test-driver';
 
@@ -22,6 +24,12 @@ export async function aBusyDriver(server) {
   await must.issueCreditNote({
     body: { id: randomUUID(), invoiceId: invoice.id, gross: 5_50, reason: 'Retard' },
   });
+
+  await must.createMailing({ body: { id: randomUUID(), documentId: invoice.id } });
+  await must.createClientLink({ params: { id: invoice.id } });
+  await must.createFlatFare(aFlatFare({ clientId: hotel.id }));
+  await must.issueQuote(aQuoteFor(hotel));
+  await must.openCalendarFeed();
 
   const handedOver = await acceptedRide();
   await offerRide();

@@ -51,7 +51,7 @@ const orderColumns = (zone: TimeZone): Columns<NamedOrder> => ({
   Notes: (order) => order.notes,
 });
 
-async function* pagesOfKind<Item>(
+export async function* pagesOfKind<Item>(
   read: DriverRead,
   kind: RecordKind,
   feed: Pick<OwnedRecords<Item>, 'findAll'>,

@@ -11,12 +11,15 @@ import { currentLogo } from '../logo/current-logo';
 import { listPartnerships } from '../partners/find-partnerships';
 import { getPlatformAccess } from '../platform/connection';
 import { getEntitlement } from '../premium/get-entitlement';
+import { findQuoteSnapshot } from '../quotes/find-quote-snapshot';
+import { quoteRecords } from '../quotes/tables';
 import { getReferralStanding } from '../referrals/get-referral-standing';
-import { copiedRecords } from './copied-records';
+import { copiedRecords, pagesOfKind } from './copied-records';
 
 const NOTICE = `Copie de vos données ${APP_NAME}
 
 pdf, factur-x\u00a0: vos factures et vos avoirs, tels qu’ils ont été émis.
+devis\u00a0: vos devis.
 Fichiers .csv\u00a0: vos ventes, encaissements, clients et courses, pour un tableur.
 donnees\u00a0: le détail de tout ce que vous avez enregistré, au format JSON. Les montants y sont en centimes, les taux en centièmes de pour cent et les heures en temps universel.
 
@@ -34,6 +37,19 @@ async function accountFacts(read: DriverRead, context: Context): Promise<object>
   };
 }
 
+async function* quoteEntries(
+  read: DriverRead,
+  logo: Buffer | null,
+  { renderer }: Context,
+): AsyncGenerator<ZipEntry> {
+  for await (const page of pagesOfKind(read, 'quote', quoteRecords)) {
+    for (const { id, number } of page) {
+      const quote = await findQuoteSnapshot(read, id);
+      if (quote) yield { name: `devis/${number}.pdf`, input: await renderer.quote(quote, logo) };
+    }
+  }
+}
+
 export async function* fullCopy(
   read: DriverRead,
   feeds: Feeds,
@@ -48,6 +64,7 @@ export async function* fullCopy(
 
   const logo = await currentLogo(read);
   if (logo) yield { name: 'logo.png', input: logo };
+  yield* quoteEntries(read, logo, context);
 
   const books = await openBooks(read);
   yield salesJournal(books);
