@@ -6,6 +6,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { Loaded } from '../../ui/loaded';
 import { Screen } from '../../ui/screen';
 import { Dashboard } from '../dashboard/dashboard';
+import { FranchiseNotice } from '../declarations/franchise-notice';
 import { InboxNotice } from '../handovers/inbox-notice';
 import { NewOrderButton } from '../orders/new-order-button';
 import { VtcRegistrationNotice } from '../orders/vtc-registration-notice';
@@ -71,6 +72,7 @@ export function HomeScreen(): ReactNode {
     >
       <InboxNotice />
       <Loaded query={agenda}>{(loaded) => <Rides {...loaded} />}</Loaded>
+      <FranchiseNotice />
       <Dashboard />
     </Screen>
   );

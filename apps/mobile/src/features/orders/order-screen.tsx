@@ -10,6 +10,7 @@ import { Screen } from '../../ui/screen';
 import { Sign } from '../../ui/sign';
 import { HandoverNotice } from '../handovers/handover-notice';
 import { OrderInvoices } from '../invoices/order-invoices';
+import { PickupAlertPrompt } from '../pickup-alerts/pickup-alert-prompt';
 import { hasNextStep, NextStep } from './next-step';
 import { orderBadge } from './order-badge';
 import { OrderFacts } from './order-facts';
@@ -44,6 +45,7 @@ export function OrderScreen({ orderId }: { orderId: string }): ReactNode {
             <RideTiles ride={ride} />
           </Sign>
           <HandoverNotice order={ride.order} />
+          <PickupAlertPrompt order={ride.order} />
           {hasPrice(ride.order) && <OrderPrice order={ride.order} />}
           <OrderInvoices order={ride.order} />
           <PassengerMenu ride={ride} />
