@@ -40,6 +40,21 @@ export async function liveSixMonths(call: CallAt, now: Instant): Promise<void> {
     (client): Account => ({ ...client, id: randomUUID(), unbilled: [], unpaid: [] }),
   );
 
+  async function open({
+    id: clientId,
+    record,
+    paysAfterDays,
+    routes: usual,
+  }: Account): Promise<void> {
+    await call(at(firstDay, 0), routes.createClient, { body: { id: clientId, ...record } });
+    for (const [pickup, dropoff, , euros] of paysAfterDays ? usual : []) {
+      const places = { pickup, dropoff, pickupCoordinates: null, dropoffCoordinates: null };
+      await call(at(firstDay, 0), routes.createFlatFare, {
+        body: { id: randomUUID(), clientId, ...places, fare: euros * 100, priceBasis: 'gross' },
+      });
+    }
+  }
+
   async function book(account: Account, bookedAt: Instant, scheduledAt: Instant): Promise<Id> {
     const [pickup, dropoff, kilometres, euros] = dice.pick(account.routes);
     const body = {
@@ -93,8 +108,7 @@ export async function liveSixMonths(call: CallAt, now: Instant): Promise<void> {
   }
 
   await call(at(firstDay, 0), routes.saveProfile, { body: DEMO_PROFILE });
-  for (const { id, record } of accounts)
-    await call(at(firstDay, 0), routes.createClient, { body: { id, ...record } });
+  for (const account of accounts) await open(account);
 
   for (let day = firstDay; day < today; day = shiftDay(day, { days: 1 })) {
     for (const hour of [6.5, 10.25, 14, 18.75]) if (dice.chance(0.5)) await drive(day, hour);

@@ -6,17 +6,13 @@ import { ChoiceField } from '../../forms/choice-field';
 import { TextField } from '../../forms/text-field';
 import { typedAmount } from '../../forms/typed-values';
 import { Inline, Stack } from '../../ui/layout';
+import { PRICE_BASES } from '../orders/price-unit';
 
 export const FareForm = z.object({
   priceBasis: PriceBasis,
   perKmRate: typedAmount(PriceOrZero),
   minFare: typedAmount(PriceOrZero),
 });
-
-const PRICE_BASES = [
-  { value: 'net', label: 'HT' },
-  { value: 'gross', label: 'TTC' },
-];
 
 /** The fields of a `FareForm`. Without VAT, HT and TTC are the same and are not asked. */
 export function FareFields({ chargesVat }: { chargesVat: boolean }): ReactNode {

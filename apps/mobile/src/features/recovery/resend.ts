@@ -62,6 +62,10 @@ const RESENDERS: { [Kind in RecordKind]?: Resender<Kind> } = {
     );
     return [...createOrChange(routes.createOrder, routes.changeOrder, fields, theirs), ...steps];
   },
+  flatFare: (mine, theirs) =>
+    createOrChange(routes.createFlatFare, routes.changeFlatFare, mine, theirs),
+  taxSettings: ({ id, ...body }) => [write(routes.changeTaxSettings, { params: { id }, body })],
+  outsideTakings: ({ id, ...body }) => [write(routes.saveOutsideTakings, { params: { id }, body })],
 };
 
 const KINDS = Object.keys(RESENDERS);
