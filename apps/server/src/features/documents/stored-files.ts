@@ -51,7 +51,7 @@ export async function findDocument(
   return (await findDocuments(context, ownerId, [id]))[0];
 }
 
-function hashesOf({ pdf, xml }: FacturXFiles): Hashes {
+export function hashesOf({ pdf, xml }: FacturXFiles): Hashes {
   const sha256 = (file: Buffer): string => createHash('sha256').update(file).digest('hex');
   return { pdfHash: sha256(pdf), xmlHash: sha256(xml) };
 }

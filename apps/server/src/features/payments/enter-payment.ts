@@ -23,7 +23,7 @@ interface Share {
   amount: Cents;
 }
 
-function allocationOf({ invoice, amount }: Share): Allocation {
+export function allocationOf({ invoice, amount }: Share): Allocation {
   return {
     invoiceId: invoice.id,
     invoiceNumber: invoice.number,
