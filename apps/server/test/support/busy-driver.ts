@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { saveTakings } from './declarations';
 import { aLogo } from './documents';
 import { A_HOTEL } from './examples';
 import { aFlatFare } from './flat-fares';
@@ -14,6 +15,8 @@ export async function aBusyDriver(server) {
 
   await must.saveLogo({ body: await aLogo().png().toBuffer() });
   await must.connectPlatform({ body: { vatReturns: 'quarterly' } });
+  await must.changeTaxSettings({ params: { id: driver.id }, body: { declaresBy: 'quarter' } });
+  await saveTakings(driver);
   const subscription = await subscribe(server, driver);
   await partner.must.enterReferralCode({ body: await must.getReferralCode() });
 
