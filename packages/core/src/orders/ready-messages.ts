@@ -1,5 +1,5 @@
-import { type CalendarDay, yearOf } from '../calendar/calendar-day';
-import { formatDay } from '../calendar/format-dates';
+import type { CalendarDay } from '../calendar/calendar-day';
+import { formatDay, formatEnglishDay } from '../calendar/format-dates';
 import { wallTimeAt } from '../calendar/time-zone';
 import type { Language } from '../clients/client';
 import type { Profile } from '../profile/profile';
@@ -15,14 +15,6 @@ interface Ride {
 
 type Wording = Record<ReadyMessageKind, (ride: Ride) => string> & { vehicle: string };
 
-// Spelled out, since 03/04 is March to an American and April to a Briton.
-const ENGLISH_MONTHS =
-  'January February March April May June July August September October November December'.split(
-    ' ',
-  );
-const englishDay = (day: CalendarDay): string =>
-  `${Number(day.slice(8))} ${ENGLISH_MONTHS[Number(day.slice(5, 7)) - 1]} ${yearOf(day)}`;
-
 const WORDING: Record<Language, Wording> = {
   fr: {
     confirmed: ({ day, time, pickup }) =>
@@ -34,7 +26,7 @@ const WORDING: Record<Language, Wording> = {
   },
   en: {
     confirmed: ({ day, time, pickup }) =>
-      `Hello, your ride on ${englishDay(day)} at ${time} is confirmed.\nPickup: ${pickup}`,
+      `Hello, your ride on ${formatEnglishDay(day)} at ${time} is confirmed.\nPickup: ${pickup}`,
     onMyWay: ({ time, pickup }) =>
       `Hello, I am on my way for your ${time} pickup.\nPickup: ${pickup}`,
     arrived: ({ pickup }) => `Hello, I have arrived and am waiting for you.\nPlace: ${pickup}`,
