@@ -2,9 +2,9 @@ import { cp, rm } from 'node:fs/promises';
 import { build } from 'esbuild';
 import manifest from './package.json';
 
-const output = 'dist';
+const output = process.argv[2] ?? 'dist';
 
-await rm(output, { recursive: true, force: true });
+await rm(`${output}/migrations`, { recursive: true, force: true });
 await build({
   entryPoints: { main: 'src/main.ts', 'render-worker': 'src/adapters/renderer/render-worker.ts' },
   outdir: output,

@@ -33,7 +33,11 @@ const command =
   COMMANDS[process.argv[2] ?? 'all'] ?? stop([`Commands: ${Object.keys(COMMANDS).join(', ')}`]);
 const settings = readSettings(process.env).match((valid) => valid, stop);
 const { server: variables } = settings;
-const log = createLog(variables.LOG_LEVEL);
+// The audit keeps standard output for its report.
+const log = createLog(
+  variables.LOG_LEVEL,
+  command === COMMANDS.audit ? process.stderr : process.stdout,
+);
 
 // The build lays the migrations and the rendering thread's code beside this file.
 await migrate(variables.DATABASE_URL, fileURLToPath(new URL('migrations', import.meta.url)));

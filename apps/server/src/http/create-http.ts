@@ -53,6 +53,10 @@ export function createHttp(log: FastifyBaseLogger, trustedProxies: string[] = []
       'request',
     );
   });
+  // A connection that was busy when shutdown began would be kept alive, and the process with it.
+  http.addHook('onResponse', async () => {
+    if (!http.server.listening) http.server.closeIdleConnections();
+  });
   http.setErrorHandler<FastifyError>((fault, request, reply) =>
     sendProblem(reply, refusalFor(fault, request)),
   );

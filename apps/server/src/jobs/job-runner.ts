@@ -1,18 +1,9 @@
-import { EventEmitter } from 'node:events';
-import { noop } from 'es-toolkit';
-import {
-  Logger,
-  parseCronItems,
-  type Runner,
-  type RunnerOptions,
-  run,
-  runOnce,
-  type Task,
-  type WorkerEvents,
-} from 'graphile-worker';
+import { Logger, parseCronItems, type RunnerOptions, runOnce, type Task } from 'graphile-worker';
 import type { Context } from '../context';
 import { rootFault } from '../database/database-faults';
+import { reclaimAbandonedJobs } from './abandoned-jobs';
 import type { Job, Sweep } from './job';
+import { keepRunning } from './keep-running';
 
 const SCHEDULES: Record<Sweep['every'], string> = { minute: '* * * * *', hour: '1 * * * *' };
 const CONCURRENT_JOBS = 8;
@@ -25,28 +16,6 @@ export interface JobRunner {
   runSweeps(): Promise<void>;
   /** Unless the runner is started, runs the jobs that are ready until there is none. */
   runQueued(): Promise<void>;
-}
-
-/**
- * Left alone, the queue waits four hours before it frees the jobs of a process that was killed.
- * Each runner names its listening connection after itself, so the dead are those with none.
- */
-const reclaimAbandonedJobs: Sweep = {
-  name: 'reclaim-abandoned-jobs',
-  every: 'minute',
-  async run({ db }) {
-    await db.execute(`select graphile_worker.force_unlock_workers(array(
-      select distinct locked_by from graphile_worker.jobs
-      where locked_by is not null and not exists (select from pg_stat_activity where application_name = locked_by)))`);
-  },
-};
-
-function namingItsConnection(): WorkerEvents {
-  const events: WorkerEvents = new EventEmitter();
-  return events.on('pool:listen:success', ({ workerPool, client }) => {
-    // A connection that fails here is opened again, and comes back this way.
-    client.query(`select set_config('application_name', $1, false)`, [workerPool.id]).catch(noop);
-  });
 }
 
 export function createJobRunner(context: Context, jobs: Job[], featureSweeps: Sweep[]): JobRunner {
@@ -73,16 +42,20 @@ export function createJobRunner(context: Context, jobs: Job[], featureSweeps: Sw
       if (level === 'error') context.log.error(message);
     }),
   };
-  let runner: Runner | undefined;
+  const stopping = new AbortController();
+  let running: Promise<void> | undefined;
 
   return {
     async start() {
-      runner = await run({ ...options, events: namingItsConnection() });
+      running = keepRunning(options, stopping.signal, context.log);
     },
-    stop: async () => runner?.stop(),
+    async stop() {
+      stopping.abort();
+      await running;
+    },
     async runSweeps() {
       for (const sweep of sweeps) await sweep.run(context);
     },
-    runQueued: async () => (runner ? undefined : runOnce(options)),
+    runQueued: async () => (running ? undefined : runOnce(options)),
   };
 }

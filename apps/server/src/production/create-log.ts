@@ -1,4 +1,4 @@
-import { type Logger, pino } from 'pino';
+import { type DestinationStream, type Logger, pino } from 'pino';
 import { rootFault } from '../database/database-faults';
 
 /** Of an error it keeps these fields alone: a database error's others quote the row at fault. */
@@ -7,10 +7,13 @@ function describeFault(fault: unknown): object {
   return { name, code, message, stack };
 }
 
-export function createLog(level: string): Logger {
-  return pino({
-    level,
-    timestamp: pino.stdTimeFunctions.isoTime,
-    serializers: { err: describeFault },
-  });
+export function createLog(level: string, destination: DestinationStream): Logger {
+  return pino(
+    {
+      level,
+      timestamp: pino.stdTimeFunctions.isoTime,
+      serializers: { err: describeFault },
+    },
+    destination,
+  );
 }

@@ -17,13 +17,16 @@ export async function serve(
 
   closeWithGrace({ delay: DRAIN_MS, logger: log }, async ({ err }) => {
     if (err) log.error({ err }, 'uncaught error');
+    log.info('stopping');
     await Promise.all([metrics.close(), server.close()]);
     log.info('stopped');
   });
 
-  if (METRICS_PORT !== undefined) await metrics.listen({ host: METRICS_HOST, port: METRICS_PORT });
+  const urls: { api?: string; metrics?: string } = {};
+  if (METRICS_PORT !== undefined)
+    urls.metrics = await metrics.listen({ host: METRICS_HOST, port: METRICS_PORT });
   if (roles.includes('jobs')) await server.jobs.start();
-  if (roles.includes('api')) await server.http.listen({ host: HOST, port: PORT });
+  if (roles.includes('api')) urls.api = await server.http.listen({ host: HOST, port: PORT });
   const servicesOff = Object.entries(settings).flatMap(([service, its]) => (its ? [] : service));
-  log.info({ roles, servicesOff }, 'started');
+  log.info({ roles, urls, servicesOff }, 'started');
 }

@@ -17,6 +17,8 @@ interface Finding {
 interface AuditReport {
   drivers: number;
   documents: number;
+  /** Issued, with their files still waiting for a job. On a live server that is no fault. */
+  pending: number;
   repaired: Finding[];
   faults: Finding[];
 }
@@ -45,10 +47,12 @@ async function auditDriver(
     .select({ ownerId, id, number, pdfHash, xmlHash })
     .from(documents)
     .where(eq(ownerId, driverId));
-  for (const document of archived) {
-    report.documents += 1;
+  const stored = archived.filter((document) => document.pdfHash);
+  report.documents += archived.length;
+  report.pending += archived.length - stored.length;
+  for (const document of stored) {
     if (await readIntactFiles(context, document)) continue;
-    const what = `files of ${document.number}: ${document.pdfHash ? 'lost or altered' : 'not stored yet'}`;
+    const what = `files of ${document.number}: lost or altered`;
     if (repair) await storeDocumentFiles.run(context, document);
     report[repair ? 'repaired' : 'faults'].push({ driverId, what });
   }
@@ -61,7 +65,13 @@ export async function audit(context: Context, options: AuditOptions): Promise<Au
     .select({ id: ledgers.ownerId })
     .from(ledgers)
     .union(db.select({ id: documents.ownerId }).from(documents));
-  const report: AuditReport = { drivers: owners.length, documents: 0, repaired: [], faults: [] };
+  const report: AuditReport = {
+    drivers: owners.length,
+    documents: 0,
+    pending: 0,
+    repaired: [],
+    faults: [],
+  };
   for (const { id } of owners) await auditDriver(context, id, options, report);
   return report;
 }

@@ -13,14 +13,17 @@ interface Run {
 
 /** The gaps in a driver's series, bar the numbers that they declared lost after a restore. */
 export async function missingNumbers(read: DriverRead): Promise<string[]> {
-  const issued = await Promise.all(
-    [invoices, creditNotes].map((table) =>
+  // One statement, so that a document issued meanwhile cannot look like a gap.
+  const issued = await read.db
+    .select({ year: invoices.year, first: invoices.sequence, last: invoices.sequence })
+    .from(invoices)
+    .where(owned(read, invoices))
+    .unionAll(
       read.db
-        .select({ year: table.year, first: table.sequence, last: table.sequence })
-        .from(table)
-        .where(owned(read, table)),
-    ),
-  );
+        .select({ year: creditNotes.year, first: creditNotes.sequence, last: creditNotes.sequence })
+        .from(creditNotes)
+        .where(owned(read, creditNotes)),
+    );
   const lost = await read.db.select().from(lostNumbers).where(owned(read, lostNumbers));
   const runs = sortBy<Run>([...issued.flat(), ...lost], ['year', 'first']);
 
