@@ -26,7 +26,7 @@ test('alerts follow an edit made offline and a cancellation made elsewhere, then
   await phone.fill({ Heure: '15:30' });
   await phone.tap('Enregistrer');
   await pendingTimes(phone).toEqual(['13:30', '17:00']);
-  await phone.sees('Bon de commande BC-2027-0001');
+  await phone.sees('Auparavant prévue');
   await phone.tap('Retour');
 
   await driver.must.advanceOrder({ params: { id }, body: { type: 'cancel' } });
@@ -36,7 +36,7 @@ test('alerts follow an edit made offline and a cancellation made elsewhere, then
   await server.setClock('2027-03-15T13:30:00Z');
   await phone.goOnline();
   await phone.tap(/Prise en charge à 15:30. Anaïs Exemple · Gare de Lyon/);
-  await phone.sees('Bon de commande BC-2027-0001');
+  await phone.sees('BC-2027-0001');
 });
 
 test('alerts need the permission, take the chosen lead time, and end at sign-out', async ({

@@ -43,7 +43,7 @@ export function OpenFeed({ url }: { url: string }): ReactNode {
         <Row icon={Share} title="Copier ou envoyer le lien" onPress={() => shareText(url)} />
       </Rows>
       <Notice>
-        Un agenda peut mettre une journée à se mettre à jour. Pour les courses du jour, fiez-vous à
+        Un agenda peut avoir une journée de retard. Pour les courses du jour, fiez-vous à
         l’application et à ses rappels.
       </Notice>
       <ProblemNotice problem={revoke.problem} />
