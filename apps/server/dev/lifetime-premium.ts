@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { drivers } from '../src/database/tables';
 import type { Server } from '../src/server';
 
-export const LIFETIME_PREMIUM = { premiumUntil: instant('2999-01-01') };
+export const LIFETIME_PREMIUM = { premiumUntil: instant('2799-01-01') };
 
 /** For a driver who must stay Premium however far the clock is moved. */
 export function mountLifetimePremiumControl({ http, context }: Server): void {

@@ -6,6 +6,7 @@ import { Download, requestSchemaOf, Upload } from '@vtc/core/contract/route';
 import type { Id } from '@vtc/core/identifiers/id';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { err } from 'neverthrow';
+import { configure } from 'safe-stable-stringify';
 import type { Context } from '../context';
 import { rootFault } from '../database/database-faults';
 import type { Idempotency } from '../database/idempotency';
@@ -18,11 +19,14 @@ import { sendProblem } from './send-problem';
 const sha256 = (content: string | Buffer): string =>
   createHash('sha256').update(content).digest('base64url');
 
+/** A field that no schema reads may be nested deeply enough to overflow the stack. */
+const shallowJson = configure({ maximumDepth: 20 });
+
 function idempotencyOf({ headers, method, url, body }: FastifyRequest): Idempotency | undefined {
   const key = headers['idempotency-key'];
   if (!key) return undefined;
   const content = Buffer.isBuffer(body) ? sha256(body) : body;
-  return { key: sha256(String(key)), fingerprint: sha256(JSON.stringify([method, url, content])) };
+  return { key: sha256(String(key)), fingerprint: sha256(shallowJson([method, url, content])) };
 }
 
 /** Says which driver is calling, if any, provided that they may and are within their limits. */
