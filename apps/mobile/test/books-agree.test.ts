@@ -1,18 +1,14 @@
 import { dayAt } from '@vtc/core/calendar/time-zone';
 import { readXml } from '@vtc/server/test/stand-ins/platform/flow-rules';
 import { centsIn, csvRows, exportOf, fecRows } from '@vtc/server/test/support/archives';
-import { aBillingDriver } from '@vtc/server/test/support/billing';
-import { A_HOTEL, A_MONDAY_MORNING } from '@vtc/server/test/support/examples';
 import { quickRenderer } from '@vtc/server/test/support/quick-renderer';
-import { aHistory, liveThrough } from '@vtc/server/test/support/random-history';
 import { testServer } from '@vtc/server/test/support/test-server';
 import { groupBy, mapValues, pickBy, sumBy } from 'es-toolkit';
-import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { readDashboard } from '../src/features/dashboard/read-dashboard';
 import { readPeriod } from '../src/features/exports/read-period';
 import { readClientBalance } from '../src/features/invoices/read-client-balance';
-import { testPhone } from './support/test-phone';
+import { afterAnyHistory } from './support/after-any-history';
 
 const server = await testServer({ ports: { renderer: quickRenderer } });
 
@@ -101,28 +97,12 @@ test('dashboard, client balances, CSV, FEC and XML agree to the cent, and each e
   timeout: 120_000,
 }, async () => {
   const kindsMet = new Set();
-  await fc.assert(
-    fc.asyncProperty(
-      aHistory,
-      fc.constantFrom(10_00, 10_00, 10_00, 0),
-      async (history, vatRate) => {
-        await server.setClock(A_MONDAY_MORNING);
-        const driver = await aBillingDriver(server, { profile: { vatRate } });
-        const clients = [await driver.addClient(A_HOTEL), await driver.addClient()];
-        await driver.invoiceRide({ clientId: clients[0].id });
-        await liveThrough(history, { server, driver, clients });
-
-        const books = await exportedBooks(driver);
-        expectFilesToAgree(books);
-        const phone = await testPhone(server, driver);
-        await phone.sync();
-        await expectPhoneToAgree(phone.device.db, clients, books);
-        phone.close();
-        for (const row of [...books.sales, ...books.payments]) kindsMet.add(row.Type);
-      },
-    ),
-    { numRuns: 8, endOnFailure: true },
-  );
+  await afterAnyHistory(server, async ({ driver, clients, db }) => {
+    const books = await exportedBooks(driver);
+    expectFilesToAgree(books);
+    await expectPhoneToAgree(db, clients, books);
+    for (const row of [...books.sales, ...books.payments]) kindsMet.add(row.Type);
+  });
   expect(kindsMet).toEqual(
     new Set(['Facture', 'Facture d’acompte', 'Avoir', 'Paiement', 'Remboursement', 'Annulation']),
   );

@@ -2,18 +2,14 @@ import { periodOf } from '@vtc/core/calendar/calendar-day';
 import { dayAt } from '@vtc/core/calendar/time-zone';
 import { periodFigures } from '@vtc/core/declarations/period-figures';
 import { centsIn, csvRows } from '@vtc/server/test/support/archives';
-import { aBillingDriver } from '@vtc/server/test/support/billing';
-import { saveTakings, yearlyBook } from '@vtc/server/test/support/declarations';
-import { A_HOTEL, A_MONDAY_MORNING } from '@vtc/server/test/support/examples';
+import { yearlyBook } from '@vtc/server/test/support/declarations';
 import { quickRenderer } from '@vtc/server/test/support/quick-renderer';
-import { aHistory, liveThrough } from '@vtc/server/test/support/random-history';
 import { testServer } from '@vtc/server/test/support/test-server';
 import { sumBy } from 'es-toolkit';
-import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { readDashboard } from '../src/features/dashboard/read-dashboard';
 import { readRevenue } from '../src/features/declarations/read-revenue';
-import { testPhone } from './support/test-phone';
+import { afterAnyHistory } from './support/after-any-history';
 
 const server = await testServer({ ports: { renderer: quickRenderer } });
 
@@ -54,27 +50,10 @@ test('the receipts book, the URSSAF and VAT figures and the dashboard agree to t
   timeout: 120_000,
 }, async () => {
   const naturesMet = new Set();
-  await fc.assert(
-    fc.asyncProperty(
-      aHistory,
-      fc.constantFrom(10_00, 10_00, 10_00, 0),
-      async (history, vatRate) => {
-        await server.setClock(A_MONDAY_MORNING);
-        const driver = await aBillingDriver(server, { profile: { vatRate } });
-        const clients = [await driver.addClient(A_HOTEL), await driver.addClient()];
-        await driver.invoiceRide({ clientId: clients[0].id });
-        await saveTakings(driver, { vatRate, gross: 1_234_57 });
-        await liveThrough(history, { server, driver, clients });
-
-        const book = csvRows(await yearlyBook(driver, 'receiptsCsv'));
-        const phone = await testPhone(server, driver);
-        await phone.sync();
-        await expectMonthsToAgree(driver, phone.device.db, book);
-        phone.close();
-        for (const row of book) naturesMet.add(row.Nature);
-      },
-    ),
-    { numRuns: 8, endOnFailure: true },
-  );
+  await afterAnyHistory(server, async ({ driver, db }) => {
+    const book = csvRows(await yearlyBook(driver, 'receiptsCsv'));
+    await expectMonthsToAgree(driver, db, book);
+    for (const row of book) naturesMet.add(row.Nature);
+  });
   expect(naturesMet).toEqual(new Set(['Transport de personnes', 'Remboursement', 'Annulation']));
 });

@@ -1,14 +1,14 @@
 import { accountRoutes, FULL_COPY_FILE_NAME } from '@vtc/core/contract/features/account';
 import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
+import { useSharedDownload } from '../../data/use-shared-download';
 import { Button } from '../../ui/button';
 import { Stack } from '../../ui/layout';
 import { ProblemNotice } from '../../ui/notice';
 import { ProgressBar } from '../../ui/progress-bar';
-import { useSharedZip } from '../exports/use-shared-zip';
 
 export function FullCopyButton({ variant }: { variant: 'primary' | 'secondary' }): ReactNode {
-  const copy = useSharedZip({
+  const copy = useSharedDownload({
     nameOf: () => FULL_COPY_FILE_NAME,
     linkTo: (_, session) => session.call(accountRoutes.createFullCopy, {}),
   });

@@ -7,6 +7,7 @@ import {
 } from '@vtc/core/declarations/yearly-book';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactNode, useState } from 'react';
+import { useSharedDownload } from '../../data/use-shared-download';
 import { Button } from '../../ui/button';
 import { ConnectionRequired } from '../../ui/connection-required';
 import { ProblemNotice } from '../../ui/notice';
@@ -14,11 +15,10 @@ import { PeriodStepper } from '../../ui/period-stepper';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
-import { useSharedZip } from '../exports/use-shared-zip';
 import { useToday } from '../profile/use-profile';
 
 function ShareButton({ label, ...book }: YearlyBook & { label: string }): ReactNode {
-  const share = useSharedZip<YearlyBook>({
+  const share = useSharedDownload<YearlyBook>({
     nameOf: yearlyBookFileName,
     mimeType: YEARLY_BOOK_FILES[book.kind].mimeType,
     linkTo: (body, session) => session.call(routes.linkToYearlyBook, { body }),

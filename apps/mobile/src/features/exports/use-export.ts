@@ -6,10 +6,10 @@ import { useState } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 import { useNote } from '../../data/use-note';
+import { type SharedDownload, useSharedDownload } from '../../data/use-shared-download';
 import { useCheckedForm } from '../../forms/use-draft-form';
 import { navigate } from '../../navigation/navigate';
 import { useToday } from '../profile/use-profile';
-import { type SharedZip, useSharedZip } from './use-shared-zip';
 
 const PAYWALL_REASON = 'L’export comptable fait partie de Premium.';
 
@@ -17,7 +17,7 @@ export interface Export {
   form: UseFormReturn<z.input<typeof ExportRequest>, unknown, ExportRequest>;
   period: DayRange;
   setPeriod(period: DayRange): void;
-  zip: SharedZip;
+  zip: SharedDownload;
 }
 
 /** Opens on last month, with the options of the last export. */
@@ -31,7 +31,7 @@ export function useExport(): Export {
   });
   const [from, to] = useWatch({ control: form.control, name: ['from', 'to'] });
 
-  const zip = useSharedZip<ExportRequest>({
+  const zip = useSharedDownload<ExportRequest>({
     nameOf: exportFileName,
     linkTo: (body, session) => session.call(exportRoutes.createExport, { body }),
     onProblem: ({ code }) =>

@@ -1,11 +1,11 @@
 import type { Problem } from '@vtc/core/contract/problems';
 import type { Result } from 'neverthrow';
 import { useState } from 'react';
-import { type Action, type ActionOptions, useAction } from '../../data/use-action';
-import { useSharing } from '../../data/use-sharing';
-import type { RemoteFile } from '../../ports/sharing';
-import { useWorkspace } from '../../session/contexts';
-import type { Session } from '../../session/session';
+import type { RemoteFile } from '../ports/sharing';
+import { useWorkspace } from '../session/contexts';
+import type { Session } from '../session/session';
+import { type Action, type ActionOptions, useAction } from './use-action';
+import { useSharing } from './use-sharing';
 
 // The size is an estimate, so the bar stops short of its end.
 const MOST_PERCENT = 95;
@@ -15,24 +15,24 @@ interface Link {
   estimatedBytes?: number;
 }
 
-interface Zip<Input> extends ActionOptions<void, Input> {
+interface Download<Input> extends ActionOptions<void, Input> {
   /** A ZIP by default. */
   mimeType?: RemoteFile['mimeType'];
   nameOf(input: Input): string;
   linkTo(input: Input, session: Session): Promise<Result<Link, Problem>>;
 }
 
-export interface SharedZip<Input = void> extends Action<Input> {
+export interface SharedDownload<Input = void> extends Action<Input> {
   percent: number;
 }
 
 /** Sends what is still on the phone, downloads a file and opens the share sheet on it. */
-export function useSharedZip<Input = void>({
+export function useSharedDownload<Input = void>({
   mimeType = 'application/zip',
   nameOf,
   linkTo,
   ...options
-}: Zip<Input>): SharedZip<Input> {
+}: Download<Input>): SharedDownload<Input> {
   const { session, device } = useWorkspace();
   const { shareFile } = useSharing();
   const [percent, setPercent] = useState(0);
