@@ -19,12 +19,12 @@ function lastSending(mailings: Mailing[], purpose: MailingPurpose, zone: TimeZon
   const last = mailings.find((mailing) => mailing.purpose === purpose && isSentOrQueued(mailing));
   if (!last) return null;
   if (last.status === 'queued') return 'E-mail en cours d’envoi';
-  return `E-mail envoyé ${formatInstant(last.statusAt, zone)}`;
+  return `Envoyé ${formatInstant(last.statusAt, zone)}`;
 }
 
 function ReminderRow({ invoice, last }: { invoice: Invoice; last: string | null }): ReactNode {
   const nextDay = useNextReminderDay(invoice);
-  const next = nextDay && `Relance automatique ${formatShortDay(nextDay)}`;
+  const next = nextDay && `Automatique\u00a0: ${formatShortDay(nextDay)}`;
   return (
     <Row
       icon={BellRing}
@@ -46,7 +46,7 @@ function FailureNotice({ documentId, purpose, recipient, status }: Mailing): Rea
       tone="danger"
       action={{
         label: isRefused ? 'Corriger l’adresse' : 'Renvoyer',
-        onPress: () => navigate('Sending', { documentId, purpose }),
+        onPress: () => navigate('Sending', { documentId, purpose, correctsAddress: isRefused }),
       }}
     >
       {`L’e-mail n’est pas parti\u00a0: ${cause}.`}

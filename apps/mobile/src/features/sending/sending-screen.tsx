@@ -1,6 +1,5 @@
 import type { Id } from '@vtc/core/identifiers/id';
 import { documentMessage, isUnpaid, reminderMessage } from '@vtc/core/sending/client-message';
-import type { MailingPurpose } from '@vtc/core/sending/mailing';
 import type { ReactNode } from 'react';
 import { useLocalQuery } from '../../data/use-local-query';
 import { CheckField } from '../../forms/choice-field';
@@ -15,16 +14,17 @@ import { useProfile } from '../profile/use-profile';
 import { LinkSection } from './link-section';
 import { MailingRow } from './mailing-row';
 import { type Addressed, findAddressed } from './queries';
-import { useMailingForm } from './use-mailing-form';
+import { type MailingIntent, useMailingForm } from './use-mailing-form';
 import { useMailings } from './use-mailings';
 
 const TITLES = { document: 'Envoyer au client', reminder: 'Relancer le client' };
 
-function Sending({ purpose, ...addressed }: Addressed & { purpose: MailingPurpose }): ReactNode {
+function Sending({ intent, ...addressed }: Addressed & { intent: MailingIntent }): ReactNode {
+  const { purpose } = intent;
   const { document, client } = addressed;
   const profile = useProfile();
   const mailings = useMailings(document.id);
-  const { form, send, isNewAddress } = useMailingForm(addressed, purpose);
+  const { form, send, isNewAddress } = useMailingForm(addressed, intent);
 
   function textWith(link?: string): string {
     const letterhead = { profile, language: client.language, link };
@@ -78,15 +78,12 @@ function Sending({ purpose, ...addressed }: Addressed & { purpose: MailingPurpos
 
 export function SendingScreen({
   documentId,
-  purpose,
-}: {
-  documentId: Id;
-  purpose: MailingPurpose;
-}): ReactNode {
+  ...intent
+}: MailingIntent & { documentId: Id }): ReactNode {
   const query = useLocalQuery(['addressed', documentId], (db) => findAddressed(db, documentId));
   return (
-    <Loaded query={query} screenTitle={TITLES[purpose]}>
-      {(addressed) => <Sending {...addressed} purpose={purpose} />}
+    <Loaded query={query} screenTitle={TITLES[intent.purpose]}>
+      {(addressed) => <Sending {...addressed} intent={intent} />}
     </Loaded>
   );
 }

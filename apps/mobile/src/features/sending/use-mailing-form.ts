@@ -12,6 +12,12 @@ import type { Addressed } from './queries';
 const MailingForm = z.object({ recipient: Email, keepsRecipient: z.boolean() });
 type MailingForm = z.infer<typeof MailingForm>;
 
+export interface MailingIntent {
+  purpose: MailingPurpose;
+  /** After a refusal, the new address replaces the client’s unless the driver says otherwise. */
+  correctsAddress?: boolean;
+}
+
 interface MailingEditor {
   form: DraftForm<z.input<typeof MailingForm>, MailingForm>;
   send: ServerAction<MailingForm>;
@@ -20,12 +26,12 @@ interface MailingEditor {
 
 export function useMailingForm(
   { document, client }: Addressed,
-  purpose: MailingPurpose,
+  { purpose, correctsAddress = false }: MailingIntent,
 ): MailingEditor {
   const known = billingEmailOf(client) ?? '';
   const form = useDraftForm(`mailing.${document.id}`, MailingForm, {
     recipient: known,
-    keepsRecipient: !known,
+    keepsRecipient: correctsAddress || !known,
   });
   const send = useServerAction(
     routes.createMailing,
