@@ -8,6 +8,7 @@ import { createHttp } from './http/create-http';
 import { mountHandler } from './http/mount-handler';
 import { openApiDocument } from './http/openapi';
 import { createJobRunner, type JobRunner } from './jobs/job-runner';
+import { createWorkSharing } from './jobs/shared-work';
 import type { RateLimits } from './security/rate-limits';
 import { createSigner, type SigningKeys } from './security/signer';
 
@@ -40,6 +41,7 @@ export function createServer(ports: Ports, options: ServerOptions): Server {
     log,
     rateLimits,
     signer: createSigner(options.signingKeys, ports.clock),
+    shareWork: createWorkSharing(),
     publicUrlOf: (path) => (options.publicUrl ?? http.listeningOrigin) + path,
   };
 

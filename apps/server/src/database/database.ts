@@ -5,7 +5,7 @@ import type { Logger } from 'pino';
 import { asQueryFault } from './database-faults';
 
 /** Runs queries, on the pool or inside one transaction. */
-export type Db = NodePgDatabase;
+export type Db = NodePgDatabase & { $client: Pick<pg.ClientBase, 'query'> };
 
 export interface DatabaseOptions {
   url: string;
@@ -21,7 +21,9 @@ export interface Database {
   ): Promise<Result<Value, Refused>>;
 }
 
-const connect = (client: pg.Pool | pg.PoolClient): Db => drizzle({ client, casing: 'snake_case' });
+export const CASING = { casing: 'snake_case' } as const;
+
+const connect = (client: pg.Pool | pg.PoolClient): Db => drizzle({ client, ...CASING });
 
 export function openDatabase({ url, poolSize }: DatabaseOptions, log: Logger): Database {
   const pool = new pg.Pool({

@@ -5,6 +5,7 @@ import type { Id } from '@vtc/core/identifiers/id';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Db } from './database';
+import { placeholder, prepared } from './prepared';
 import { type Driver, drivers } from './tables';
 
 /** One driver's view of the database at one moment. */
@@ -24,9 +25,16 @@ export function scopeOf(db: Db, driver: Driver, now: Instant): DriverRead {
   return { db, driver, now, today: dayAt(now, driver.timeZone) };
 }
 
+const driverById = prepared((db) =>
+  db
+    .select()
+    .from(drivers)
+    .where(eq(drivers.id, placeholder('id'))),
+);
+
 /** Undefined once the account has been deleted. */
 export async function readAs({ db, clock }: Context, id: Id): Promise<DriverRead | undefined> {
-  const [driver] = await db.select().from(drivers).where(eq(drivers.id, id));
+  const [driver] = await driverById(db).execute({ id });
   return driver && scopeOf(db, driver, clock.now());
 }
 

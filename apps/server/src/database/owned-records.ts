@@ -1,10 +1,11 @@
 import type { Id } from '@vtc/core/identifiers/id';
-import { and, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { pick } from 'es-toolkit';
 import invariant from 'tiny-invariant';
 import type { z } from 'zod';
 import type { DriverRead, DriverWrite } from './driver-scope';
+import { preparedByIds, preparedInsert } from './prepared';
 
 type OwnedTable = PgTable & { ownerId: PgColumn };
 
@@ -48,12 +49,19 @@ export function ownedRecords<Item extends { id: Id }>(
       .where(owned(read, table, condition))
       .orderBy(...order)) as Item[];
 
+  const select = preparedByIds(table, (db, hasKey) =>
+    db.select(fields).from(anyTable).where(hasKey),
+  );
+  const findAll: OwnedRecords<Item>['findAll'] = ({ db, driver }, ids) =>
+    select(db, { ownerId: driver.id, ids }) as Promise<Item[]>;
+  const insertOne = preparedInsert(anyTable, { ...fields, ownerId: table.ownerId });
+
   return {
     findWhere,
-    find: async (read, id) => (await findWhere(read, eq(table.id, id)))[0],
-    findAll: (read, ids) => findWhere(read, sql`${table.id} = any(${sql.param(ids)})`),
+    findAll,
+    find: async (read, id) => (await findAll(read, [id]))[0],
     async insert({ db, driver }, item) {
-      await db.insert(anyTable).values({ ...item, ownerId: driver.id });
+      await insertOne(db, { ...item, ownerId: driver.id });
       return item;
     },
     async update(write, id, changes) {

@@ -6,6 +6,7 @@ import type { Context } from '../context';
 import { isIdTaken, isLockContention } from './database-faults';
 import { type DriverWrite, scopeOf } from './driver-scope';
 import { type Idempotency, once } from './idempotency';
+import { placeholder, prepared } from './prepared';
 import { drivers } from './tables';
 
 const LOCK_RETRIES = 3;
@@ -22,6 +23,16 @@ export interface WriteRequest {
 /** `other` is undefined when no second driver was asked for, or that account no longer exists. */
 export type Operation<Value> = (write: DriverWrite, other?: DriverWrite) => Outcome<Value>;
 
+const lockDrivers = prepared((db) =>
+  db
+    .select()
+    .from(drivers)
+    .where(inArray(drivers.id, [placeholder('driverId'), placeholder('otherDriverId')]))
+    // Two operations on the same pair of drivers would deadlock if they locked in opposite orders.
+    .orderBy(drivers.id)
+    .for('no key update'),
+);
+
 function attempt<Value>(
   context: Context,
   request: WriteRequest,
@@ -29,13 +40,7 @@ function attempt<Value>(
 ): Outcome<Value> {
   const { driverId, otherDriverId, idempotency } = request;
   return context.transaction(async (db) => {
-    const locked = await db
-      .select()
-      .from(drivers)
-      .where(inArray(drivers.id, [driverId, otherDriverId ?? driverId]))
-      // Two operations on the same pair of drivers would deadlock if they locked in opposite orders.
-      .orderBy(drivers.id)
-      .for('no key update');
+    const locked = await lockDrivers(db).execute({ driverId, otherDriverId });
     // Read under the lock, so that a later number never bears an earlier date.
     const now = context.clock.now();
     const [write, other] = [driverId, otherDriverId].map((id): DriverWrite | undefined => {

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Db } from '../database/database';
+import { placeholder, preparedWrite } from '../database/prepared';
 
 /** Work done after a commit. It is retried while it throws, so it must be safe to run twice. */
 export interface Job<Payload = never> {
@@ -15,6 +16,10 @@ export interface Sweep {
   run(context: Context): Promise<void>;
 }
 
+const addJob = preparedWrite(sql`
+  select from graphile_worker.add_job(
+    ${placeholder('name')}, ${placeholder('payload')}::json, job_key => ${placeholder('key')})`);
+
 /**
  * Inside a transaction, the job exists only if it commits. A payload holds ids, never client data.
  * Jobs that wait under one `key` are merged into one.
@@ -25,7 +30,5 @@ export async function queueJob<Payload>(
   payload: NoInfer<Payload>,
   key: string | null = null,
 ): Promise<void> {
-  await db.execute(
-    sql`select 1 from graphile_worker.add_job(${job.name}, ${JSON.stringify(payload)}::json, job_key => ${key})`,
-  );
+  await addJob(db, { name: job.name, payload: JSON.stringify(payload), key });
 }

@@ -4,6 +4,7 @@ import { inArray, lte, sql } from 'drizzle-orm';
 import { err, ok, type Result } from 'neverthrow';
 import invariant from 'tiny-invariant';
 import type { Context } from '../context';
+import { placeholder, prepared } from '../database/prepared';
 import type { Sweep } from '../jobs/job';
 import type { Signer } from './signer';
 import { rateWindows } from './tables';
@@ -28,6 +29,27 @@ export type RateLimits = typeof RATE_LIMITS;
 const keyOf = (signer: Signer, limit: string, subject: string): string =>
   signer.digest(`${limit}:${subject}`);
 
+const isOver = lte(rateWindows.endsAt, placeholder('now'));
+
+const countUse = prepared((db) =>
+  db
+    .insert(rateWindows)
+    .values({ key: placeholder('key'), used: 1, endsAt: placeholder('endsAt') })
+    .onConflictDoUpdate({
+      target: rateWindows.key,
+      set: {
+        used: sql`case when ${isOver} then 1 else ${rateWindows.used} + 1 end`,
+        endsAt: sql`case when ${isOver} then excluded.ends_at else ${rateWindows.endsAt} end`,
+      },
+    })
+    .returning({
+      used: rateWindows.used,
+      endsAt: rateWindows.endsAt,
+      // Every server sees the count at once, but no request waits for it to reach the disk.
+      commitMode: sql`set_config('synchronous_commit', 'off', true)`,
+    }),
+);
+
 /** Counts one use in the database, where every server sees it. */
 export async function spendAllowance(
   { db, clock, signer, rateLimits }: Context,
@@ -36,22 +58,11 @@ export async function spendAllowance(
 ): Promise<Result<void, Refusal<'too_many_requests'>>> {
   const { most, minutes } = rateLimits[limit];
   const now = clock.now();
-  const isOver = lte(rateWindows.endsAt, now);
-  const [window] = await db
-    .insert(rateWindows)
-    .values({
-      key: keyOf(signer, limit, subject),
-      used: 1,
-      endsAt: addMinutes(now, minutes),
-    })
-    .onConflictDoUpdate({
-      target: rateWindows.key,
-      set: {
-        used: sql`case when ${isOver} then 1 else ${rateWindows.used} + 1 end`,
-        endsAt: sql`case when ${isOver} then excluded.ends_at else ${rateWindows.endsAt} end`,
-      },
-    })
-    .returning();
+  const [window] = await countUse(db).execute({
+    key: keyOf(signer, limit, subject),
+    now,
+    endsAt: addMinutes(now, minutes),
+  });
   invariant(window, 'an upsert returns its row');
   if (window.used <= most) return ok();
   const retryAfterSeconds = Math.ceil(minutesBetween(now, window.endsAt) * 60);

@@ -2,6 +2,7 @@ import { and, eq } from 'drizzle-orm';
 import invariant from 'tiny-invariant';
 import type { Context } from '../../context';
 import { rootFault } from '../../database/database-faults';
+import { prepared } from '../../database/prepared';
 import { type Job, queueJob } from '../../jobs/job';
 import type { FacturXFiles } from '../../ports/renderer';
 import { archivedLogos } from '../logo/tables';
@@ -9,7 +10,7 @@ import {
   type ArchivedDocument,
   type DocumentKey,
   findDocument,
-  isDocument,
+  isGivenDocument,
   readIntactFiles,
   storeFiles,
 } from './stored-files';
@@ -19,20 +20,40 @@ export interface DocumentFiles extends FacturXFiles {
   number: string;
 }
 
-async function renderFromSnapshot(
-  { db, renderer }: Context,
-  key: DocumentKey,
-): Promise<FacturXFiles> {
-  const [frozen] = await db
+const selectFrozen = prepared((db) =>
+  db
     .select({ snapshot: documents.snapshot, logo: archivedLogos.image })
     .from(documents)
     .leftJoin(
       archivedLogos,
       and(eq(archivedLogos.ownerId, documents.ownerId), eq(archivedLogos.hash, documents.logoHash)),
     )
-    .where(isDocument(key));
+    .where(isGivenDocument),
+);
+
+async function renderFromSnapshot(
+  { db, renderer }: Context,
+  { ownerId, id }: DocumentKey,
+): Promise<FacturXFiles> {
+  const [frozen] = await selectFrozen(db).execute({ ownerId, id });
   invariant(frozen, 'a document is found before it is rendered');
   return renderer.facturX(frozen.snapshot, frozen.logo);
+}
+
+const workKeyOf = ({ ownerId, id }: DocumentKey): string => `files:${ownerId}:${id}`;
+
+/** A driver often asks for a PDF while its job is making it: the two then share the work. */
+function makeFiles(
+  context: Context,
+  document: ArchivedDocument,
+): Promise<{ files: FacturXFiles; storageFault?: Error }> {
+  return context.shareWork(workKeyOf(document), async () => {
+    const files = await renderFromSnapshot(context, document);
+    return storeFiles(context, document, files).then(
+      () => ({ files }),
+      (storageFault) => ({ files, storageFault }),
+    );
+  });
 }
 
 export const storeDocumentFiles: Job<DocumentKey> = {
@@ -40,7 +61,8 @@ export const storeDocumentFiles: Job<DocumentKey> = {
   async run(context, key) {
     const document = await findDocument(context, key);
     if (!document || (await readIntactFiles(context, document))) return;
-    await storeFiles(context, document, await renderFromSnapshot(context, key));
+    const { storageFault } = await makeFiles(context, document);
+    if (storageFault) throw storageFault;
   },
 };
 
@@ -52,17 +74,18 @@ export async function filesOfDocument(
   context: Context,
   document: ArchivedDocument,
 ): Promise<DocumentFiles> {
-  const { ownerId, id } = document;
+  const { ownerId, id, number } = document;
 
   async function leaveToJob(fault: Error): Promise<undefined> {
     context.log.warn({ err: rootFault(fault) }, 'a document’s files could not be read or stored');
-    await queueJob(context, storeDocumentFiles, { ownerId, id }, `files:${ownerId}:${id}`);
+    await queueJob(context, storeDocumentFiles, { ownerId, id }, workKeyOf(document));
   }
 
   const stored = await readIntactFiles(context, document).catch(leaveToJob);
-  const files = stored ?? (await renderFromSnapshot(context, document));
-  if (!stored) await storeFiles(context, document, files).catch(leaveToJob);
-  return { number: document.number, ...files };
+  if (stored) return { number, ...stored };
+  const { files, storageFault } = await makeFiles(context, document);
+  if (storageFault) await leaveToJob(storageFault);
+  return { number, ...files };
 }
 
 export async function documentFiles(

@@ -1,7 +1,8 @@
 import { createHash } from 'node:crypto';
 import type { Id } from '@vtc/core/identifiers/id';
-import { and, eq, isNull, type SQL, sql } from 'drizzle-orm';
+import { and, eq, isNull, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
+import { placeholder, prepared, preparedByIds } from '../../database/prepared';
 import type { FacturXFiles } from '../../ports/renderer';
 import { documentDuplicates, documents } from './tables';
 
@@ -28,20 +29,30 @@ export function fileKey(
   return `owner/${ownerId}/invoices/${number}.${format}`;
 }
 
-export const isDocument = ({ ownerId, id }: DocumentKey): SQL | undefined =>
+export const isDocument = ({
+  ownerId,
+  id,
+}: Record<keyof DocumentKey, Id | Placeholder>): SQL | undefined =>
   and(eq(documents.ownerId, ownerId), eq(documents.id, id));
+
+/** For a prepared query that is given a `DocumentKey`. */
+export const isGivenDocument = isDocument({
+  ownerId: placeholder('ownerId'),
+  id: placeholder('id'),
+});
+
+const selectDocuments = preparedByIds(documents, (db, hasKey) => {
+  const { ownerId, id, number, pdfHash, xmlHash } = documents;
+  return db.select({ ownerId, id, number, pdfHash, xmlHash }).from(documents).where(hasKey);
+});
 
 /** In no particular order. */
 export function findDocuments(
   { db }: Pick<Context, 'db'>,
-  owner: Id,
+  ownerId: Id,
   ids: Id[],
 ): Promise<ArchivedDocument[]> {
-  const { ownerId, id, number, pdfHash, xmlHash } = documents;
-  return db
-    .select({ ownerId, id, number, pdfHash, xmlHash })
-    .from(documents)
-    .where(and(eq(ownerId, owner), sql`${id} = any(${sql.param(ids)})`));
+  return selectDocuments(db, { ownerId, ids });
 }
 
 export async function findDocument(
@@ -85,6 +96,14 @@ export async function readIntactFiles(
   return isIntact ? { pdf, xml } : undefined;
 }
 
+const recordFirstHashes = prepared((db) =>
+  db
+    .update(documents)
+    .set({ pdfHash: sql`${placeholder('pdfHash')}`, xmlHash: sql`${placeholder('xmlHash')}` })
+    // Asking about the PDF's hash would draw the plan to the index of all pending documents.
+    .where(and(isGivenDocument, isNull(documents.xmlHash))),
+);
+
 /** The first files stored are the original. Later ones that differ are recorded as a duplicate. */
 export async function storeFiles(
   context: Context,
@@ -97,10 +116,7 @@ export async function storeFiles(
   );
 
   const hashes = hashesOf(files);
-  const first = await db
-    .update(documents)
-    .set(hashes)
-    .where(and(isDocument(document), isNull(documents.pdfHash)));
+  const first = await recordFirstHashes(db).execute({ ...document, ...hashes });
   if (first.rowCount || areOriginal(await findDocument(context, document), hashes)) return;
   await db
     .insert(documentDuplicates)

@@ -1,12 +1,19 @@
 import type { BookingOrder } from '@vtc/core/orders/order';
 import { applyEvent, type OrderEvent } from '@vtc/core/orders/order-life';
-import { inArray } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { uniqBy } from 'es-toolkit';
 import { Result } from 'neverthrow';
 import invariant from 'tiny-invariant';
 import type { DriverWrite } from '../../database/driver-scope';
-import { owned } from '../../database/owned-records';
+import { placeholder, preparedByIds } from '../../database/prepared';
 import { orders } from '../orders/tables';
+
+const setStatus = preparedByIds(orders, (db, hasKey) =>
+  db
+    .update(orders)
+    .set({ status: sql`${placeholder('status')}`, invoiceId: sql`${placeholder('invoiceId')}` })
+    .where(hasKey),
+);
 
 /** One statement for each resulting status, however many rides the invoice has. */
 export async function markOrders(
@@ -19,9 +26,6 @@ export async function markOrders(
 
   for (const { status, invoiceId } of uniqBy(marked.value, (order) => order.status)) {
     const ids = marked.value.filter((order) => order.status === status).map(({ id }) => id);
-    await write.db
-      .update(orders)
-      .set({ status, invoiceId })
-      .where(owned(write, orders, inArray(orders.id, ids)));
+    await setStatus(write.db, { ownerId: write.driver.id, ids, status, invoiceId });
   }
 }
