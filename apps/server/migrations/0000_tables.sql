@@ -208,6 +208,12 @@ CREATE TABLE "invoices" (
 	CONSTRAINT "invoices_limits" CHECK (credited between 0 and gross and paid <= gross)
 );
 --> statement-breakpoint
+CREATE TABLE "overdue_notices" (
+	"owner_id" uuid NOT NULL,
+	"invoice_id" uuid NOT NULL,
+	CONSTRAINT "overdue_notices_owner_id_invoice_id_pk" PRIMARY KEY("owner_id","invoice_id")
+);
+--> statement-breakpoint
 CREATE TABLE "ledger_entries" (
 	"owner_id" uuid NOT NULL,
 	"position" integer NOT NULL,
@@ -535,6 +541,7 @@ ALTER TABLE "handovers" ADD CONSTRAINT "handovers_owner_id_drivers_id_fk" FOREIG
 ALTER TABLE "handovers" ADD CONSTRAINT "handovers_partner_id_drivers_id_fk" FOREIGN KEY ("partner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "handovers" ADD CONSTRAINT "handovers_owner_id_order_id_orders_owner_id_id_fk" FOREIGN KEY ("owner_id","order_id") REFERENCES "public"."orders"("owner_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoiced_orders" ADD CONSTRAINT "invoiced_orders_owner_id_invoice_id_invoices_owner_id_id_fk" FOREIGN KEY ("owner_id","invoice_id") REFERENCES "public"."invoices"("owner_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "overdue_notices" ADD CONSTRAINT "overdue_notices_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "logos" ADD CONSTRAINT "logos_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pushes" ADD CONSTRAINT "pushes_owner_id_drivers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."drivers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

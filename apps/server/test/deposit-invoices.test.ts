@@ -69,12 +69,26 @@ test('crediting a deposit does not free a ride from its final invoice', async ()
   const { driver, order, deposit } = await aRideWithDeposit({ price: 110_00, gross: 33_00 });
   const invoice = await succeed(driver.invoice([order]));
 
-  await succeed(driver.correct(deposit));
+  await succeed(driver.credit(deposit, 33_00));
 
   expect(await driver.records('order')).toMatchObject([{ invoiceId: invoice.id }]);
   expect(await refusalOf(driver.deposit(order, 1_00))).toMatchObject({
     code: 'order_status_forbids',
   });
+});
+
+test('a deducted deposit is corrected after its final invoice, so the whole price is billed again', async () => {
+  const { driver, order, deposit } = await aRideWithDeposit({ price: 110_00, gross: 33_00 });
+  const invoice = await succeed(driver.invoice([order]));
+
+  expect(await refusalOf(driver.correct(deposit))).toMatchObject({
+    code: 'deposit_already_deducted',
+    detail: 'Cet acompte est déjà déduit de la facture F-2027-0002. Corrigez d’abord celle-ci.',
+  });
+
+  await succeed(driver.correct(invoice));
+  await succeed(driver.correct(deposit));
+  expect(await succeed(driver.invoice([order]))).toMatchObject({ gross: 110_00 });
 });
 
 test('deposits reach the price and no further, and the final invoice then asks for nothing', async () => {
@@ -120,7 +134,7 @@ test('a cancellation fee below the deposit waits for a credit of the excess', as
     gross: 0,
     lines: [
       { kind: 'cancellationFee', net: 20_00 },
-      { kind: 'deposit', net: -20_00 },
+      { kind: 'depositDeducted', net: -20_00 },
     ],
   });
 });

@@ -102,9 +102,7 @@ test('a link that is altered or expired gives nothing', async () => {
   const { pdf } = await driver.must.getDocumentLinks({ params: { id: document.id } });
   const answerAt = async (url: string) => (await fetch(url)).json();
 
-  expect((await fetch(pdf, { method: 'HEAD' })).headers.get('content-disposition')).toContain(
-    'F-2027-0001.pdf',
-  );
+  expect((await fetch(pdf)).headers.get('content-disposition')).toContain('F-2027-0001.pdf');
   expect(await answerAt(pdf.replace(/.$/, (last) => (last === 'A' ? 'B' : 'A')))).toMatchObject({
     code: 'link_expired',
   });

@@ -33,7 +33,19 @@ test('a ZIP holds bytes, text and text that comes in pieces, each with its check
     'a/bytes': Buffer.from([0, 255]),
     empty: Buffer.alloc(0),
   });
-  expect(archive.readUInt32LE(14)).toBe(0xcbf4_3926);
+  const firstInIndex = archive.indexOf('PK\x01\x02');
+  expect(archive.readUInt32LE(firstInIndex + 16)).toBe(0xcbf4_3926);
+});
+
+test('text that fails midway fails its ZIP, rather than leave a short file in it', async () => {
+  async function* pieces() {
+    yield 'first page';
+    throw new Error('the database has gone');
+  }
+
+  const { content } = zipFile('a.zip', [{ name: 'journal.csv', input: pieces() }]);
+
+  await expect(buffer(content)).rejects.toThrow('the database has gone');
 });
 
 test('a ZIP holds more than 65,535 files', async () => {

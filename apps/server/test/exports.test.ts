@@ -178,6 +178,19 @@ test('a deposit waits in its own account until the final invoice, and VAT falls 
   ]);
 });
 
+test('for a driver who has opted for debits, VAT falls due with the invoice', async () => {
+  const driver = await aBillingDriver(server, { profile: { vatOnDebits: true } });
+  await succeed(driver.pay(await driver.invoiceRide(), 55_00));
+
+  expect(postingsIn(await exportOf(driver, { withFec: true }))).toEqual([
+    '1 VE 411000 55,00 0,00',
+    '1 VE 706000 0,00 50,00',
+    '1 VE 445710 0,00 5,00',
+    '2 BQ 512000 55,00 0,00',
+    '2 BQ 411000 0,00 55,00',
+  ]);
+});
+
 test.each([[[77_00]], [[22_00, 55_00]]])(
   'credits of %j cents that cancel a final invoice make its deposit wait again',
   async (credits) => {

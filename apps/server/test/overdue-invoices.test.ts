@@ -82,3 +82,31 @@ test('the driver hears of each newly overdue invoice once', async () => {
   ]);
   expect(await notificationsAt('2027-04-21T09:00:00Z')).toEqual([]);
 });
+
+test.each([
+  ['Paris', '75001', '+01:00'],
+  ['Réunion', '97400', '+04:00'],
+])(
+  'in %s the news waits for the morning, and leaves out what was paid since',
+  async (_, postcode, offset) => {
+    const address = { ...A_COMPANY_PROFILE.address, postcode };
+    const driver = await aBillingDriver(server, { profile: { address, vatRate: 0 } });
+    await driver.must.registerDeviceToken({ body: { platform: 'ios', token: driver.id } });
+    const { id: clientId } = await driver.addClient({ paymentTermsDays: 0 });
+    const paidAtDawn = await driver.invoiceRide({ clientId });
+    await driver.invoiceRide({ clientId });
+    async function notificationsAt(time: string) {
+      await runJobsAt(new Date(`2027-03-16T${time}${offset}`).toISOString());
+      return server.control('push/collect', { token: driver.id });
+    }
+
+    expect(await notificationsAt('00:01')).toEqual([]);
+    expect(await driver.reread(paidAtDawn)).toMatchObject({ overdue: true });
+    expect(await notificationsAt('07:01')).toEqual([]);
+    await succeed(driver.pay(paidAtDawn, 50_00));
+
+    expect(await notificationsAt('08:01')).toMatchObject([
+      { title: 'Facture F-2027-0002 en retard', body: 'Il reste 50,00\u00a0€ à encaisser.' },
+    ]);
+  },
+);

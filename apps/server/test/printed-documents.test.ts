@@ -119,6 +119,19 @@ test.each([
   expect(pdf.pages.flatMap(misplacedOn)).toEqual([]);
 });
 
+test('eleven rides at 65 € TTC have lines that add up, alike on the page and in the XML', async () => {
+  const rides = range(11).map(() => ({ fare: 65_00, priceBasis: 'gross', extras: [] }));
+
+  const { pdf, xml } = await readSample(server, { rides });
+
+  expect(xml('SpecifiedTradeSettlementLineMonetarySummation/LineTotalAmount')).toEqual([
+    ...Array(10).fill('59.09'),
+    '59.10',
+  ]);
+  expect(['10 % 59,09 €', '10 % 59,10 €'].map((line) => countOf(line, pdf.text))).toEqual([10, 1]);
+  expect(missingFrom(pdf.text, ['Total HT 650,00 €', 'Total TTC 715,00 €'])).toEqual([]);
+});
+
 test('an ordinary invoice weighs at most 40 KB', async () => {
   expect((await readSample(server)).files.pdf.length).toBeLessThanOrEqual(40_000);
 });

@@ -34,6 +34,9 @@ export const formatEnglishDay = (day: CalendarDay): string =>
 /** `07/01/2027` */
 export const formatNumericDay = (day: CalendarDay): string => day.split('-').reverse().join('/');
 
+/** `20270107`, for files that programs read. */
+export const formatCompactDay = (day: CalendarDay): string => day.replaceAll('-', '');
+
 /** `jeu. 7 janv.` */
 export const formatShortDay = (day: CalendarDay): string =>
   `${WEEKDAYS[weekdayOf(day) - 1]} ${dayOfMonth(day)} ${formatShortMonth(day)}`;

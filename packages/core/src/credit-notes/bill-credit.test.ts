@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { anyCut, anyInvoice } from '../../test/billing-examples';
+import { anyCut, anyInvoice, aRide, aSeller, invoiceOf } from '../../test/billing-examples';
+import { billOrders } from '../invoices/bill-orders';
 import { standingAfterCredit } from '../invoices/standing';
 import { sumByRate } from '../vat/vat-breakdown';
 import { billCredit } from './bill-credit';
@@ -21,4 +22,12 @@ test('credits that add up to an invoice give back exactly its net and VAT, never
       expect(billCredit(invoice, 1).error).toEqual({ code: 'credit_exceeds_invoice', limit: 0 });
     }),
   );
+});
+
+test('a part credit carries the order references by which the client knows the invoice', () => {
+  const ride = aRide({ number: 'BC-2027-0007', clientReference: 'CH-412' });
+
+  const credit = billCredit(invoiceOf(billOrders([ride], aSeller())), 22_00)._unsafeUnwrap();
+
+  expect(credit.lines).toMatchObject([{ orderNumber: 'BC-2027-0007', clientReference: 'CH-412' }]);
 });

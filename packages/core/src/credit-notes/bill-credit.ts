@@ -1,6 +1,7 @@
 import { err, ok, type Result } from 'neverthrow';
 import { formatNumericDay } from '../calendar/format-dates';
 import type { Refusal } from '../contract/problems';
+import { sharedReference } from '../documents/bill-facts';
 import { billOf, lumpSumBill } from '../invoices/bill';
 import type { Bill, Invoice } from '../invoices/invoice';
 import type { Cents } from '../money/cents';
@@ -21,6 +22,8 @@ export function billCredit(
       kind: 'credit',
       servedOn: invoice.lines[0]?.servedOn ?? invoice.issuedOn,
       label: `Avoir sur la facture ${invoice.number} du ${formatNumericDay(invoice.issuedOn)}`,
+      clientReference: sharedReference(invoice, 'clientReference'),
+      orderNumber: sharedReference(invoice, 'orderNumber'),
     }),
   );
 }

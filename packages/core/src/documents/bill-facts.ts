@@ -23,7 +23,9 @@ export function unitPriceOf({ net, quantity }: Pick<InvoiceLine, 'net' | 'quanti
 
 /** The first and the last day of service. A deduction is no service, whatever its date. */
 export function servicePeriodOf({ lines }: Bill): DayRange {
-  const days = lines.flatMap(({ kind, servedOn }) => (kind === 'deposit' ? [] : servedOn)).sort();
+  const days = lines
+    .flatMap(({ kind, servedOn }) => (kind === 'depositDeducted' ? [] : servedOn))
+    .sort();
   const [from, to] = [days[0], days.at(-1)];
   invariant(from && to, 'a bill has a line');
   return { from, to };
@@ -31,7 +33,7 @@ export function servicePeriodOf({ lines }: Bill): DayRange {
 
 /** Extras and deductions follow a ride's line, which carries the references for them all. */
 export const isMainLine = ({ kind }: InvoiceLine): boolean =>
-  kind !== 'extra' && kind !== 'deposit';
+  kind !== 'extra' && kind !== 'depositDeducted';
 
 /** The reference, if all lines have the same. It then heads the document instead of each line. */
 export function sharedReference(

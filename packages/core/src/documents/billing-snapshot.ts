@@ -74,7 +74,7 @@ function freeze(document: IssuedDocument, profile: Profile, buyer: Buyer): Froze
   return { ...pick(document, FROZEN_FIELDS), seller, buyer, mentions };
 }
 
-function invoiceSnapshot(facts: InvoiceFacts): BillingSnapshot {
+export function invoiceSnapshot(facts: InvoiceFacts): BillingSnapshot {
   const { profile, client, invoice, payment, deposits = [] } = facts;
   return {
     ...freeze(invoice, profile, buyerOf(client)),
@@ -87,7 +87,11 @@ function invoiceSnapshot(facts: InvoiceFacts): BillingSnapshot {
   };
 }
 
-function creditNoteSnapshot({ profile, creditNote, credited }: CreditNoteFacts): BillingSnapshot {
+export function creditNoteSnapshot({
+  profile,
+  creditNote,
+  credited,
+}: CreditNoteFacts): BillingSnapshot {
   return {
     ...freeze(creditNote, profile, credited.buyer),
     kind: credited.kind === 'depositInvoice' ? 'depositCreditNote' : 'creditNote',
@@ -103,7 +107,3 @@ export const amountDue = ({ gross, prepaid }: BillingSnapshot): Cents => cents(g
 
 export const awaitsPayment = (snapshot: BillingSnapshot): boolean =>
   !snapshot.credited && amountDue(snapshot) > 0;
-
-export function billingSnapshot(facts: InvoiceFacts | CreditNoteFacts): BillingSnapshot {
-  return 'invoice' in facts ? invoiceSnapshot(facts) : creditNoteSnapshot(facts);
-}

@@ -6,6 +6,7 @@ import type { Invoice, InvoiceLine } from '../invoices/invoice';
 import { type Cents, cents, sumCents, ZERO } from '../money/cents';
 import type { Allocation, Payment } from '../payments/payment';
 import { PAYMENT_METHOD_LABELS } from '../payments/payment-method-labels';
+import type { Profile } from '../profile/profile';
 import type { VatRate } from '../vat/vat-rate';
 import { BOOKED_LABELS, type Booked, type BookedDocument, signedAmount } from './booked';
 import type { Accounts } from './export-request';
@@ -28,11 +29,13 @@ export interface AccountingEntry {
   postings: Posting[];
 }
 
+export type VatOption = Pick<Profile, 'vatOnDebits'>;
+
 /** A deposit is no sale: it waits in an account of its own until the final invoice deducts it. */
 function netPostings(document: BookedDocument, label: string): Posting[] {
   const [deposits, sales] = partition(
     document.lines,
-    ({ kind }) => kind === 'advance' || kind === 'deposit',
+    ({ kind }) => kind === 'depositBilled' || kind === 'depositDeducted',
   );
   const byRate = (account: keyof Accounts, lines: InvoiceLine[]): Posting[] =>
     uniq(lines.map((line) => line.vatRate)).map((vatRate) => {
@@ -42,7 +45,8 @@ function netPostings(document: BookedDocument, label: string): Posting[] {
   return [...byRate('sales', sales), ...byRate('deposits', deposits)];
 }
 
-function documentEntry(document: BookedDocument): AccountingEntry {
+function documentEntry(document: BookedDocument, { vatOnDebits }: VatOption): AccountingEntry {
+  const vatAccount = vatOnDebits ? 'collectedVat' : 'pendingVat';
   const label = `${BOOKED_LABELS[document.kind]} ${document.number} ${document.clientName}`;
   return {
     journal: 'sales',
@@ -58,17 +62,22 @@ function documentEntry(document: BookedDocument): AccountingEntry {
       },
       ...netPostings(document, label),
       ...document.vatBreakdown.map(({ vat, vatRate }): Posting => {
-        return { account: 'pendingVat', debit: signedAmount(document, -vat), label, vatRate };
+        return { account: vatAccount, debit: signedAmount(document, -vat), label, vatRate };
       }),
     ],
   };
 }
 
-/** VAT on services falls due when it is collected. */
-function settlementPostings(allocation: Allocation, label: string): Posting[] {
+/** VAT on services falls due when it is collected, unless the driver has opted for debits. */
+function settlementPostings(
+  allocation: Allocation,
+  label: string,
+  { vatOnDebits }: VatOption,
+): Posting[] {
+  const fallingDue = vatOnDebits ? [] : allocation.vatBreakdown;
   return [
     { account: 'clients', debit: cents(-allocation.amount), label, client: allocation },
-    ...allocation.vatBreakdown.flatMap(({ vat, vatRate }): Posting[] => [
+    ...fallingDue.flatMap(({ vat, vatRate }): Posting[] => [
       { account: 'pendingVat', debit: vat, label, vatRate },
       { account: 'collectedVat', debit: cents(-vat), label, vatRate },
     ]),
@@ -77,7 +86,7 @@ function settlementPostings(allocation: Allocation, label: string): Posting[] {
 
 export const paymentReference = ({ sequence }: Payment): string => `P-${sequence}`;
 
-function paymentEntry(payment: Payment): AccountingEntry {
+function paymentEntry(payment: Payment, option: VatOption): AccountingEntry {
   const journal = payment.method === 'cash' ? 'cash' : 'bank';
   const kind = BOOKED_LABELS[payment.kind];
   return {
@@ -92,14 +101,15 @@ function paymentEntry(payment: Payment): AccountingEntry {
         label: `${kind} (${PAYMENT_METHOD_LABELS[payment.method]})`,
       },
       ...payment.allocations.flatMap((part) =>
-        settlementPostings(part, `${kind} ${part.invoiceNumber} ${part.clientName}`),
+        settlementPostings(part, `${kind} ${part.invoiceNumber} ${part.clientName}`, option),
       ),
     ],
   };
 }
 
-export function accountingEntry(booked: Booked): AccountingEntry {
-  const entry = 'allocations' in booked ? paymentEntry(booked) : documentEntry(booked);
+export function accountingEntry(booked: Booked, option: VatOption): AccountingEntry {
+  const entry =
+    'allocations' in booked ? paymentEntry(booked, option) : documentEntry(booked, option);
   invariant(sumCents(entry.postings, ({ debit }) => debit) === 0, 'an entry balances');
   return { ...entry, postings: entry.postings.filter(({ debit }) => debit !== 0) };
 }

@@ -32,11 +32,13 @@ export function bookedCredit(
 ): BookedDocument {
   const booked = { ...note, kind: 'creditNote' } as const;
   if (invoice?.kind === 'depositInvoice') {
-    return { ...booked, lines: note.lines.map((line) => ({ ...line, kind: 'advance' })) };
+    return { ...booked, lines: note.lines.map((line) => ({ ...line, kind: 'depositBilled' })) };
   }
   if (!invoice || !endsInvoice || note.gross === invoice.gross) return booked;
   const freed = invoice.lines.flatMap((line): InvoiceLine[] =>
-    line.kind === 'deposit' ? [line, { ...line, kind: 'credit', net: cents(-line.net) }] : [],
+    line.kind === 'depositDeducted'
+      ? [line, { ...line, kind: 'credit', net: cents(-line.net) }]
+      : [],
   );
   return { ...booked, lines: [...note.lines, ...freed] };
 }

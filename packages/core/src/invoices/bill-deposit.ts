@@ -36,7 +36,7 @@ export function billDeposit(
   const servedOn = dayAt(order.scheduledAt, profile.timeZone);
   return ok(
     lumpSumBill(sliceOf(left.vatBreakdown, { from: 0, to: gross }), {
-      kind: 'advance',
+      kind: 'depositBilled',
       orderId: order.id,
       servedOn,
       label: `Acompte sur la course ${rideWording(order, servedOn)}`,

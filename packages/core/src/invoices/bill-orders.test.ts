@@ -97,3 +97,9 @@ test.each(['net', 'gross'])('prices agreed as %s add up to exactly that total', 
     }),
   );
 });
+
+test('hourly hire says how long it lasted, since time is what is sold', () => {
+  const { lines } = billOrders([aRide({ kind: 'hourlyHire', durationMinutes: 150 })], aSeller());
+
+  expect(lines[0].label).toMatch(/^Mise à disposition \(2\sh\s30\) du 15\/03\/2027/);
+});

@@ -40,7 +40,7 @@ function billCharges(charges: readonly Charge[]): Bill {
 
 function deduction(deposit: Deposit): Bill {
   return lumpSumBill(creditableByRate(deposit).map(negated), {
-    kind: 'deposit',
+    kind: 'depositDeducted',
     orderId: deposit.orderIds[0] ?? null,
     servedOn: deposit.issuedOn,
     label: `Acompte déduit\u00a0: facture ${deposit.number} du ${formatNumericDay(deposit.issuedOn)}`,

@@ -8,16 +8,16 @@ import { VatRate } from '../vat/vat-rate';
 
 export const InvoiceLine = z.object({
   /**
-   * `advance` is the line of a deposit invoice, and `credit` that of a part credit. A `deposit` line
-   * deducts a deposit invoice: its quantity is -1 and its net is negative.
+   * `depositBilled` is the line of a deposit invoice, and `credit` that of a part credit. The final
+   * invoice has a `depositDeducted` line, whose quantity is -1 and whose net is negative.
    */
   kind: z.enum([
     'transfer',
     'hourlyHire',
     'extra',
     'cancellationFee',
-    'advance',
-    'deposit',
+    'depositBilled',
+    'depositDeducted',
     'credit',
   ]),
   orderId: Id.nullable(),

@@ -4,6 +4,7 @@ import { dayAt } from '../calendar/time-zone';
 import type { Cents } from '../money/cents';
 import type { PriceBasis } from '../money/price';
 import { prorate } from '../money/prorate';
+import { formatDuration } from '../orders/duration';
 import type { BookingOrder } from '../orders/order';
 import { rideVatRate, type VatProfile } from '../vat/ride-vat-rate';
 import type { InvoiceLine } from './invoice';
@@ -20,7 +21,10 @@ export interface Charge extends Omit<InvoiceLine, 'net'> {
   priceBasis: PriceBasis;
 }
 
-const SERVICES = { transfer: 'Transport de personnes', hourlyHire: 'Mise à disposition' };
+function serviceWording({ kind, durationMinutes }: BillableOrder): string {
+  if (kind === 'transfer') return 'Transport de personnes';
+  return `Mise à disposition${durationMinutes ? ` (${formatDuration(durationMinutes)})` : ''}`;
+}
 
 /** « du 07/01/2027 : Gare de Lyon – Orly » */
 export function rideWording(order: BillableOrder, servedOn: CalendarDay): string {
@@ -35,7 +39,7 @@ export function orderCharges(order: BillableOrder, profile: VatProfile): Charge[
     kind: order.kind,
     orderId: order.id ?? null,
     servedOn,
-    label: `${SERVICES[order.kind]} ${rideWording(order, servedOn)}`,
+    label: `${serviceWording(order)} ${rideWording(order, servedOn)}`,
     passengerName: order.passengerName ?? null,
     clientReference: order.clientReference ?? null,
     orderNumber: order.number ?? null,

@@ -1,13 +1,11 @@
 import { compact } from 'es-toolkit';
 import type { Language } from '../clients/client';
-import type { CreditNote } from '../credit-notes/credit-note';
+import { type BillingDocument, isCreditNote } from '../documents/billing-document';
 import { formatIban } from '../identifiers/iban';
 import type { Invoice } from '../invoices/invoice';
 import { sumCents } from '../money/cents';
 import type { Profile } from '../profile/profile';
 import { MESSAGE_WORDING } from './message-wording';
-
-export type SendableDocument = Invoice | CreditNote;
 
 export interface ClientMessage {
   subject: string;
@@ -21,9 +19,6 @@ interface Letterhead {
   link?: string;
 }
 
-export const isUnpaid = (document: SendableDocument): document is Invoice =>
-  'balance' in document && document.balance > 0;
-
 export const senderName = ({ tradeName, legalName }: Letterhead['profile']): string =>
   tradeName ?? legalName;
 
@@ -34,10 +29,10 @@ function letter(paragraphs: string[], { profile, language, link }: Letterhead): 
   );
 }
 
-export function documentMessage(document: SendableDocument, letterhead: Letterhead): ClientMessage {
+export function documentMessage(document: BillingDocument, letterhead: Letterhead): ClientMessage {
   const words = MESSAGE_WORDING[letterhead.language];
   const { number, issuedOn, gross } = document;
-  if ('invoiceNumber' in document) {
+  if (isCreditNote(document)) {
     return {
       subject: words.creditNoteSubject(number),
       text: letter([words.creditNote(number, gross, document.invoiceNumber)], letterhead),

@@ -1,4 +1,5 @@
 import { formatDay } from '@vtc/core/calendar/format-dates';
+import { DOCUMENT_TITLES } from '@vtc/core/documents/billing-wording';
 import type { Id } from '@vtc/core/identifiers/id';
 import type { Invoice } from '@vtc/core/invoices/invoice';
 import CarFront from 'lucide-react-native/icons/car-front';
@@ -20,8 +21,6 @@ import { BillCard } from './bill-card';
 import { InvoiceCreditNotes, InvoicePayments } from './invoice-history';
 import { InvoiceSign } from './invoice-sign';
 import { invoiceCollection } from './tables';
-
-const KIND_LABELS = { invoice: 'Facture', depositInvoice: 'Facture d’acompte' };
 
 function InvoiceMenu({ invoice }: { invoice: Invoice }): ReactNode {
   const { id: invoiceId, clientId, orderIds, status } = invoice;
@@ -59,7 +58,7 @@ function InvoiceDetail({ invoice }: { invoice: Invoice }): ReactNode {
   return (
     <Screen
       title={invoice.number}
-      subtitle={`${KIND_LABELS[invoice.kind]} du ${formatDay(invoice.issuedOn)}`}
+      subtitle={`${DOCUMENT_TITLES[invoice.kind].fr} du ${formatDay(invoice.issuedOn)}`}
       footer={<ShareDocumentButton {...document} />}
     >
       <InvoiceSign invoice={invoice} />

@@ -32,7 +32,7 @@ const PAID_WITH: Option<PaidWith>[] = [
 
 /** « 60,00 € TTC » */
 function amountInWords(bill: Bill): string {
-  const deductsDeposit = bill.lines.some(({ kind }) => kind === 'deposit');
+  const deductsDeposit = bill.lines.some(({ kind }) => kind === 'depositDeducted');
   return compact([
     formatMoney(bill.gross),
     chargesVat(bill) && 'TTC',

@@ -1,5 +1,5 @@
 import { type CalendarDay, periodOf } from '@vtc/core/calendar/calendar-day';
-import type { CreditNote } from '@vtc/core/credit-notes/credit-note';
+import type { BillingDocument } from '@vtc/core/documents/billing-document';
 import type { Id } from '@vtc/core/identifiers/id';
 import type { Invoice } from '@vtc/core/invoices/invoice';
 import type { Cents } from '@vtc/core/money/cents';
@@ -19,8 +19,6 @@ export const INVOICE_FILTERS = {
   credited: sql`${invoices.credited} > 0`,
 };
 export type InvoiceFilter = keyof typeof INVOICE_FILTERS;
-
-export type BillingDocument = Invoice | CreditNote;
 
 export interface DocumentCriteria {
   filter?: InvoiceFilter;

@@ -1,7 +1,7 @@
 import type { Instant } from '@vtc/core/calendar/instant';
 import type { Client } from '@vtc/core/clients/client';
+import type { BillingDocument } from '@vtc/core/documents/billing-document';
 import type { Id } from '@vtc/core/identifiers/id';
-import type { SendableDocument } from '@vtc/core/sending/client-message';
 import type { Mailing } from '@vtc/core/sending/mailing';
 import { reminderHistoryStart } from '@vtc/core/sending/reminder-schedule';
 import { and, desc, eq, gte, type SQL } from 'drizzle-orm';
@@ -13,7 +13,7 @@ import { invoiceCollection } from '../invoices/tables';
 import { mailings } from './tables';
 
 export interface Addressed {
-  document: SendableDocument;
+  document: BillingDocument;
   client: Client;
 }
 

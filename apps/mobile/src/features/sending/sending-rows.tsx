@@ -1,7 +1,7 @@
 import { formatInstant, formatShortDay } from '@vtc/core/calendar/format-dates';
 import type { TimeZone } from '@vtc/core/calendar/time-zone';
+import { type BillingDocument, isUnpaid } from '@vtc/core/documents/billing-document';
 import type { Invoice } from '@vtc/core/invoices/invoice';
-import { isUnpaid, type SendableDocument } from '@vtc/core/sending/client-message';
 import { isSentOrQueued, type Mailing, type MailingPurpose } from '@vtc/core/sending/mailing';
 import { compact } from 'es-toolkit';
 import BellRing from 'lucide-react-native/icons/bell-ring';
@@ -55,7 +55,7 @@ function FailureNotice({ documentId, purpose, recipient, status }: Mailing): Rea
 }
 
 /** A document's preview, the ways to send it, and what became of its last e-mail. */
-export function SendingRows({ document }: { document: SendableDocument }): ReactNode {
+export function SendingRows({ document }: { document: BillingDocument }): ReactNode {
   const { id: documentId, number } = document;
   const { timeZone } = useProfile();
   const mailings = useMailings(documentId);

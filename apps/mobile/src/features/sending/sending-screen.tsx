@@ -1,5 +1,6 @@
+import { isUnpaid } from '@vtc/core/documents/billing-document';
 import type { Id } from '@vtc/core/identifiers/id';
-import { documentMessage, isUnpaid, reminderMessage } from '@vtc/core/sending/client-message';
+import { documentMessage, reminderMessage } from '@vtc/core/sending/client-message';
 import type { ReactNode } from 'react';
 import { useLocalQuery } from '../../data/use-local-query';
 import { CheckField } from '../../forms/choice-field';

@@ -1,7 +1,7 @@
 import type { NewCreditNote } from '@vtc/core/contract/features/credit-notes';
 import { billCredit } from '@vtc/core/credit-notes/bill-credit';
 import type { CreditNote } from '@vtc/core/credit-notes/credit-note';
-import { billingSnapshot } from '@vtc/core/documents/billing-snapshot';
+import { creditNoteSnapshot } from '@vtc/core/documents/billing-snapshot';
 import type { Invoice } from '@vtc/core/invoices/invoice';
 import { standingAfterCredit } from '@vtc/core/invoices/standing';
 import type { Cents } from '@vtc/core/money/cents';
@@ -47,7 +47,7 @@ export async function issueCreditNote(
     });
     await appendToLedger(write, 'creditNote', creditNote);
     const credited = await archivedSnapshot(write, invoice.id);
-    await archiveDocument(write, billingSnapshot({ profile, creditNote, credited }));
+    await archiveDocument(write, creditNoteSnapshot({ profile, creditNote, credited }));
     await takeOffInvoice(write, invoice, creditNote.gross);
     return ok(creditNote);
   });

@@ -1,9 +1,9 @@
 import { routes } from '@vtc/core/contract/routes';
-import { onPublic, onRead } from '../../http/handlers';
+import { onRead } from '../../http/handlers';
 import type { Feature } from '../feature';
+import { documentDownload } from './document-download';
 import { storeDocumentFiles } from './document-files';
 import { getDocumentLinks } from './document-links';
-import { downloadDocument } from './download-document';
 import { purgeDocuments } from './purge-documents';
 
 export const documentFeature: Feature = {
@@ -11,9 +11,7 @@ export const documentFeature: Feature = {
     onRead(routes.getDocumentLinks, (read, { params }, context) =>
       getDocumentLinks(read, params.id, context),
     ),
-    onPublic(routes.downloadDocument, (context, { params }) =>
-      downloadDocument(context, params.token),
-    ),
+    documentDownload.handler,
   ],
   jobs: [storeDocumentFiles],
   sweeps: [purgeDocuments],

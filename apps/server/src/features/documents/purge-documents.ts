@@ -1,5 +1,4 @@
-import { periodOf } from '@vtc/core/calendar/calendar-day';
-import { dayAt } from '@vtc/core/calendar/time-zone';
+import { purgeBefore } from '@vtc/core/invoices/retention';
 import { and, eq, inArray, lt, notExists, or, sql } from 'drizzle-orm';
 import { ok } from 'neverthrow';
 import type { Context } from '../../context';
@@ -25,18 +24,15 @@ async function deleteRows(context: Context, expired: readonly DocumentKey[]): Pr
   });
 }
 
-/** The law counts the ten years from the close of the year, so a document waits for its end. */
 export const purgeDocuments: Sweep = {
   name: 'purge-documents',
   every: 'hour',
   async run(context) {
-    // The last of the drivers' zones to see a year out.
-    const thisYear = periodOf(dayAt(context.clock.now(), 'America/Guadeloupe'), 'year');
     for (;;) {
       const expired = await context.db
         .select({ ownerId: documents.ownerId, id: documents.id, number: documents.number })
         .from(documents)
-        .where(lt(documents.retainUntil, thisYear.from))
+        .where(lt(documents.retainUntil, purgeBefore(context.clock.now())))
         .limit(BATCH);
       if (expired.length === 0) return;
       // Files first: once its row is gone, nothing would lead back to a file left behind.

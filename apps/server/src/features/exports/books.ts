@@ -52,7 +52,7 @@ async function creditsFreeingDeposits(read: DriverRead, candidates: Invoice[]): 
   const invoiceIds = candidates
     .filter(
       ({ status, lines }) =>
-        status === 'credited_full' && lines.some(({ kind }) => kind === 'deposit'),
+        status === 'credited_full' && lines.some(({ kind }) => kind === 'depositDeducted'),
     )
     .map(({ id }) => id);
   if (invoiceIds.length === 0) return [];

@@ -1,6 +1,7 @@
 import { routes } from '@vtc/core/contract/routes';
 import { onRead, onWrite } from '../../http/handlers';
 import type { Feature } from '../feature';
+import { announceOverdueInvoices } from './announce-overdue-invoices';
 import { flagOverdueInvoices } from './flag-overdue-invoices';
 import { getInvoice } from './get-invoice';
 import { issueDepositInvoice } from './issue-deposit-invoice';
@@ -13,6 +14,6 @@ export const invoiceFeature: Feature = {
     onWrite(routes.issueDepositInvoice, (write, { body }) => issueDepositInvoice(write, body)),
     onRead(routes.getInvoice, (read, { params }) => getInvoice(read, params.id)),
   ],
-  sweeps: [flagOverdueInvoices],
+  sweeps: [flagOverdueInvoices, announceOverdueInvoices],
   feeds: { invoice: invoiceRecords },
 };

@@ -1,27 +1,14 @@
-import type { Invoice } from '@vtc/core/invoices/invoice';
 import { standingOf } from '@vtc/core/invoices/standing';
-import { sumCents } from '@vtc/core/money/cents';
-import { formatMoney } from '@vtc/core/money/format-money';
-import type { Notification } from '@vtc/core/notifications/notification';
 import { and, eq, lt, sql } from 'drizzle-orm';
 import { ok } from 'neverthrow';
 import type { DriverWrite } from '../../database/driver-scope';
 import { drivers } from '../../database/tables';
 import { writeAs } from '../../database/write-path';
 import type { Sweep } from '../../jobs/job';
-import { notify } from '../notifications/notify';
 import { saveStandings } from './save-standings';
-import { invoiceRecords, invoices } from './tables';
+import { invoiceRecords, invoices, overdueNotices } from './tables';
 
 const isAwaited = sql`${invoices.balance} > 0 and not ${invoices.overdue}`;
-
-function overdueNotification(late: readonly Invoice[]): Notification {
-  const body = `Il reste ${formatMoney(sumCents(late, (invoice) => invoice.balance))} à encaisser.`;
-  const [only, another] = late;
-  return only && !another
-    ? { title: `Facture ${only.number} en retard`, body, opens: { kind: 'invoice', id: only.id } }
-    : { title: `${late.length} factures en retard`, body, opens: { kind: 'overdueInvoices' } };
-}
 
 async function flagForDriver(write: DriverWrite): Promise<void> {
   const late = await invoiceRecords.findWhere(
@@ -33,7 +20,10 @@ async function flagForDriver(write: DriverWrite): Promise<void> {
     write,
     late.map((invoice) => ({ id: invoice.id, ...standingOf({ ...invoice, overdue: true }) })),
   );
-  await notify(write, overdueNotification(late));
+  await write.db.execute(sql`
+    insert into ${overdueNotices} (owner_id, invoice_id)
+    select ${write.driver.id}::uuid, unnest(${sql.param(late.map(({ id }) => id))}::uuid[])
+    on conflict do nothing`);
 }
 
 /** Hourly, since the day after a due date starts at another hour in each driver's zone. */

@@ -1,7 +1,7 @@
 import { shiftDay } from '@vtc/core/calendar/calendar-day';
 import { missingMention } from '@vtc/core/clients/missing-mention';
 import type { Refusal } from '@vtc/core/contract/problems';
-import { billingSnapshot } from '@vtc/core/documents/billing-snapshot';
+import { invoiceSnapshot } from '@vtc/core/documents/billing-snapshot';
 import type { Bill, Invoice } from '@vtc/core/invoices/invoice';
 import { isLiveDeposit, standingOf } from '@vtc/core/invoices/standing';
 import { ZERO } from '@vtc/core/money/cents';
@@ -52,6 +52,6 @@ export async function issueBill(
 
   const { invoice, payment } = await payAtIssue(write, issued, { earlier, paidWith });
   const deposits = invoice.kind === 'invoice' ? earlier.filter(isLiveDeposit) : [];
-  await archiveDocument(write, billingSnapshot({ profile, client, invoice, payment, deposits }));
+  await archiveDocument(write, invoiceSnapshot({ profile, client, invoice, payment, deposits }));
   return ok(invoice);
 }

@@ -16,6 +16,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { centsColumn, dayColumn, instantColumn } from '../../database/columns';
 import { ownedRecords } from '../../database/owned-records';
+import { owner } from '../../database/tables';
 
 /** Issued documents outlive their driver, client and orders, so no foreign key leads to those. */
 export const issuedDocument = {
@@ -88,4 +89,11 @@ export const invoicedOrders = pgTable(
       .on(table.ownerId, table.orderId)
       .where(sql`holds_order`),
   ],
+);
+
+/** Invoices that have become overdue, until their driver has been told. */
+export const overdueNotices = pgTable(
+  'overdue_notices',
+  { ...owner, invoiceId: uuid().notNull() },
+  (table) => [primaryKey({ columns: [table.ownerId, table.invoiceId] })],
 );

@@ -1,5 +1,4 @@
-import { periodOf } from '@vtc/core/calendar/calendar-day';
-import { dayAt } from '@vtc/core/calendar/time-zone';
+import { purgeBefore } from '@vtc/core/invoices/retention';
 import { and, desc, eq, inArray, lt, lte, sql } from 'drizzle-orm';
 import { ok } from 'neverthrow';
 import type { Db } from '../../database/database';
@@ -32,11 +31,10 @@ export const purgeLedgers: Sweep = {
   name: 'purge-ledgers',
   every: 'hour',
   async run(context) {
-    const thisYear = periodOf(dayAt(context.clock.now(), 'America/Martinique'), 'year');
     const lastExpired = await context.db
       .selectDistinctOn([ledgerEntries.ownerId])
       .from(ledgerEntries)
-      .where(lt(ledgerEntries.retainUntil, thisYear.from))
+      .where(lt(ledgerEntries.retainUntil, purgeBefore(context.clock.now())))
       .orderBy(ledgerEntries.ownerId, desc(ledgerEntries.position));
     for (const entry of lastExpired) {
       await context.transaction(async (db) => ok(await purgeUpTo(db, entry)));

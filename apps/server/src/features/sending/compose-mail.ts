@@ -1,13 +1,8 @@
 import { billingEmailOf } from '@vtc/core/clients/billing-email';
 import type { Client } from '@vtc/core/clients/client';
+import { type BillingDocument, isUnpaid } from '@vtc/core/documents/billing-document';
 import type { Id } from '@vtc/core/identifiers/id';
-import {
-  documentMessage,
-  isUnpaid,
-  reminderMessage,
-  type SendableDocument,
-  senderName,
-} from '@vtc/core/sending/client-message';
+import { documentMessage, reminderMessage, senderName } from '@vtc/core/sending/client-message';
 import type { Mailing } from '@vtc/core/sending/mailing';
 import { isReminderTime } from '@vtc/core/sending/reminder-schedule';
 import { compact, sortBy } from 'es-toolkit';
@@ -34,7 +29,7 @@ async function documentsToEnclose(
   read: DriverRead,
   envelope: Envelope,
   client: Client,
-): Promise<SendableDocument[]> {
+): Promise<BillingDocument[]> {
   if (envelope.purpose === 'document')
     return compact([await findSendable(read, envelope.documentId)]);
   if (envelope.automatic && !isStillWanted(read, envelope, client)) return [];
@@ -47,7 +42,7 @@ export async function composeMail(
   read: DriverRead,
   envelope: Envelope,
   context: Context,
-): Promise<{ mail: Mail; enclosed: SendableDocument[] } | null> {
+): Promise<{ mail: Mail; enclosed: BillingDocument[] } | null> {
   const { driver } = read;
   const client = await clientRecords.find(read, envelope.clientId);
   const profile = await profileRecords.find(read, driver.id);

@@ -1,5 +1,5 @@
 import { billingEmailOf } from '@vtc/core/clients/billing-email';
-import { isUnpaid } from '@vtc/core/sending/client-message';
+import { isUnpaid } from '@vtc/core/documents/billing-document';
 import type { Mailing, NewMailing } from '@vtc/core/sending/mailing';
 import { err, ok } from 'neverthrow';
 import invariant from 'tiny-invariant';

@@ -1,7 +1,7 @@
 import { minutesBetween } from '@vtc/core/calendar/instant';
+import { type BillingDocument, isCreditNote } from '@vtc/core/documents/billing-document';
 import type { Id } from '@vtc/core/identifiers/id';
 import type { Notification } from '@vtc/core/notifications/notification';
-import type { SendableDocument } from '@vtc/core/sending/client-message';
 import type { Mailing } from '@vtc/core/sending/mailing';
 import { and, eq, inArray } from 'drizzle-orm';
 import { ok } from 'neverthrow';
@@ -22,11 +22,11 @@ const FAILURES = {
 };
 type Failure = keyof typeof FAILURES;
 
-function failureNotification(document: SendableDocument, failure: Failure): Notification {
+function failureNotification(document: BillingDocument, failure: Failure): Notification {
   return {
     title: `E-mail non envoyé\u00a0: ${document.number}`,
     body: FAILURES[failure],
-    opens: { kind: 'invoiceId' in document ? 'creditNote' : 'invoice', id: document.id },
+    opens: { kind: isCreditNote(document) ? 'creditNote' : 'invoice', id: document.id },
   };
 }
 

@@ -1,15 +1,12 @@
+import type { BillingDocument } from '@vtc/core/documents/billing-document';
 import type { Id } from '@vtc/core/identifiers/id';
-import type { SendableDocument } from '@vtc/core/sending/client-message';
 import type { Context } from '../../context';
 import type { DriverRead } from '../../database/driver-scope';
 import { creditNoteRecords } from '../credit-notes/tables';
 import { documentFiles } from '../documents/document-files';
 import { invoiceRecords } from '../invoices/tables';
 
-export async function findSendable(
-  read: DriverRead,
-  id: Id,
-): Promise<SendableDocument | undefined> {
+export async function findSendable(read: DriverRead, id: Id): Promise<BillingDocument | undefined> {
   return (await invoiceRecords.find(read, id)) ?? creditNoteRecords.find(read, id);
 }
 

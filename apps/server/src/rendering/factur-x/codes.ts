@@ -1,4 +1,3 @@
-import type { CalendarDay } from '@vtc/core/calendar/calendar-day';
 import type { ClientCategory } from '@vtc/core/clients/client-category';
 import type { BillingSnapshot } from '@vtc/core/documents/billing-snapshot';
 import type { LegalMentions } from '@vtc/core/documents/legal-mentions';
@@ -48,5 +47,3 @@ export const vatDueDateCode = ({ vatOnDebits }: LegalMentions): string =>
   vatOnDebits ? '5' : '72';
 
 export const percentOf = (rate: VatRate): string => (rate / 100).toFixed(2);
-
-export const compactDay = (day: CalendarDay): string => day.replaceAll('-', '');

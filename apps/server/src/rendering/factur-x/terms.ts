@@ -1,9 +1,10 @@
 import type { CalendarDay, DayRange } from '@vtc/core/calendar/calendar-day';
+import { formatCompactDay } from '@vtc/core/calendar/format-dates';
 import type { Cents } from '@vtc/core/money/cents';
 import { formatDecimal } from '@vtc/core/money/format-money';
 import type { VatRate } from '@vtc/core/vat/vat-rate';
 import { element, type Xml, type XmlContent } from '../xml';
-import { compactDay, percentOf, vatCategoryCode } from './codes';
+import { percentOf, vatCategoryCode } from './codes';
 
 const STANDARD = 'urn:un:unece:uncefact:data:standard';
 
@@ -25,7 +26,7 @@ export const identifier = (name: string, schemeID: string, value: XmlContent): X
 export const amount = (name: string, value: Cents): Xml => ram(name, formatDecimal(value, '.'));
 
 export const date = (name: string, day: CalendarDay, prefix: 'udt' | 'qdt' = 'udt'): Xml =>
-  ram(name, element(`${prefix}:DateTimeString`, compactDay(day), { format: '102' }));
+  ram(name, element(`${prefix}:DateTimeString`, formatCompactDay(day), { format: '102' }));
 
 export const period = ({ from, to }: DayRange): Xml =>
   ram('BillingSpecifiedPeriod', date('StartDateTime', from), date('EndDateTime', to));

@@ -22,8 +22,8 @@ const ENGLISH_KINDS: Record<InvoiceLine['kind'], string> = {
   hourlyHire: 'Hourly hire with driver',
   extra: 'Extra charge',
   cancellationFee: 'Cancellation fee',
-  advance: 'Deposit',
-  deposit: 'Deposit deducted',
+  depositBilled: 'Deposit',
+  depositDeducted: 'Deposit deducted',
   credit: 'Credit',
 };
 

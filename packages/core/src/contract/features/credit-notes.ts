@@ -42,4 +42,7 @@ export const creditNoteProblems = {
       ? `L’avoir ne peut pas dépasser ${formatMoney(limit)} TTC.`
       : `Cette facture est déjà annulée par avoir\u00a0: il reste ${formatMoney(limit)} à créditer.`,
   ),
+  deposit_already_deducted: problemKind(422, ({ invoiceNumber }: { invoiceNumber: string }) => {
+    return `Cet acompte est déjà déduit de la facture ${invoiceNumber}. Corrigez d’abord celle-ci.`;
+  }),
 };
