@@ -89,7 +89,7 @@ function extreme(schema, path: string[], idsFor: IdsFor): fc.Arbitrary<unknown> 
       return fc
         .tuple(
           extreme(schema.items, path, idsFor),
-          fc.constantFrom(schema.minItems ?? 0, 1, schema.maxItems ?? 2),
+          fc.constantFrom(schema.minItems ?? 0, 1, 1, 1, schema.maxItems ?? 2),
         )
         .map(([item, length]) => Array(length).fill(item));
     case 'string':

@@ -1,9 +1,12 @@
+import { sumBy } from 'es-toolkit';
 import { z } from 'zod';
 import { Instant } from '../calendar/instant';
 import { LIMITS } from '../contract/limits';
 import { HandoverRole } from '../handovers/handover-role';
 import { Id } from '../identifiers/id';
 import { Phone } from '../identifiers/phone';
+import { cents } from '../money/cents';
+import { formatMoney } from '../money/format-money';
 import { Price, PriceBasis } from '../money/price';
 import { line, orNull, paragraphs } from '../text/text-fields';
 import { VatRate } from '../vat/vat-rate';
@@ -41,6 +44,15 @@ export const Extra = z.object({
 });
 export type Extra = z.infer<typeof Extra>;
 
+/** Their sum is bounded too, so that no total of rides outgrows exact whole numbers. */
+const Extras = z
+  .array(Extra)
+  .max(LIMITS.extrasPerOrder)
+  .refine(
+    (extras) => sumBy(extras, ({ quantity, unitPrice }) => quantity * unitPrice) <= LIMITS.amount,
+    `Les suppléments ne peuvent pas dépasser ${formatMoney(cents(LIMITS.amount))} au total.`,
+  );
+
 export const Duration = z
   .int()
   .positive()
@@ -72,7 +84,7 @@ export const OrderFields = z.object({
   fare: Price,
   priceBasis: PriceBasis,
   vatRate: orNull(VatRate),
-  extras: z.array(Extra).max(LIMITS.extrasPerOrder),
+  extras: Extras,
   passengerName: orNull(line(LIMITS.name)),
   passengerPhone: orNull(Phone),
   clientReference: orNull(line(LIMITS.reference)),
