@@ -1,6 +1,5 @@
 import { createPrivateKey } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { availableParallelism } from 'node:os';
 import { pickBy } from 'es-toolkit';
 import { err, ok, type Result } from 'neverthrow';
 import { z } from 'zod';
@@ -69,7 +68,7 @@ const Essentials = z.object({
   METRICS_HOST: Text.default('127.0.0.1'),
   METRICS_PORT: Port.optional(),
   DATABASE_POOL_SIZE: Count.min(2).default(10),
-  RENDER_THREADS: Count.default(Math.min(2, Math.ceil(availableParallelism() / 2))),
+  RENDER_THREADS: Count.default(1),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info'),
   APP_ID: Text.default('fr.macaronvtc.app'),
   COMPANY_SEARCH_URL: HttpsUrl.optional(),

@@ -49,7 +49,6 @@ export async function productionSite() {
     SIGNING_KEYS: randomUUID(),
     PORT: '0',
     METRICS_PORT: '0',
-    RENDER_THREADS: '1',
     SMTP_HOST: smtp.host,
     SMTP_PORT: String(smtp.port),
     SMTP_USER: 'relay',
