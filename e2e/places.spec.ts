@@ -19,4 +19,5 @@ test('recent places are offered offline, and a suggested place brings the distan
   await phone.tap('Aéroport de Paris-Orly (ORY)');
 
   await expect(phone.field(/^Distance/)).toHaveValue(/^17,\d+$/);
+  await phone.sees(/^Estimation à vérifier/);
 });

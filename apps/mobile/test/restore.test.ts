@@ -5,9 +5,10 @@ import { restorableServer } from '@vtc/server/test/support/restorable-server';
 import { refusalOf, succeed } from '@vtc/server/test/support/test-driver';
 import { keyBy } from 'es-toolkit';
 import { afterAll, expect, test } from 'vitest';
+import { lastKnownNumber } from '../src/features/recovery/last-known-number';
 import { readNote } from '../src/sync/notes';
 import { LOST_RECORDS } from '../src/sync/recover';
-import { testPhone } from './support/test-phone';
+import { noNetwork, testPhone } from './support/test-phone';
 
 const server = await restorableServer();
 afterAll(() => server.close());
@@ -37,6 +38,9 @@ test('after a restore, a phone that is ahead gives back its work, and no number 
   });
   await server.restore();
 
+  phone.fetch = (url, init) => (url.includes('/changes') ? noNetwork() : fetch(url, init));
+  expect(await refusalOf(lastKnownNumber(phone))).toMatchObject({ code: 'unreachable' });
+  phone.fetch = fetch;
   for (const each of [idlePhone, phone, idlePhone]) await succeed(each.sync());
 
   const orders = byId(await driver.records('order'));
@@ -60,6 +64,7 @@ test('after a restore, a phone that is ahead gives back its work, and no number 
   expect(await readNote(phone.device.db, LOST_RECORDS)).toMatchObject([
     { record: { number: 'F-2027-0002' } },
   ]);
+  expect(await succeed(lastKnownNumber(phone))).toMatchObject({ lastSequence: 2 });
 
   const credit = { id: randomUUID(), invoiceId: first.id, gross: 1_00, reason: 'Geste' };
   const confirm = (lastSequence) => driver.api.confirmNumbering({ body: { lastSequence } });

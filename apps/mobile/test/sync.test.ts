@@ -107,6 +107,40 @@ test('a refused client holds back only their own order, and correcting them send
   expect(await phone.outbox()).toEqual([]);
 });
 
+test('a mistake corrected while still offline holds nothing back', async () => {
+  const { driver, phone } = await aSyncedPhone();
+  const order = await book(phone, { ...A_HOTEL, siret: UNKNOWN_SIRET });
+  await phone.save(routes.changeClient, {
+    params: { id: order.clientId },
+    body: { siret: A_HOTEL.siret },
+  });
+
+  await phone.sync();
+
+  expect(await driver.records('order')).toMatchObject([order]);
+  expect(await phone.outbox()).toEqual([]);
+});
+
+test('a refused client can be discarded only once their order has another client', async () => {
+  const { driver, phone } = await aSyncedPhone();
+  const order = await book(phone, { ...A_HOTEL, siret: UNKNOWN_SIRET });
+  const other = await driver.addClient();
+  await phone.sync();
+  const [refused] = await phone.outbox();
+  const discard = () => phone.device.decide(refused.position, 'discard');
+
+  expect(await refusalOf(discard())).toMatchObject({ code: 'client_still_needed' });
+  expect(await phone.records('client')).toHaveLength(2);
+
+  await phone.save(routes.changeOrder, { params: { id: order.id }, body: { clientId: other.id } });
+  await succeed(discard());
+  await phone.sync();
+
+  expect(await driver.records('order')).toMatchObject([{ ...order, clientId: other.id }]);
+  expect(await phone.records('client')).toEqual([other]);
+  expect(await phone.outbox()).toEqual([]);
+});
+
 test('a command that the server fails on is kept, and does not block the others', async () => {
   const { driver, phone } = await aSyncedPhone();
   const [unlucky, other] = [await book(phone), await book(phone)];
@@ -149,6 +183,23 @@ test('an invoice bills the fare just typed, and is issued once despite a lost re
 
   expect(await succeed(invoice())).toMatchObject({ number: 'F-2027-0001', net: 80_00 });
   expect(await phone.records('invoice')).toHaveLength(1);
+});
+
+test('a payment that the server recorded is not shown as failed by a phone that is full', async () => {
+  const { driver, phone } = await aSyncedPhone();
+  const invoice = await driver.invoiceRide();
+  const allocations = [{ invoiceId: invoice.id, amount: 10_00 }];
+  phone.fetch = (url, init) => {
+    phone.onStatement = () => Promise.reject(new Error('database or disk is full'));
+    return fetch(url, init);
+  };
+
+  const paid = phone.device.perform(routes.recordPayment, (id) => ({
+    body: { id, paidOn: invoice.issuedOn, method: 'card', allocations },
+  }));
+
+  expect((await paid).isOk()).toBe(true);
+  expect(phone.status.problem).toMatchObject({ code: 'phone_fault' });
 });
 
 test('an expired sign-in keeps the outbox until the driver signs in again', async () => {

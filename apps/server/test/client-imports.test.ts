@@ -69,6 +69,20 @@ describe('reading a file', () => {
     expect(await preview(file)).toEqual({ clients: CLIENTS, problems: [] });
   });
 
+  test.each(['Nom / Raison sociale', 'Raison sociale ou nom', 'Société / Nom'])(
+    'a column titled « %s » holds people as well as firms',
+    async (title) => {
+      const { clients } = await preview(
+        `${title};SIRET\nAnaïs Exemple;\nHôtel Exemple;11122233700011`,
+      );
+
+      expect(clients).toMatchObject([
+        { name: 'Anaïs Exemple', type: 'private' },
+        { name: 'Hôtel Exemple', type: 'company' },
+      ]);
+    },
+  );
+
   test('the characters that only Windows-1252 has come out whole', async () => {
     const { clients } = await preview(Buffer.from('Nom\nC\x9cur d\x92Île', 'latin1'));
     expect(clients).toMatchObject([{ name: 'Cœur d’Île' }]);

@@ -2,7 +2,7 @@ import { ANDROID_CHANNEL_ID, DeviceToken } from '@vtc/core/notifications/notific
 import { noop } from 'es-toolkit';
 import * as Notifications from 'expo-notifications';
 import { Linking } from 'react-native';
-import type { Push } from '../ports/push';
+import type { Push, PushPermission } from '../ports/push';
 
 const SHOWN_IN_FOREGROUND: Notifications.NotificationBehavior = {
   shouldShowBanner: true,
@@ -11,13 +11,18 @@ const SHOWN_IN_FOREGROUND: Notifications.NotificationBehavior = {
   shouldSetBadge: false,
 };
 
+/** Android 13 and later answer `denied` before the driver has ever been asked. */
+async function permission(): Promise<PushPermission> {
+  const { status, granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  return !granted && canAskAgain ? 'undetermined' : status;
+}
+
 export const nativePush: Push = {
-  permission: async () => (await Notifications.getPermissionsAsync()).status,
+  permission,
 
   async askPermission() {
-    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-    if (granted || !canAskAgain) await Linking.openSettings();
-    else await Notifications.requestPermissionsAsync();
+    if ((await permission()) === 'undetermined') await Notifications.requestPermissionsAsync();
+    else await Linking.openSettings();
   },
 
   token: () =>

@@ -3,9 +3,10 @@ import { isPassing, type Problem, toProblem } from '@vtc/core/contract/problems'
 import type { AnswerOf, RequestOf, Route } from '@vtc/core/contract/route';
 import type { Id } from '@vtc/core/identifiers/id';
 import { and, eq, inArray, lt, ne } from 'drizzle-orm';
+import { noop } from 'es-toolkit';
 import { err, type Result } from 'neverthrow';
 import invariant from 'tiny-invariant';
-import { idsIn } from './push-commands';
+import { idsIn } from './command';
 import type { SyncContext } from './sync-context';
 import { attempts, outbox } from './tables';
 
@@ -38,8 +39,9 @@ export async function attemptOnce<R extends Route>(
   invariant(attempt, 'an upsert returns its row');
 
   const result = await call(route, requestWith(attempt.id), attempt.id);
+  // The answer stands even if the phone fails to write: an attempt left behind only expires later.
   if (result.isOk() || !isPassing(result.error))
-    await db.delete(attempts).where(eq(attempts.intent, intent));
+    await db.delete(attempts).where(eq(attempts.intent, intent)).catch(noop);
   return result;
 }
 

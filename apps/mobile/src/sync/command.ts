@@ -50,3 +50,14 @@ export function commandNamed({ commands }: LocalData, name: string): Command {
   invariant(command, 'a command is listed in its feature’s local data, and stays so once released');
   return command;
 }
+
+export function collectionOf({ collections }: LocalData, kind: RecordKind): Collection {
+  const collection = collections.find((candidate) => candidate.kind === kind);
+  invariant(collection, 'a command concerns a kind of record that the phone keeps');
+  return collection;
+}
+
+/** The records that a request or a record refers to, and so depends on. */
+export function idsIn(value: object | null): Id[] {
+  return JSON.stringify(value).match(/[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g) ?? [];
+}

@@ -1,6 +1,7 @@
 import { type Problem, toProblem } from '@vtc/core/contract/problems';
 import type { AnswerOf, RequestOf, Route } from '@vtc/core/contract/route';
 import { eq } from 'drizzle-orm';
+import { noop } from 'es-toolkit';
 import { err, type Result } from 'neverthrow';
 import type { Ports } from '../ports/ports';
 import type { Session } from '../session/session';
@@ -42,7 +43,7 @@ export interface Device {
     command: Command<R>,
     ...requests: RequestOf<R>[]
   ): Promise<Result<void, Problem>>;
-  decide(position: number, decision: Decision): Promise<void>;
+  decide(position: number, decision: Decision): Promise<Result<void, Problem>>;
   /** Sends the outbox and brings the mirror up to date. */
   sync(): Promise<Result<void, Problem>>;
   /** Asks the server for something that cannot be done offline, then mirrors its effects. */
@@ -120,8 +121,9 @@ export async function openDevice(
       return saved;
     },
     async decide(position, decision) {
-      await decideOnRefusal(context, position, decision);
+      const decided = await decideOnRefusal(context, position, decision);
       await listener.onChange();
+      return decided;
     },
     async perform(route, intent) {
       if (await hasOutbox()) {
@@ -130,7 +132,8 @@ export async function openDevice(
       }
       const result = await attemptOnce(context, route, intent);
       // A refusal is synced too: its cause is often something that another device did.
-      if (result.isOk() || result.error.code !== 'unreachable') await sync();
+      // A phone too full to mirror a payment must still say that it was made, or it is made again.
+      if (result.isOk() || result.error.code !== 'unreachable') await sync().catch(noop);
       else report(result.error);
       return result;
     },

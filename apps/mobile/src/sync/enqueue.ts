@@ -4,9 +4,8 @@ import { type RequestOf, type Route, requestSchemaOf } from '@vtc/core/contract/
 import type { Id } from '@vtc/core/identifiers/id';
 import { and, eq } from 'drizzle-orm';
 import { err, ok, Result } from 'neverthrow';
-import invariant from 'tiny-invariant';
 import { findRecord } from './collection';
-import { type Command, commandName, commandNamed, type Write } from './command';
+import { type Command, collectionOf, commandName, commandNamed, type Write } from './command';
 import { replayOutbox } from './mirror';
 import { requeue } from './refusals';
 import type { SyncContext } from './sync-context';
@@ -19,11 +18,8 @@ export async function append(
 ): Promise<Id> {
   const command = commandNamed(data, name);
   const { kind, route } = command;
-  const collection = data.collections.find((candidate) => candidate.kind === kind);
-  invariant(collection, 'a command concerns a kind of record that the phone keeps');
-
   const { id: recordId = driverId }: { id?: Id } = { ...request.body, ...request.params };
-  const record = await findRecord(db, collection, recordId);
+  const record = await findRecord(db, collectionOf(data, kind), recordId);
   const creates = record === null && command.apply(null, request) !== null;
   await db.insert(serverCopies).values({ id: recordId, kind, record }).onConflictDoNothing();
   await db.insert(outbox).values({

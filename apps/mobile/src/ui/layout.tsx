@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { type FlexAlignType, View, type ViewProps } from 'react-native';
 import { space } from './tokens';
 
 interface LayoutProps extends Omit<ViewProps, 'style'> {
   gap?: keyof typeof space;
   align?: FlexAlignType;
+  ref?: Ref<View>;
 }
 
 interface StackProps extends LayoutProps {

@@ -1,13 +1,15 @@
 import { NavigationContext } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { type ReactNode, use } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { Stack } from './layout';
+import { Scroller } from './scroller';
 import { Text } from './text';
 import { useColors } from './theme';
 import { size, space } from './tokens';
+import { useAndroidBack } from './use-android-back';
 
 interface ScreenProps {
   title: string;
@@ -32,6 +34,7 @@ export function Screen({
   onBack,
   children,
 }: ScreenProps): ReactNode {
+  useAndroidBack(onBack);
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const navigation = use(NavigationContext);
@@ -60,17 +63,7 @@ export function Screen({
           </Stack>
           {actions}
         </View>
-        {scrolls ? (
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.scrolled}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={styles.fixed}>{children}</View>
-        )}
+        {scrolls ? <Scroller>{children}</Scroller> : <View style={styles.fixed}>{children}</View>}
         {footer && <View style={[styles.footer, { borderColor: colors.rule }]}>{footer}</View>}
       </KeyboardAvoidingView>
     </View>
@@ -88,12 +81,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
   },
   headerWithBack: { paddingLeft: space.xs, paddingRight: space.sm },
-  scrolled: {
-    gap: space.lg,
-    paddingHorizontal: space.lg,
-    paddingTop: space.xs,
-    paddingBottom: space.xl,
-  },
   fixed: { flex: 1, gap: space.sm, paddingHorizontal: space.lg },
   footer: {
     gap: space.sm,

@@ -1,11 +1,12 @@
 import { SHORTEST_SEARCH } from '@vtc/core/contract/features/lookups';
 import { routes } from '@vtc/core/contract/routes';
+import type { RoadDistance } from '@vtc/core/lookups/place';
 import type { Destination } from '@vtc/core/orders/route-link';
 import { useServerQuery } from '../../data/use-server-query';
 import { useSettled } from '../../data/use-settled';
 
-/** In metres, through the places in order. Null until it is known, and when it cannot be. */
-export function useRoadDistance(destinations: Destination[]): number | null {
+/** Through the places in order. Null until it is known, and when it cannot be. */
+export function useRoadDistance(destinations: Destination[]): RoadDistance | null {
   const places = destinations.map(({ address, coordinates }) => ({
     label: address.trim(),
     coordinates,
@@ -19,5 +20,5 @@ export function useRoadDistance(destinations: Destination[]): number | null {
     routes.measureRoute,
     isSettled && isComplete ? { body: { places } } : null,
   );
-  return data?.distanceMeters ?? null;
+  return data ?? null;
 }

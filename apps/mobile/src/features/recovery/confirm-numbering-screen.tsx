@@ -1,24 +1,26 @@
+import { useQuery } from '@tanstack/react-query';
 import { LastSequence, type Numbering } from '@vtc/core/contract/features/recovery';
 import { toProblem } from '@vtc/core/contract/problems';
 import { routes } from '@vtc/core/contract/routes';
 import { documentNumber } from '@vtc/core/numbering/document-number';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
+import { valueOrThrow } from '../../data/problem-of';
 import { useServerAction } from '../../data/use-server-action';
-import { useServerQuery } from '../../data/use-server-query';
 import { FormScreen } from '../../forms/form-screen';
 import { TextField } from '../../forms/text-field';
 import { typedWholeNumber } from '../../forms/typed-values';
 import { useDraftForm } from '../../forms/use-draft-form';
 import { goBack } from '../../navigation/navigate';
+import { useWorkspace } from '../../session/contexts';
 import { Loaded } from '../../ui/loaded';
 import { Notice } from '../../ui/notice';
+import { lastKnownNumber } from './last-known-number';
 import { LostRecordsSection } from './lost-records';
-import { useLostRecords } from './use-lost-records';
 
 const TITLE = 'Votre dernier numéro';
 
-function ConfirmNumberingForm({ year, lastSequence }: Omit<Numbering, 'isConfirmed'>): ReactNode {
+function ConfirmNumberingForm({ year, lastSequence }: Numbering): ReactNode {
   const tooLow = toProblem({ code: 'last_number_too_low', lastSequence }).detail;
   const schema = z.object({
     lastSequence: typedWholeNumber(LastSequence.min(lastSequence, tooLow)),
@@ -55,20 +57,15 @@ function ConfirmNumberingForm({ year, lastSequence }: Omit<Numbering, 'isConfirm
 }
 
 export function ConfirmNumberingScreen(): ReactNode {
-  const numbering = useServerQuery(routes.getNumbering, {});
-  const lost = useLostRecords();
+  const workspace = useWorkspace();
+  const query = useQuery({
+    queryKey: ['last known number'],
+    queryFn: () => lastKnownNumber(workspace).then(valueOrThrow),
+    gcTime: 0,
+  });
   return (
-    <Loaded query={numbering} screenTitle={TITLE}>
-      {({ year, lastSequence }) => {
-        const seenHere = lost?.documents
-          .filter((each) => each.year === year)
-          .map(({ sequence }) => sequence);
-        return (
-          seenHere && (
-            <ConfirmNumberingForm year={year} lastSequence={Math.max(lastSequence, ...seenHere)} />
-          )
-        );
-      }}
+    <Loaded query={query} screenTitle={TITLE}>
+      {(numbering) => <ConfirmNumberingForm {...numbering} />}
     </Loaded>
   );
 }

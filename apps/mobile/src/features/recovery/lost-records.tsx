@@ -1,14 +1,16 @@
 import { formatNumericDay } from '@vtc/core/calendar/format-dates';
 import type { ReactNode } from 'react';
+import { useLocalQuery } from '../../data/use-local-query';
 import { Amount } from '../../ui/amount';
 import { Rows } from '../../ui/card';
 import { Row } from '../../ui/row';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
-import { useLostRecords } from './use-lost-records';
+import { readLostRecords } from './read-lost-records';
 
 export function LostRecordsSection(): ReactNode {
-  const { documents = [], payments = [] } = useLostRecords() ?? {};
+  const { documents = [], payments = [] } =
+    useLocalQuery(['lost records'], readLostRecords).data ?? {};
   if (documents.length + payments.length === 0) return null;
   return (
     <Section title="Absent de la sauvegarde">

@@ -1,11 +1,10 @@
 import { formatInstant } from '@vtc/core/calendar/format-dates';
-import { ok } from 'neverthrow';
 import type { ReactNode } from 'react';
 import { useRecord } from '../../data/use-local-query';
 import { useSave } from '../../data/use-save';
 import { navigate } from '../../navigation/navigate';
 import { useWorkspace } from '../../session/contexts';
-import { commandName } from '../../sync/command';
+import { commandNamed } from '../../sync/command';
 import type { Decision } from '../../sync/refusals';
 import type { OutboxEntry } from '../../sync/tables';
 import { Button } from '../../ui/button';
@@ -24,14 +23,11 @@ export function RefusedChange({ entry }: { entry: OutboxEntry }): ReactNode {
   const { timeZone } = useProfile();
   const client = useRecord(clientCollection, entry.recordId).data;
   const order = useRecord(orderCollection, entry.recordId).data;
-  const decide = useSave(async (_, decision: Decision) =>
-    ok(await device.decide(entry.position, decision)),
-  );
-  const command = localData.commands.find((candidate) => commandName(candidate) === entry.command);
+  const decide = useSave((_, decision: Decision) => device.decide(entry.position, decision));
 
   return (
     <Card>
-      <Text variant="strong">{command?.label}</Text>
+      <Text variant="strong">{commandNamed(localData, entry.command).label}</Text>
       {client && <Text color="muted">{client.name}</Text>}
       {order && (
         <Text color="muted">{`${formatInstant(order.scheduledAt, timeZone)} · ${order.pickup}`}</Text>

@@ -16,10 +16,11 @@ const FILLERS = new Set(
 
 /** Matched against a title's words, run together and without fillers or a trailing number. */
 const TITLES = {
+  // Before `company`: « Nom / Raison sociale » heads people as well as firms.
+  fullName:
+    /^(noms?(et)?prenoms?|prenoms?(et)?noms?|nomcomplet|nom(ou)?raisonsociale|(raisonsociale|societe)(ou)?nom|nomousociete|(full|display)name|intitule|passager)$/,
   company:
     /^(nom)?(societe|entreprise|raisonsociale|denomination(sociale)?)$|^(company|organi[sz]ation|business)(name)?$/,
-  fullName:
-    /^(noms?(et)?prenoms?|prenoms?(et)?noms?|nomcomplet|nomouraisonsociale|(full|display)name|intitule|passager)$/,
   lastName: /^(noms?(famille)?|(last|family|sur)?name)$/,
   firstName: /^(prenoms?|(first|given)name)$/,
   contactName: /^((pre)?nom)?(contact|interlocuteur)(name|principal)?$/,

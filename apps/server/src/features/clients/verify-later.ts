@@ -4,7 +4,6 @@ import { awaitsVerification } from '@vtc/core/clients/verification';
 import { eq, lte, sql } from 'drizzle-orm';
 import { chunk, isEqual } from 'es-toolkit';
 import { ok } from 'neverthrow';
-import invariant from 'tiny-invariant';
 import type { Context } from '../../context';
 import { type DriverWrite, readAs } from '../../database/driver-scope';
 import { owned } from '../../database/owned-records';
@@ -56,7 +55,7 @@ async function verify(context: Context, { ownerId, clientId }: Pending): Promise
 
   await writeAs(context, { driverId: ownerId }, async (write) => {
     const current = await clientRecords.find(write, clientId);
-    invariant(current, 'a client lasts as long as the account');
+    if (!current) return ok();
     const client = withAnswers(current, answers, write.now);
     if (!isEqual(client, current)) await clientRecords.update(write, clientId, client);
     if (!awaitsVerification(client)) {

@@ -27,7 +27,12 @@ export const syncRoutes = {
   },
 } as const satisfies Routes;
 
+/** Made by the app. */
 export const syncProblems = {
+  client_still_needed: problemKind(
+    422,
+    'Une course ou un forfait porte sur ce client. Corrigez sa fiche, ou donnez-leur un autre client.',
+  ),
   unsent_changes: problemKind(
     422,
     'Une modification n’a pas encore été acceptée. Ouvrez Plus, puis Synchronisation.',

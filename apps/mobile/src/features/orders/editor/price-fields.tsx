@@ -24,9 +24,10 @@ function DistanceField({ form }: { form: OrderForm }): ReactNode {
   const { control } = form;
   const [pickup, stops, dropoff] = useWatch({ control, name: ['pickup', 'stops', 'dropoff'] });
   const measured = useRoadDistance([pickup, ...stops.map(({ place }) => place), dropoff]);
-  const byRoad = measured && round(measured, -2);
-  useSuggestion(form, 'distanceMeters', byRoad ? formatKilometers(byRoad) : '');
-  const hint = byRoad ? `Estimation : ${formatDistance(byRoad)}` : undefined;
+  const meters = measured && round(measured.distanceMeters, -2);
+  useSuggestion(form, 'distanceMeters', meters ? formatKilometers(meters) : '');
+  const source = measured?.isEstimate ? 'Estimation à vérifier' : 'Par la route';
+  const hint = meters ? `${source}\u00a0: ${formatDistance(meters)}` : undefined;
   return (
     <TextField
       control={control}
