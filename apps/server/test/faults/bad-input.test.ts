@@ -4,7 +4,7 @@ import { LIMITS } from '@vtc/core/contract/limits';
 import { routes } from '@vtc/core/contract/routes';
 import { range, uniqBy } from 'es-toolkit';
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { createLog } from '../../src/production/create-log';
 import { aBusyDriver } from '../support/busy-driver';
 import {
@@ -25,6 +25,9 @@ const BROKEN_JSON = [
   '\xff\xfe',
   `${'['.repeat(9_000)}${']'.repeat(9_000)}`,
 ];
+
+// A sweep sends about a thousand requests, and more when asked to.
+vi.setConfig({ testTimeout: REQUESTS_PER_ROUTE * 90_000 });
 
 const loggedErrors = [];
 const log = createLog('error', { write: (line) => loggedErrors.push(line) });
