@@ -23,7 +23,7 @@ import { ClientDocuments } from '../invoices/client-documents';
 import { ClientDetails } from './client-details';
 import { LatestRides } from './client-rides';
 import { CATEGORY_LABELS } from './client-wording';
-import { deleteClient } from './commands';
+import { deleteClientCommand } from './commands';
 import { clientCollection } from './tables';
 import { VerificationNotice } from './verification-notice';
 
@@ -62,7 +62,7 @@ function ContactTiles({ client: { phone, email } }: { client: Client }): ReactNo
 
 function DeleteButton({ client }: { client: Client }): ReactNode {
   const toast = useToast();
-  const deletion = useSave((save) => save(deleteClient, { params: { id: client.id } }), {
+  const deletion = useSave((save) => save(deleteClientCommand, { params: { id: client.id } }), {
     onDone() {
       toast('Client supprimé');
       goBack();

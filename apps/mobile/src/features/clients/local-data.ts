@@ -1,8 +1,8 @@
 import type { LocalData } from '../../sync/command';
-import { changeClient, createClient, deleteClient } from './commands';
+import { changeClientCommand, createClientCommand, deleteClientCommand } from './commands';
 import { clientCollection } from './tables';
 
 export const clientData: LocalData = {
   collections: [clientCollection],
-  commands: [createClient, changeClient, deleteClient],
+  commands: [createClientCommand, changeClientCommand, deleteClientCommand],
 };

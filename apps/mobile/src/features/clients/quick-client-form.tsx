@@ -9,7 +9,7 @@ import { useDraftForm } from '../../forms/use-draft-form';
 import { usePorts } from '../../session/contexts';
 import { Button } from '../../ui/button';
 import { ProblemNotice } from '../../ui/notice';
-import { createClient } from './commands';
+import { createClientCommand } from './commands';
 import { ContactButton } from './contact-button';
 import { DuplicateNotice } from './duplicate-notice';
 
@@ -31,7 +31,7 @@ export function QuickClientForm({ onPick, onCompany }: QuickClientFormProps): Re
   const [name, phone, email] = useWatch({ control, name: ['name', 'phone', 'email'] });
   const add = useSave(
     (save, person: z.infer<typeof QuickClient>) =>
-      save(createClient, { body: { id, type: 'private', ...person } }),
+      save(createClientCommand, { body: { id, type: 'private', ...person } }),
     {
       onDone() {
         draft.forget();

@@ -10,7 +10,7 @@ import { Loaded } from '../../ui/loaded';
 import { ProblemNotice } from '../../ui/notice';
 import { PeriodStepper } from '../../ui/period-stepper';
 import { useProfile, useToday } from '../profile/use-profile';
-import { changeTaxSettings } from './commands';
+import { changeTaxSettingsCommand } from './commands';
 import { readRevenue } from './read-revenue';
 import { UrssafFigures } from './urssaf-figures';
 import { VatFigures } from './vat-figures';
@@ -40,7 +40,7 @@ export function PeriodToDeclare({
     periodFigures(await readRevenue(db, period), period, { vatOnDebits }),
   );
   const rhythm = useSave((save, declaresBy: Rhythm) =>
-    save(changeTaxSettings, { params: { id: settings.id }, body: { declaresBy } }),
+    save(changeTaxSettingsCommand, { params: { id: settings.id }, body: { declaresBy } }),
   );
 
   return (

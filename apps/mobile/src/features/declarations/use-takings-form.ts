@@ -12,7 +12,7 @@ import { type DraftForm, useDraftForm } from '../../forms/use-draft-form';
 import { goBack } from '../../navigation/navigate';
 import { usePorts } from '../../session/contexts';
 import { useProfile, useToday } from '../profile/use-profile';
-import { deleteTakings, saveTakings } from './commands';
+import { deleteTakingsCommand, saveTakingsCommand } from './commands';
 
 const TakingsForm = TakingsFields.extend({ gross: typedAmount(Price) });
 
@@ -57,10 +57,10 @@ export function useTakingsForm(takings: OutsideTakings | null): TakingsEditor {
     submit: useSave(
       (save, fields: TakingsFields) => {
         const vatRate = chargesVatOn(fields.collectedOn) ? fields.vatRate : 0;
-        return save(saveTakings, { params, body: { ...fields, vatRate } });
+        return save(saveTakingsCommand, { params, body: { ...fields, vatRate } });
       },
       { onDone },
     ),
-    remove: useSave((save) => save(deleteTakings, { params }), { onDone }),
+    remove: useSave((save) => save(deleteTakingsCommand, { params }), { onDone }),
   };
 }

@@ -18,7 +18,7 @@ import { amountAsTyped, typedNumber } from '../../forms/typed-values';
 import { type DraftForm, useDraftForm } from '../../forms/use-draft-form';
 import { goBack } from '../../navigation/navigate';
 import { useToday } from '../profile/use-profile';
-import { changeTaxSettings } from './commands';
+import { changeTaxSettingsCommand } from './commands';
 
 // Basis points are to a percentage what cents are to euros, so both are read and written alike.
 const TypedRate = typedNumber(
@@ -47,7 +47,10 @@ export function useTaxSettingsForm(settings: TaxSettings): {
   });
   const action = useSave(
     (save, values: TaxSettingsChanges) =>
-      save(changeTaxSettings, { params: { id: opened.id }, body: changedFields(opened, values) }),
+      save(changeTaxSettingsCommand, {
+        params: { id: opened.id },
+        body: changedFields(opened, values),
+      }),
     {
       onDone() {
         form.draft.forget();

@@ -8,7 +8,7 @@ import { type DraftForm, useDraftForm } from '../../forms/use-draft-form';
 import { goBack } from '../../navigation/navigate';
 import { usePorts } from '../../session/contexts';
 import { useProfile } from '../profile/use-profile';
-import { changeFlatFare, createFlatFare, deleteFlatFare } from './commands';
+import { changeFlatFareCommand, createFlatFareCommand, deleteFlatFareCommand } from './commands';
 import { flatFareAsTyped, TypedFlatFare } from './flat-fare-form';
 
 interface FlatFareEditor {
@@ -31,10 +31,15 @@ export function useFlatFareEditor(saved: FlatFare | undefined): FlatFareEditor {
   const submit = useSave(
     (save, fields: FlatFareFields) =>
       opened
-        ? save(changeFlatFare, { params: { id: opened.id }, body: changedFields(opened, fields) })
-        : save(createFlatFare, { body: { ...fields, id: newId() } }),
+        ? save(changeFlatFareCommand, {
+            params: { id: opened.id },
+            body: changedFields(opened, fields),
+          })
+        : save(createFlatFareCommand, { body: { ...fields, id: newId() } }),
     { onDone },
   );
-  const remove = useSave((save, id: Id) => save(deleteFlatFare, { params: { id } }), { onDone });
+  const remove = useSave((save, id: Id) => save(deleteFlatFareCommand, { params: { id } }), {
+    onDone,
+  });
   return { form, submit, remove };
 }

@@ -2,7 +2,7 @@ import type { Destination } from '@vtc/core/orders/route-link';
 import { atom, useAtom } from 'jotai';
 import History from 'lucide-react-native/icons/history';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { type ReactNode, useId } from 'react';
+import { type ReactNode, useId, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { Field, type FieldProps } from '../../forms/field';
@@ -10,6 +10,7 @@ import { Rows } from '../../ui/card';
 import { Input } from '../../ui/input';
 import { Stack } from '../../ui/layout';
 import { Row } from '../../ui/row';
+import { useRoomBelow } from '../../ui/scroller';
 import { usePlaceSuggestions } from './use-place-suggestions';
 
 /**
@@ -52,6 +53,13 @@ export function PlaceField<Typed extends FieldValues, Checked>({
   const { address }: Destination = field.value;
   const id = useId();
   const [suggestingField, setSuggestingField] = useAtom(suggestingFieldAtom);
+  const [isFocused, setFocused] = useState(false);
+  const view = useRoomBelow(isFocused);
+
+  function focus(): void {
+    setFocused(true);
+    setSuggestingField(id);
+  }
 
   function pick(place: Destination): void {
     field.onChange(place);
@@ -60,7 +68,7 @@ export function PlaceField<Typed extends FieldValues, Checked>({
   }
 
   return (
-    <Stack gap="xs">
+    <Stack ref={view} collapsable={false} gap="xs">
       <Field label={label} hint={hint} error={fieldState.error?.message}>
         <Input
           ref={field.ref}
@@ -69,7 +77,8 @@ export function PlaceField<Typed extends FieldValues, Checked>({
           autoCorrect={false}
           value={address}
           isInvalid={fieldState.invalid}
-          onFocus={() => setSuggestingField(id)}
+          onFocus={focus}
+          onBlur={() => setFocused(false)}
           onSubmitEditing={() => setSuggestingField(null)}
           onChangeText={(typed) => field.onChange({ address: typed, coordinates: null })}
         />

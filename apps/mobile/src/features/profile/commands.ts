@@ -4,21 +4,21 @@ import type { Profile } from '@vtc/core/profile/profile';
 import type { Command } from '../../sync/command';
 
 /** Gives a whole profile back to a restored server. Onboarding, for its part, needs the network. */
-export const saveProfile: Command<typeof routes.saveProfile, 'profile'> = {
+export const saveProfileCommand: Command<typeof routes.saveProfile, 'profile'> = {
   route: routes.saveProfile,
   kind: 'profile',
   label: 'Votre profil',
   apply: (profile, { body }) => profile ?? (body as Profile),
 };
 
-export const changeProfile: Command<typeof routes.changeProfile, 'profile'> = {
+export const changeProfileCommand: Command<typeof routes.changeProfile, 'profile'> = {
   route: routes.changeProfile,
   kind: 'profile',
   label: 'Modification du profil',
   apply: (profile, { body }) => profile && changedProfile(profile, body),
 };
 
-export const changeVatRegime: Command<typeof routes.changeVatRegime, 'profile'> = {
+export const changeVatRegimeCommand: Command<typeof routes.changeVatRegime, 'profile'> = {
   route: routes.changeVatRegime,
   kind: 'profile',
   label: 'Changement de régime de TVA',

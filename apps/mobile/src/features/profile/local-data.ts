@@ -1,8 +1,8 @@
 import type { LocalData } from '../../sync/command';
-import { changeProfile, changeVatRegime, saveProfile } from './commands';
+import { changeProfileCommand, changeVatRegimeCommand, saveProfileCommand } from './commands';
 import { profileCollection } from './tables';
 
 export const profileData: LocalData = {
   collections: [profileCollection],
-  commands: [changeProfile, changeVatRegime, saveProfile],
+  commands: [changeProfileCommand, changeVatRegimeCommand, saveProfileCommand],
 };

@@ -7,7 +7,7 @@ import { useSave } from '../../data/use-save';
 import { changedFields } from '../../forms/changed-fields';
 import { type DraftForm, useDraftForm } from '../../forms/use-draft-form';
 import { goBack } from '../../navigation/navigate';
-import { changeProfile } from './commands';
+import { changeProfileCommand } from './commands';
 import { useProfile } from './use-profile';
 
 /** A form over some of the profile's fields. It saves offline, then goes back. */
@@ -19,7 +19,7 @@ export function useProfileForm<Typed extends FieldValues, Checked extends Profil
   const [opened] = useState(useProfile());
   const form = useDraftForm(`profile.${part}`, schema, initial);
   const action = useSave(
-    (save, values: Checked) => save(changeProfile, { body: changedFields(opened, values) }),
+    (save, values: Checked) => save(changeProfileCommand, { body: changedFields(opened, values) }),
     {
       onDone() {
         form.draft.forget();

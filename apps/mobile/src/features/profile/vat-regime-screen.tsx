@@ -10,7 +10,7 @@ import { FormScreen } from '../../forms/form-screen';
 import { useDraftForm } from '../../forms/use-draft-form';
 import { goBack } from '../../navigation/navigate';
 import { Notice } from '../../ui/notice';
-import { changeVatRegime } from './commands';
+import { changeVatRegimeCommand } from './commands';
 import { useProfile, useToday } from './use-profile';
 import { VAT_HINT, vatOptions } from './vat-options';
 
@@ -27,7 +27,7 @@ export function VatRegimeScreen({ since }: { since?: CalendarDay }): ReactNode {
   });
   const action = useSave(
     (save, regime: z.infer<typeof RegimeForm>) =>
-      save(changeVatRegime, {
+      save(changeVatRegimeCommand, {
         body: { vatRate: regime.vatRate, since: regime.isCorrection ? null : regime.since },
       }),
     {

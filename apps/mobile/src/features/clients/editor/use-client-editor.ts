@@ -11,7 +11,7 @@ import type { DraftForm } from '../../../forms/use-draft-form';
 import { useDraftForm } from '../../../forms/use-draft-form';
 import type { CompanySearch } from '../../lookups/use-company';
 import { useCompany } from '../../lookups/use-company';
-import { changeClient, createClient } from '../commands';
+import { changeClientCommand, createClientCommand } from '../commands';
 import type { CheckedClient, TypedClient } from './client-form';
 import { ClientForm, clientAsTyped } from './client-form';
 
@@ -59,8 +59,8 @@ export function useClientEditor(
   const saving = useSave(
     (save, fields: CheckedClient) =>
       isNew
-        ? save(createClient, { body: { id, ...fields } })
-        : save(changeClient, { params: { id }, body: changedFields(whenOpened, fields) }),
+        ? save(createClientCommand, { body: { id, ...fields } })
+        : save(changeClientCommand, { params: { id }, body: changedFields(whenOpened, fields) }),
     {
       onDone() {
         form.draft.forget();
