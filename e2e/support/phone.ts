@@ -1,21 +1,34 @@
-import AxeBuilder from '@axe-core/playwright';
 import { type BrowserContext, expect, type Locator } from '@playwright/test';
+import { accessibilityFaults } from './accessibility';
+import { PHONE } from './chromium';
+
+declare global {
+  var handedOut: string[];
+}
+
+interface Driver {
+  email: string;
+  newSession(): Promise<object>;
+}
 
 const CONTROLS = ['button', 'tab', 'radio', 'checkbox', 'link'] as const;
 
 /** Runs in the page: names the server, and notes what would have gone to the phone's other apps. */
-function prepare({ serverUrl, signIn }) {
+function prepare({ serverUrl, signIn }: { serverUrl: string; signIn?: object }) {
   if (window !== window.top || location.protocol === 'about:') return;
   if (!localStorage.getItem('serverUrl') && signIn)
     localStorage.setItem('session', JSON.stringify(signIn));
   localStorage.setItem('serverUrl', serverUrl);
   window.handedOut = [];
-  window.open = (url) => window.handedOut.push(url);
-  navigator.share = async ({ text }) => window.handedOut.push(text);
+  window.open = (url) => {
+    window.handedOut.push(String(url));
+    return null;
+  };
+  navigator.share = async (shared) => void window.handedOut.push(String(shared?.text));
 }
 
 /** The app in a browser context of its own, worked as a driver works a phone. */
-export async function openPhone(context: BrowserContext, serverUrl: string, driver?) {
+export async function openPhone(context: BrowserContext, serverUrl: string, driver?: Driver) {
   const signIn = driver && { ...(await driver.newSession()), email: driver.email };
   await context.addInitScript(prepare, { serverUrl, signIn });
   const page = await context.newPage();
@@ -84,26 +97,17 @@ export async function openPhone(context: BrowserContext, serverUrl: string, driv
           ),
       );
       if (process.env.SCREENSHOTS) await savePictures(`${process.env.SCREENSHOTS}/${name}`);
-      const { violations } = await new AxeBuilder({ page })
-        .setLegacyMode()
-        .options({ iframes: false, resultTypes: ['violations'] })
-        .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
-        .exclude('[aria-hidden="true"]')
-        .analyze();
-      expect(
-        violations.map(({ id, nodes }) => `${id}: ${nodes[0].html} ${nodes[0].failureSummary}`),
-        `accessibility of ${name}`,
-      ).toEqual([]);
+      expect(await accessibilityFaults(page), `accessibility of ${name}`).toEqual([]);
     },
   };
 
   async function savePictures(stem: string) {
-    const usual = page.viewportSize();
+    const usual = page.viewportSize() ?? PHONE.viewport;
     const looks = [
       ['dark', 'dark', usual],
       ['narrow', 'light', { width: 320, height: usual.height }],
       ['light', 'light', usual],
-    ];
+    ] as const;
     for (const [look, colorScheme, viewport] of looks) {
       await page.emulateMedia({ colorScheme });
       await page.setViewportSize(viewport);

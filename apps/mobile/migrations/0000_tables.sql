@@ -88,9 +88,10 @@ CREATE TABLE `invoices` (
 	`record` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `invoices_by_number` ON `invoices` (`year`,`sequence`);--> statement-breakpoint
+CREATE INDEX `invoices_by_number` ON `invoices` (`year`,`sequence`,`search`);--> statement-breakpoint
 CREATE INDEX `invoices_by_client` ON `invoices` (`client_id`,`year`,`sequence`);--> statement-breakpoint
 CREATE INDEX `invoices_by_client_balance` ON `invoices` (`client_id`,`balance`);--> statement-breakpoint
+CREATE INDEX `invoices_by_debtor` ON `invoices` (`client_id`,`balance`) WHERE balance > 0;--> statement-breakpoint
 CREATE INDEX `invoices_by_order` ON `invoices` (`first_order_id`);--> statement-breakpoint
 CREATE INDEX `invoices_by_day` ON `invoices` (`issued_on`);--> statement-breakpoint
 CREATE INDEX `invoices_overdue` ON `invoices` (`overdue`,`year`,`sequence`,`balance`);--> statement-breakpoint
@@ -101,13 +102,15 @@ CREATE TABLE `orders` (
 	`client_id` text GENERATED ALWAYS AS (record ->> '$.clientId') STORED NOT NULL,
 	`status` text GENERATED ALWAYS AS (record ->> '$.status') STORED NOT NULL,
 	`scheduled_at` text GENERATED ALWAYS AS (record ->> '$.scheduledAt') STORED NOT NULL,
+	`cancellation_fee` integer GENERATED ALWAYS AS (record ->> '$.cancellationFee') STORED,
 	`search` text NOT NULL,
 	`record` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `orders_by_time` ON `orders` (`scheduled_at`);--> statement-breakpoint
+CREATE INDEX `orders_by_time` ON `orders` (`scheduled_at`,`client_id`,`search`);--> statement-breakpoint
 CREATE INDEX `orders_by_status` ON `orders` (`status`,`scheduled_at`);--> statement-breakpoint
-CREATE INDEX `orders_by_client` ON `orders` (`client_id`,`scheduled_at`);--> statement-breakpoint
+CREATE INDEX `orders_by_client` ON `orders` (`client_id`,`scheduled_at`,`status`);--> statement-breakpoint
+CREATE INDEX `orders_with_fee` ON `orders` (`status`,`cancellation_fee`) WHERE cancellation_fee > 0;--> statement-breakpoint
 CREATE TABLE `allocations` (
 	`invoice_id` text NOT NULL,
 	`payment_id` text NOT NULL

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { mapValues } from 'es-toolkit';
 import type { LucideIcon } from 'lucide-react-native';
 import CarFront from 'lucide-react-native/icons/car-front';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -31,6 +32,10 @@ function withParamsAsProps(
   return ({ route }) => createElement(screen as ComponentType<object>, route.params);
 }
 
+// Made once, so that a navigation draws again only the screen that it concerns.
+const TAB_ROUTES = mapValues(tabScreens, withParamsAsProps);
+const STACK_ROUTES = Object.entries(mapValues(screens, withParamsAsProps));
+
 function Tabs(): ReactNode {
   const colors = useColors();
   const height = size.control + space.xs + useSafeAreaInsets().bottom;
@@ -53,9 +58,8 @@ function Tabs(): ReactNode {
             tabBarAccessibilityLabel: title,
             tabBarIcon: ({ color }) => <Glyph color={color} size={size.icon} />,
           }}
-        >
-          {withParamsAsProps(tabScreens[name])}
-        </Tab.Screen>
+          component={TAB_ROUTES[name]}
+        />
       ))}
     </Tab.Navigator>
   );
@@ -82,10 +86,8 @@ export function Navigator({ children }: { children: ReactNode }): ReactNode {
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name={TABS} component={Tabs} />
-        {Object.entries(screens).map(([name, screen]) => (
-          <Stack.Screen key={name} name={name}>
-            {withParamsAsProps(screen)}
-          </Stack.Screen>
+        {STACK_ROUTES.map(([name, component]) => (
+          <Stack.Screen key={name} name={name} component={component} />
         ))}
       </Stack.Navigator>
       {isReady && children}

@@ -1,6 +1,6 @@
 import type { Id } from '@vtc/core/identifiers/id';
 import type { Change } from '@vtc/core/sync/records';
-import { inArray, notInArray, sql } from 'drizzle-orm';
+import { inArray, notInArray, type SQL, sql } from 'drizzle-orm';
 import { chunk, groupBy } from 'es-toolkit';
 import type { Collection } from './collection';
 import { commandNamed, type LocalData } from './command';
@@ -8,8 +8,8 @@ import type { Db } from './local-database';
 import { toSearchColumn } from './search';
 import { outbox, serverCopies } from './tables';
 
-// Keeps a statement well under SQLite's limit on bound values.
-const RECORDS_PER_STATEMENT = 1_000;
+// Keeps a statement under SQLite's limit on bound values, and lets the screen draw between two.
+const RECORDS_PER_STATEMENT = 500;
 
 async function storeIn(
   db: Db,
@@ -23,8 +23,15 @@ async function storeIn(
   );
   if (deletedIds.length > 0) await db.delete(table).where(inArray(table.id, deletedIds));
   if (rows.length === 0) return;
-  const set = { record: sql`excluded.record`, search: table.search && sql`excluded.search` };
-  await db.insert(table).values(rows).onConflictDoUpdate({ target: table.id, set });
+
+  // The rows go as one JSON value: binding each of their columns would hold up the screen.
+  const columns = table.search ? ['record', 'search'] : ['record'];
+  const list = (term: (column: string) => string): SQL => sql.raw(columns.map(term).join());
+  await db.run(sql`
+    insert into ${table} (id, ${list((column) => column)})
+    select value ->> 'id', ${list((column) => `value ->> '${column}'`)}
+    from json_each(${JSON.stringify(rows)}) where true
+    on conflict (id) do update set ${list((column) => `${column} = excluded.${column}`)}`);
 }
 
 async function store(db: Db, { collections }: LocalData, changes: Change[]): Promise<void> {

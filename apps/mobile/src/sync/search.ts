@@ -7,10 +7,17 @@ export function toSearchColumn(texts: (string | null | undefined)[]): string {
   return searchWords(texts.join(' ')).join(' ');
 }
 
-/** Each typed word is somewhere in one of the `search` columns. Nothing typed matches every row. */
+/** Nothing typed matches every row. */
+export function forEachWord(
+  typed: string,
+  condition: (word: string) => SQL | undefined,
+): SQL | undefined {
+  return and(...searchWords(typed).slice(0, MOST_WORDS).map(condition));
+}
+
+export const holdsWord = (column: SQLWrapper, word: string): SQL => sql`instr(${column}, ${word})`;
+
+/** Each typed word is somewhere in one of the `search` columns. */
 export function matchesSearch(typed: string, ...columns: SQLWrapper[]): SQL | undefined {
-  const words = searchWords(typed).slice(0, MOST_WORDS);
-  return and(
-    ...words.map((word) => or(...columns.map((column) => sql`instr(${column}, ${word})`))),
-  );
+  return forEachWord(typed, (word) => or(...columns.map((column) => holdsWord(column, word))));
 }

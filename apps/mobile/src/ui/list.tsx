@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { upperFirst } from 'es-toolkit';
+import { memoize, upperFirst } from 'es-toolkit';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from './text';
@@ -28,10 +28,10 @@ export function List<Item>({
   empty,
   onEndReached,
 }: ListProps<Item>): ReactNode {
-  const groupAt = (position: number): string | undefined => {
+  const groupAt = memoize((position: number): string | undefined => {
     const item = items[position];
     return item === undefined ? undefined : (groupOf?.(item) ?? '');
-  };
+  });
 
   function renderInGroup({ item, index }: { item: Item; index: number }): ReactElement {
     const group = groupAt(index);

@@ -1,9 +1,13 @@
 import { type BillingDocument, isCreditNote } from '@vtc/core/documents/billing-document';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { CreditNoteRow } from '../credit-notes/credit-note-row';
 import { InvoiceRow } from './invoice-row';
 
-export function DocumentRow({ document }: { document: BillingDocument }): ReactNode {
+export const DocumentRow = memo(function DocumentRow({
+  document,
+}: {
+  document: BillingDocument;
+}): ReactNode {
   if (isCreditNote(document)) return <CreditNoteRow creditNote={document} />;
   return <InvoiceRow invoice={document} />;
-}
+});

@@ -37,9 +37,11 @@ export const invoices = sqliteTable(
     record: text({ mode: 'json' }).$type<Invoice>().notNull(),
   },
   (table) => [
-    index('invoices_by_number').on(table.year, table.sequence),
+    // A search reads this index alone, which is far smaller than the records.
+    index('invoices_by_number').on(table.year, table.sequence, table.search),
     index('invoices_by_client').on(table.clientId, table.year, table.sequence),
     index('invoices_by_client_balance').on(table.clientId, table.balance),
+    index('invoices_by_debtor').on(table.clientId, table.balance).where(sql`balance > 0`),
     index('invoices_by_order').on(table.firstOrderId),
     index('invoices_by_day').on(table.issuedOn),
     index('invoices_overdue').on(table.overdue, table.year, table.sequence, table.balance),

@@ -2,7 +2,7 @@ import { formatNumericDay } from '@vtc/core/calendar/format-dates';
 import { wallTimeAt } from '@vtc/core/calendar/time-zone';
 import { billOrders } from '@vtc/core/invoices/bill-orders';
 import type { BookingOrder } from '@vtc/core/orders/order';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { navigate } from '../../navigation/navigate';
 import { Amount } from '../../ui/amount';
 import { Badge } from '../../ui/badge';
@@ -20,7 +20,12 @@ interface OrderRowProps {
   hidesPrice?: boolean;
 }
 
-export function OrderRow({ order, clientName, showsDay, hidesPrice }: OrderRowProps): ReactNode {
+export const OrderRow = memo(function OrderRow({
+  order,
+  clientName,
+  showsDay,
+  hidesPrice,
+}: OrderRowProps): ReactNode {
   const profile = useProfile();
   const { day, time } = wallTimeAt(order.scheduledAt, profile.timeZone);
   return (
@@ -48,4 +53,4 @@ export function OrderRow({ order, clientName, showsDay, hidesPrice }: OrderRowPr
       }
     />
   );
-}
+});

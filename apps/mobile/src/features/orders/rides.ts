@@ -39,7 +39,7 @@ export function leftToInvoice(now: Instant): SQL | undefined {
   return or(
     eq(orders.status, 'done'),
     and(inArray(orders.status, BOOKED), hasStarted),
-    and(eq(orders.status, 'cancelled'), sql`${orders.record} ->> '$.cancellationFee'`),
+    and(eq(orders.status, 'cancelled'), sql`${orders.cancellationFee} > 0`),
     and(
       eq(orders.status, 'handed_accepted'),
       hasStarted,

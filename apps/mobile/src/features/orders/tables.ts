@@ -1,6 +1,7 @@
 import type { BookingOrder } from '@vtc/core/orders/order';
 import { shortReference } from '@vtc/core/orders/order-reference';
-import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { sql } from 'drizzle-orm';
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { type Collection, fieldOfRecord } from '../../sync/collection';
 
 export const orders = sqliteTable(
@@ -18,13 +19,18 @@ export const orders = sqliteTable(
       .$type<BookingOrder['scheduledAt']>()
       .notNull()
       .generatedAlwaysAs(...fieldOfRecord('scheduledAt')),
+    cancellationFee: integer().generatedAlwaysAs(...fieldOfRecord('cancellationFee')),
     search: text().notNull(),
     record: text({ mode: 'json' }).$type<BookingOrder>().notNull(),
   },
   (table) => [
-    index('orders_by_time').on(table.scheduledAt),
+    // A search reads this index alone, which is far smaller than the records.
+    index('orders_by_time').on(table.scheduledAt, table.clientId, table.search),
     index('orders_by_status').on(table.status, table.scheduledAt),
-    index('orders_by_client').on(table.clientId, table.scheduledAt),
+    index('orders_by_client').on(table.clientId, table.scheduledAt, table.status),
+    index('orders_with_fee')
+      .on(table.status, table.cancellationFee)
+      .where(sql`cancellation_fee > 0`),
   ],
 );
 

@@ -1,11 +1,12 @@
 import type { Instant } from '@vtc/core/calendar/instant';
 import { TO_DRIVE } from '@vtc/core/orders/agenda';
 import type { OrderStatus } from '@vtc/core/orders/order';
-import { and, asc, desc, gt, inArray, type SQL } from 'drizzle-orm';
+import { and, asc, desc, gt, inArray, or, type SQL } from 'drizzle-orm';
 import { type LocalList, useLocalList } from '../../data/use-local-list';
 import { useLocalQuery } from '../../data/use-local-query';
 import { useNow } from '../../data/use-now';
-import { matchesSearch } from '../../sync/search';
+import type { Db } from '../../sync/local-database';
+import { forEachWord, holdsWord } from '../../sync/search';
 import { clients } from '../clients/tables';
 import { leftToInvoice, type Ride, selectRides } from './rides';
 import { orders } from './tables';
@@ -33,6 +34,17 @@ const CONDITIONS: Record<OrderFilter, (now: Instant) => SQL | undefined> = {
   cancelled: () => hasStatus('cancelled'),
 };
 
+/** Clients are searched once for each word, rather than once for each of their rides. */
+function matchesRide(db: Db, search: string): SQL | undefined {
+  return forEachWord(search, (word) => {
+    const clientIds = db
+      .select({ id: clients.id })
+      .from(clients)
+      .where(holdsWord(clients.search, word));
+    return or(holdsWord(orders.search, word), inArray(orders.clientId, clientIds));
+  });
+}
+
 export function useOrderList(filter: OrderFilter, search: string): LocalList<Ride> {
   const now = useNow();
   // Keyed on the time itself, the list would lose its place each minute. Only a ride's start moves it.
@@ -40,11 +52,12 @@ export function useOrderList(filter: OrderFilter, search: string): LocalList<Rid
     db.$count(orders, CONDITIONS.upcoming(now)),
   );
   const direction = filter === 'upcoming' ? asc : desc;
-  const condition = and(
-    CONDITIONS[filter](now),
-    matchesSearch(search, orders.search, clients.search),
-  );
-  return useLocalList(['orders', filter, search, upcoming.data], (db) =>
-    selectRides(db, condition, direction(orders.scheduledAt)),
+  const movesWithTime = filter === 'upcoming' || filter === 'toInvoice';
+  return useLocalList(['orders', filter, search, movesWithTime && upcoming.data], (db) =>
+    selectRides(
+      db,
+      and(CONDITIONS[filter](now), matchesRide(db, search)),
+      direction(orders.scheduledAt),
+    ),
   );
 }
