@@ -23,10 +23,7 @@ async function aPlatform(options = {}) {
   const standIn = await startStandInPlatform(folder);
   onTestFinished(() => standIn.service.close().then(() => rm(folder, { recursive: true })));
   const driverId = randomUUID();
-  const session = afnorPlatform({ ...standIn.options, ...options }).actingFor({
-    driverId,
-    siren: '123456782',
-  });
+  const session = afnorPlatform({ ...standIn.options, ...options }).actingFor(driverId);
   return { ...standIn, driverId, session };
 }
 

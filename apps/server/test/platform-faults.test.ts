@@ -6,6 +6,7 @@ import { afterAll, beforeEach, expect, onTestFinished, test } from 'vitest';
 import { startDevServer } from '../dev/dev-server';
 import { afnorPlatform } from '../src/adapters/platform/afnor-platform';
 import { directoryLine, startStandInPlatform } from './stand-ins/platform/stand-in-platform';
+import { aLogo } from './support/documents';
 import { aConnectedDriver } from './support/platform';
 import { remoteControl } from './support/remote-control';
 import { refusalOf, succeed } from './support/test-driver';
@@ -71,6 +72,7 @@ test('a payment waits while the platform is still checking its invoice', async (
 
 test('a buyer missing from the directory is looked up daily, then addressed as it says', async () => {
   const driver = await aConnectedDriver(server);
+  await driver.must.saveLogo({ body: await aLogo().png().toBuffer() });
   const invoice = await driver.invoiceHotel();
   await succeed(driver.pay(invoice, 55_00));
   behaviour.directory = [];
@@ -139,4 +141,39 @@ test('where the operator has set up no platform, nobody can opt in', async () =>
 
   expect(refusal).toMatchObject({ code: 'platform_not_offered' });
   expect(await driver.must.getPlatformAccess()).toEqual({ platformName: null, connection: null });
+});
+
+test('an account is deleted only once all is sent, the reports of the open period included', async () => {
+  const driver = await aConnectedDriver(server);
+  await succeed(driver.pay(await driver.invoiceHotel(), 55_00));
+  await succeed(driver.pay(await driver.invoiceRide(), 55_00));
+  behaviour.refusesWith = 503;
+  expect(await refusalOf(driver.api.deleteAccount())).toMatchObject({
+    code: 'transmissions_under_way',
+  });
+
+  behaviour.refusesWith = null;
+  await driver.must.deleteAccount();
+
+  expect(await namesOf(driver)).toEqual([
+    'F-2027-0001.pdf',
+    'F-2027-0001-encaissement-1.xml',
+    'ventes-2027-03-01.xml',
+    'encaissements-2027-03-01.xml',
+  ]);
+});
+
+test('a driver who opts out can leave during an outage, and is told what was not sent', async () => {
+  const driver = await aConnectedDriver(server);
+  await driver.invoiceHotel();
+  await driver.invoiceRide();
+  behaviour.refusesWith = 503;
+
+  await driver.must.disconnectPlatform();
+  await driver.must.deleteAccount();
+
+  const [{ text }] = await server.mailTo(driver.email);
+  expect(text.replaceAll('\u00a0', ' ')).toContain(
+    '– Facture F-2027-0001 : 55,00 €\n– Ventes du 1er au 31 mars 2027 : 55,00 €',
+  );
 });

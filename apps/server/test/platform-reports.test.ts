@@ -127,3 +127,17 @@ test('a payment entered after its month was reported corrects that report, and n
     }),
   );
 });
+
+test('rides in Guyane, where there is no VAT, are neither e-invoiced nor reported', async () => {
+  const address = { street: '1 rue Exemple', postcode: '97300', city: 'Cayenne', country: 'FR' };
+  const driver = await aConnectedDriver(server, { profile: { address, vatRate: 0 } });
+  for (const { id } of [
+    driver.hotel,
+    await driver.addClient(A_BELGIAN_AGENCY),
+    await driver.addClient(),
+  ])
+    await succeed(driver.pay(await driver.invoiceRide({ clientId: id }), 50_00));
+
+  expect(await reportsAt('2027-05-01T08:00:00Z', driver)).toEqual([]);
+  expect(await driver.transmissions()).toEqual([]);
+});

@@ -3,12 +3,6 @@ import type { Id } from '@vtc/core/identifiers/id';
 import type { LifecycleEvent } from '@vtc/core/platform/lifecycle';
 import type { ResultAsync } from 'neverthrow';
 
-/** The business that a call is made for. */
-export interface Organization {
-  driverId: Id;
-  siren: string;
-}
-
 export interface FlowFile {
   /** An invoice or credit note, a lifecycle status, or an e-report. */
   syntax: 'Factur-X' | 'CDAR' | 'FRR';
@@ -49,5 +43,6 @@ export interface ApprovedPlatform {
   name: string;
   /** The four characters under which the tax office has registered it. */
   registration: string;
-  actingFor(organization: Organization): PlatformSession;
+  /** The platform checks who a driver is when it enrols them, under this id. */
+  actingFor(driverId: Id): PlatformSession;
 }

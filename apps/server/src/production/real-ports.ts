@@ -72,7 +72,6 @@ function approvedPlatform({ platform }: Settings): Ports['platform'] {
       tokenUrl: platform.PLATFORM_TOKEN_URL,
       clientId: platform.PLATFORM_CLIENT_ID,
       clientSecret: platform.PLATFORM_CLIENT_SECRET,
-      organizationId: platform.PLATFORM_ORGANIZATION_ID,
     })
   );
 }

@@ -116,7 +116,6 @@ const Settings = z.object({
     PLATFORM_TOKEN_URL: HttpsUrl,
     PLATFORM_CLIENT_ID: Text,
     PLATFORM_CLIENT_SECRET: Text,
-    PLATFORM_ORGANIZATION_ID: z.enum(['driverId', 'siren']).default('driverId'),
   }),
 });
 export type Settings = z.output<typeof Settings>;

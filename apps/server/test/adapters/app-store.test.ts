@@ -127,6 +127,12 @@ test.each([
   expect(await store.findSubscription(RECEIPT)).toEqual(err('unavailable'));
 });
 
+test('a purchase whose Apple account is gone is unknown, and not an outage', async () => {
+  production.failure = { status: 404, body: { errorCode: 4040001 } };
+
+  expect(await store.findSubscription(RECEIPT, { isTest: false })).toEqual(err('unknown'));
+});
+
 test.each(OUTAGES)('an outage (%s) says nothing about a purchase', async (outage) => {
   production.outage = outage;
   const impatient = appStore({ ...options, timeoutMs: 100 });

@@ -52,10 +52,13 @@ test.each([
   ['sender', 550, 'unavailable'],
   ['recipient', 450, 'unavailable'],
   ['recipient', 530, 'unavailable'],
+  ['recipient', '554 5.7.1 Relay access denied', 'unavailable'],
+  ['recipient', '553 5.1.8 Sender domain not found', 'unavailable'],
   ['message', 451, 'unavailable'],
   ['recipient', 550, 'recipient_refused'],
+  ['recipient', '550 5.1.1 No such user', 'recipient_refused'],
   ['message', 552, 'recipient_refused'],
-])('a %s answered with %i is %s', async (step, responseCode, outcome) => {
+])('a %s answered with %s is %s', async (step, responseCode, outcome) => {
   const { relay, mailer } = await setUp();
   relay.failures[step] = responseCode;
   expect(await mailer.send(A_MAIL)).toEqual(err(outcome));

@@ -16,12 +16,14 @@ export async function startSmtpServer({
   offersTls?: boolean;
 } = {}) {
   const received = [];
-  const failures: Partial<Record<Step, number | 'silence'>> = {};
+  const failures: Partial<Record<Step, number | `${number} ${string}` | 'silence'>> = {};
 
   function answer(step: Step, done: (fault?: Error) => void) {
-    const responseCode = failures[step];
-    if (responseCode === 'silence') return;
-    done(responseCode ? Object.assign(new Error('Refused'), { responseCode }) : undefined);
+    const failure = failures[step];
+    if (failure === 'silence') return;
+    if (!failure) return done();
+    const [code, text] = [String(failure).slice(0, 3), String(failure).slice(4)];
+    done(Object.assign(new Error(text || 'Refused'), { responseCode: Number(code) }));
   }
 
   const smtp = new SMTPServer({

@@ -4,7 +4,7 @@ import { inForceOn } from '../law/dated';
 import { VAT_EXEMPT_LIMITS } from '../law/vat-exempt-limits';
 import type { Cents } from '../money/cents';
 import type { Profile } from '../profile/profile';
-import { territoryRatesOn } from '../vat/territory-rates';
+import { isWithoutVat } from '../vat/territory-rates';
 import { vatRegimeOn } from '../vat/vat-regime';
 import { type DayTotals, isNear, limitForYear, turnoverOf, within } from './turnover';
 
@@ -79,6 +79,5 @@ export function isUnderFranchise(
   { vatRegimes, address }: Pick<Profile, 'vatRegimes' | 'address'>,
   day: CalendarDay,
 ): boolean {
-  const vatExists = territoryRatesOn(address.postcode, day).standard > 0;
-  return vatExists && vatRegimeOn(vatRegimes, day).vatRate === 0;
+  return !isWithoutVat(address.postcode) && vatRegimeOn(vatRegimes, day).vatRate === 0;
 }

@@ -1,5 +1,5 @@
 import type { CalendarDay } from '../calendar/calendar-day';
-import { territoryRatesOn } from '../vat/territory-rates';
+import { isWithoutVat } from '../vat/territory-rates';
 import { type Dated, inForceOn } from './dated';
 import type { Wording } from './wording';
 
@@ -39,7 +39,7 @@ const GUYANE_AND_MAYOTTE: Dated<Wording> = [
 
 /** Why a seller at this postcode charges no VAT. */
 export function vatExemptionOn(day: CalendarDay, postcode: string): VatExemption {
-  const ground = territoryRatesOn(postcode, day).standard === 0 ? 'territory' : 'franchise';
+  const ground = isWithoutVat(postcode) ? 'territory' : 'franchise';
   const { fr, en } = inForceOn(ground === 'territory' ? GUYANE_AND_MAYOTTE : FRANCHISE, day);
   return { ground, fr, en };
 }

@@ -1,4 +1,5 @@
 import { formatDay, formatNumericDay } from '../calendar/format-dates';
+import { formatMoney } from '../money/format-money';
 import type { Transmission } from './transmission';
 
 /** `du 1er au 30 septembre 2027`, `du 1er septembre au 31 octobre 2027`. No period spans two years. */
@@ -25,4 +26,12 @@ export function subjectOf(transmission: Transmission): string {
     case 'paymentsReport':
       return `Encaissements ${formatPeriod(transmission)}`;
   }
+}
+
+export function describeUnsent(unsent: Transmission[]): string | null {
+  if (unsent.length === 0) return null;
+  return [
+    'Ces envois n’ont pas abouti. Transmettez-les vous-même par une plateforme agréée\u00a0:',
+    ...unsent.map((each) => `– ${subjectOf(each)}\u00a0: ${formatMoney(each.gross)}`),
+  ].join('\n');
 }

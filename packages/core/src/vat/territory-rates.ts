@@ -22,9 +22,12 @@ const GUYANE_AND_MAYOTTE: Dated<TerritoryRates> = [
   { since: '2014-01-01', transport: 0, standard: 0, source: 'CGI 294-1' },
 ];
 
+/** Guyane and Mayotte have no VAT, and so no franchise, e-invoicing or e-reporting. */
+export const isWithoutVat = (postcode: string): boolean => /^97[36]/.test(postcode);
+
 function ratesOfPostcode(postcode: string): Dated<TerritoryRates> {
   if (/^97[124]/.test(postcode)) return ANTILLES_AND_REUNION;
-  if (/^97[36]/.test(postcode)) return GUYANE_AND_MAYOTTE;
+  if (isWithoutVat(postcode)) return GUYANE_AND_MAYOTTE;
   return postcode.startsWith('20') ? CORSICA : MAINLAND;
 }
 

@@ -25,8 +25,11 @@ type Answer<Value> = Promise<Result<Value, Failure>>;
 
 const TOKEN_MINUTES = 5;
 const MALFORMED_ID = 4_000_006;
+const ACCOUNT_NOT_FOUND = 4_040_001;
 const ID_NOT_FOUND = 4_040_010;
-const NoSuchTransaction = z.object({ errorCode: z.literal([MALFORMED_ID, ID_NOT_FOUND]) });
+const NoSuchTransaction = z.object({
+  errorCode: z.literal([MALFORMED_ID, ACCOUNT_NOT_FOUND, ID_NOT_FOUND]),
+});
 
 /** A key that Apple refuses is our fault, and says nothing about the purchase. */
 const toVerdict = (failure: Failure): 'unknown' | 'unavailable' =>

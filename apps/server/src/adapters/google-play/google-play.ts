@@ -3,8 +3,8 @@ import { PREMIUM_PRODUCT_ID } from '@vtc/core/premium/subscription';
 import { err, ok } from 'neverthrow';
 import type { z } from 'zod';
 import type { Store, StoreAnswer } from '../../ports/stores';
-import { type ServiceAccount, withAccessToken } from '../google/access-token';
 import { readJson, TIMEOUT_WHILE_DRIVER_WAITS_MS } from '../http';
+import { asServiceAccount, type ServiceAccount } from '../tokens/google-service-account';
 import {
   NotifiedToken,
   Order,
@@ -34,12 +34,12 @@ export function googlePlay({
   baseUrl = 'https://androidpublisher.googleapis.com',
   timeoutMs = TIMEOUT_WHILE_DRIVER_WAITS_MS,
 }: GooglePlayOptions): Store {
-  const call = withAccessToken({ account, scope: SCOPE, clock });
+  const call = asServiceAccount({ account, scope: SCOPE, clock, timeoutMs });
   const urlOf = (collection: string, id: string): string =>
     `${baseUrl}/androidpublisher/v3/applications/${packageName}/${collection}/${encodeURIComponent(id)}`;
 
   async function get<Body>(url: string, shape: z.ZodType<Body>): StoreAnswer<Body> {
-    const reply = await call(url, { timeoutMs });
+    const reply = await call(url);
     if (reply.isErr()) return err(reply.error);
     if (reply.value.status === 200) return readJson(reply.value, shape);
     return err(NO_SUCH_PURCHASE.includes(reply.value.status) ? 'unknown' : 'unavailable');
@@ -48,7 +48,7 @@ export function googlePlay({
   function acknowledge(token: string): Promise<unknown> {
     const url = urlOf(`purchases/subscriptions/${PREMIUM_PRODUCT_ID}/tokens`, token);
     const headers = { 'content-type': 'application/json' };
-    return call(`${url}:acknowledge`, { method: 'POST', headers, body: '{}', timeoutMs });
+    return call(`${url}:acknowledge`, { method: 'POST', headers, body: '{}' });
   }
 
   return {

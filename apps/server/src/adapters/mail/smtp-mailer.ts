@@ -1,4 +1,5 @@
 import { APP_NAME } from '@vtc/core/app-name';
+import { pick } from 'es-toolkit';
 import { err, ok } from 'neverthrow';
 import { createTransport } from 'nodemailer';
 import type { Logger } from 'pino';
@@ -22,13 +23,18 @@ interface SmtpFault {
   code?: string;
   command?: string;
   responseCode?: number;
+  response?: string;
 }
 
+/** RFC 3463: a policy, or the sender's address. Many relays say so only once they hear the recipient. */
+const BLAMES_SENDER = /^\d{3}[ -]5\.(7\.\d+|1\.[78])\b/;
+
 /** A refused login or sender is permanent too, but it is the operator's to mend, so the mail waits. */
-function isRefusedForGood({ code, command, responseCode = 0 }: SmtpFault): boolean {
+function isRefusedForGood({ code, command, responseCode = 0, response = '' }: SmtpFault): boolean {
   if (command === 'API') return code === 'EENVELOPE';
   const demandsLogin = responseCode === 530;
-  return responseCode >= 500 && !demandsLogin && (command === 'RCPT TO' || command === 'DATA');
+  if (responseCode < 500 || demandsLogin) return false;
+  return command === 'DATA' || (command === 'RCPT TO' && !BLAMES_SENDER.test(response));
 }
 
 export function smtpMailer(options: SmtpOptions): Mailer {
@@ -64,14 +70,14 @@ export function smtpMailer(options: SmtpOptions): Mailer {
         });
         return ok();
       } catch (thrown) {
+        const fault = thrown as SmtpFault;
         // The relay's own words are left out, as they often quote the recipient's address.
-        const { code, command, responseCode } = thrown as SmtpFault;
-        const fault = { code, command, responseCode };
+        const codes = pick(fault, ['code', 'command', 'responseCode']);
         if (isRefusedForGood(fault)) {
-          log.warn(fault, 'the mail relay refused a mail');
+          log.warn(codes, 'the mail relay refused a mail');
           return err('recipient_refused');
         }
-        log.error(fault, 'the mail relay is unavailable');
+        log.error(codes, 'the mail relay is unavailable');
         return err('unavailable');
       }
     },

@@ -3,8 +3,8 @@ import { err, ok, ResultAsync } from 'neverthrow';
 import type { z } from 'zod';
 import type { PlatformAnswer } from '../../ports/approved-platform';
 import { readJson, type ServiceReply } from '../http';
+import type { AuthorizedCall } from '../tokens/oauth';
 import { failureOf, UNAVAILABLE } from './afnor-replies';
-import type { authorizedCalls } from './authorized-calls';
 
 /** One of the platform's two APIs, called for one organization. A body makes the call a POST. */
 export interface AfnorService {
@@ -13,14 +13,11 @@ export interface AfnorService {
 }
 
 interface ServiceOptions {
-  send: ReturnType<typeof authorizedCalls>;
+  send: AuthorizedCall;
   organizationId: string;
-  timeoutMs: number;
 }
 
-export function afnorService(url: string, options: ServiceOptions): AfnorService {
-  const { send, organizationId, timeoutMs } = options;
-
+export function afnorService(url: string, { send, organizationId }: ServiceOptions): AfnorService {
   function call(path: string, body?: object): PlatformAnswer<ServiceReply> {
     const isForm = body instanceof FormData;
     const reply = send(url + path, {
@@ -31,7 +28,6 @@ export function afnorService(url: string, options: ServiceOptions): AfnorService
         ...(body && !isForm && { 'content-type': 'application/json' }),
       },
       body: isForm ? body : JSON.stringify(body),
-      timeoutMs,
     });
     return new ResultAsync(reply)
       .mapErr(() => UNAVAILABLE)

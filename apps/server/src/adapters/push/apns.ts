@@ -1,11 +1,12 @@
 import { createPrivateKey } from 'node:crypto';
 import type { Clock } from '@vtc/core/calendar/clock';
-import { addMinutes, type Instant } from '@vtc/core/calendar/instant';
+import { addMinutes } from '@vtc/core/calendar/instant';
 import { SignJWT } from 'jose';
-import { err, ok } from 'neverthrow';
+import { err, ok, type Result } from 'neverthrow';
 import { z } from 'zod';
 import type { PushChannel, PushFailure } from '../../ports/push-channels';
 import { readJson, type ServiceReply, TIMEOUT_IN_JOB_MS } from '../http';
+import { sharedToken, type Token } from '../tokens/shared-token';
 import { http2Client } from './http2-client';
 
 export interface ApnsOptions {
@@ -25,8 +26,13 @@ const PROVIDER_TOKEN_MINUTES = 40;
 
 const Rejection = z.object({ reason: z.string() });
 
-function failureOf(reply: Pick<ServiceReply, 'status' | 'text'>): PushFailure {
-  const reason = readJson(reply, Rejection).unwrapOr(undefined)?.reason;
+type Reply = Pick<ServiceReply, 'status' | 'text'>;
+
+const reasonOf = (reply: Reply): string | undefined =>
+  readJson(reply, Rejection).unwrapOr(undefined)?.reason;
+
+function failureOf(reply: Reply): PushFailure {
+  const reason = reasonOf(reply);
   if (reply.status === 410 || reason === 'BadDeviceToken') return { code: 'dead_token', reason };
   return { code: reply.status === 429 || reply.status >= 500 ? 'unavailable' : 'refused', reason };
 }
@@ -35,39 +41,36 @@ export function apnsChannel(options: ApnsOptions): PushChannel {
   const { clock, url = 'https://api.push.apple.com', timeoutMs = TIMEOUT_IN_JOB_MS } = options;
   const key = createPrivateKey(options.privateKey);
   const post = http2Client(url, timeoutMs);
-  let cached: { token: Promise<string>; renewAt: Instant } | undefined;
 
-  function providerToken(): Promise<string> {
+  async function signProviderToken(): Promise<Result<Token, never>> {
     const now = clock.now();
-    if (cached && now < cached.renewAt) return cached.token;
-    const token = new SignJWT()
+    const text = await new SignJWT()
       .setProtectedHeader({ alg: 'ES256', kid: options.keyId })
       .setIssuer(options.teamId)
       .setIssuedAt(new Date(now))
       .sign(key);
-    cached = { token, renewAt: addMinutes(now, PROVIDER_TOKEN_MINUTES) };
-    return token;
+    return ok({ text, isStale: () => clock.now() >= addMinutes(now, PROVIDER_TOKEN_MINUTES) });
   }
 
-  const attempt: PushChannel['send'] = async (token, { title, body, opens }) => {
-    const headers = {
-      authorization: `bearer ${await providerToken()}`,
-      'apns-topic': options.bundleId,
-      'apns-push-type': 'alert',
-    };
-    // expo-notifications hands the app whatever is under the key `body`.
-    const payload = { aps: { alert: { title, body }, sound: 'default' }, body: opens };
-    const reply = await post(`/3/device/${token}`, headers, JSON.stringify(payload));
-    if (reply.isErr()) return err({ code: reply.error });
-    return reply.value.status === 200 ? ok() : err(failureOf(reply.value));
-  };
+  const withToken = sharedToken<Reply>({
+    issue: signProviderToken,
+    refusesToken: (reply) => reasonOf(reply) === 'ExpiredProviderToken',
+  });
 
   return {
-    async send(token, notification) {
-      const sent = await attempt(token, notification);
-      if (sent.isOk() || sent.error.reason !== 'ExpiredProviderToken') return sent;
-      cached = undefined;
-      return attempt(token, notification);
+    async send(deviceToken, { title, body, opens }) {
+      // expo-notifications hands the app whatever is under the key `body`.
+      const payload = { aps: { alert: { title, body }, sound: 'default' }, body: opens };
+      const reply = await withToken((providerToken) => {
+        const headers = {
+          authorization: `bearer ${providerToken}`,
+          'apns-topic': options.bundleId,
+          'apns-push-type': 'alert',
+        };
+        return post(`/3/device/${deviceToken}`, headers, JSON.stringify(payload));
+      });
+      if (reply.isErr()) return err({ code: reply.error });
+      return reply.value.status === 200 ? ok() : err(failureOf(reply.value));
     },
   };
 }

@@ -3,8 +3,8 @@ import { ANDROID_CHANNEL_ID } from '@vtc/core/notifications/notification';
 import { err, ok } from 'neverthrow';
 import { z } from 'zod';
 import type { PushChannel, PushFailure } from '../../ports/push-channels';
-import { type ServiceAccount, withAccessToken } from '../google/access-token';
 import { readJson, type ServiceReply, TIMEOUT_IN_JOB_MS } from '../http';
+import { asServiceAccount, type ServiceAccount } from '../tokens/google-service-account';
 
 export interface FcmOptions {
   projectId: string;
@@ -38,7 +38,7 @@ function failureOf(reply: ServiceReply): PushFailure {
 export function fcmChannel(options: FcmOptions): PushChannel {
   const { account, clock, projectId } = options;
   const { url = 'https://fcm.googleapis.com', timeoutMs = TIMEOUT_IN_JOB_MS } = options;
-  const call = withAccessToken({ account, scope: SCOPE, clock });
+  const call = asServiceAccount({ account, scope: SCOPE, clock, timeoutMs });
 
   return {
     async send(token, { title, body, opens }) {
@@ -53,7 +53,6 @@ export function fcmChannel(options: FcmOptions): PushChannel {
         method: 'POST',
         headers: { 'content-type': 'application/json' },
         body: JSON.stringify({ message }),
-        timeoutMs,
       });
       if (reply.isErr()) return err({ code: reply.error });
       return reply.value.status === 200 ? ok() : err(failureOf(reply.value));

@@ -7,6 +7,8 @@ import {
 import { APP_NAME } from '@vtc/core/app-name';
 import type { Done } from '@vtc/core/contract/route';
 import type { Id } from '@vtc/core/identifiers/id';
+import { describeUnsent } from '@vtc/core/platform/subject';
+import type { Transmission } from '@vtc/core/platform/transmission';
 import { eq, sql } from 'drizzle-orm';
 import { compact } from 'es-toolkit';
 import { err, ok } from 'neverthrow';
@@ -17,12 +19,13 @@ import { type Outcome, writeAs } from '../../database/write-path';
 import type { Mail } from '../../ports/mailer';
 import { forgetAllowances } from '../../security/rate-limits';
 import { storeDocumentFiles } from '../documents/document-files';
-import { leavePartners } from '../handovers/part-ways';
+import { hasOpenOffer, leavePartners } from '../handovers/part-ways';
+import { leavePlatform, unsentTransmissions } from '../platform/leave-platform';
 import { subscriptions } from '../premium/tables';
 import { signInCodes } from '../sign-in/tables';
 import { getLegalArchive } from './get-legal-archive';
 
-function farewellMail(to: string, archive: LegalArchive): Mail {
+function farewellMail(to: string, archive: LegalArchive, unsent: Transmission[]): Mail {
   return {
     to,
     subject: `Votre compte ${APP_NAME} est supprimé`,
@@ -30,6 +33,7 @@ function farewellMail(to: string, archive: LegalArchive): Mail {
       'Votre profil, vos clients, vos courses et vos devis sont effacés.',
       describeNumbering(archive),
       describeRetention(archive),
+      describeUnsent(unsent),
       SUBSCRIPTION_GOES_ON,
       'Vous pouvez créer un nouveau compte avec cette adresse.',
     ]).join('\n\n'),
@@ -50,17 +54,25 @@ async function dropQueuedJobs({ db, driver }: DriverWrite): Promise<void> {
 
 async function erase(write: DriverWrite, context: Context): Outcome<Mail> {
   const { db, driver } = write;
-  const archive = await getLegalArchive(write);
+  // One that came in a moment ago would leave its sender's ride on offer for ever.
+  if (await hasOpenOffer(write)) return err({ code: 'busy' });
+  const mail = farewellMail(
+    driver.email,
+    await getLegalArchive(write),
+    await unsentTransmissions(write),
+  );
   await dropQueuedJobs(write);
   await forgetAllowances({ ...context, db }, [driver.id, driver.email]);
   await db.delete(signInCodes).where(eq(signInCodes.email, driver.email));
   // Every table but the archive's follows, by its foreign key.
   await db.delete(drivers).where(eq(drivers.id, driver.id));
-  return ok(farewellMail(driver.email, archive));
+  return ok(mail);
 }
 
 /** It succeeds for an account that is already gone, so a phone that missed the reply still clears itself. */
 export async function deleteAccount(context: Context, driverId: Id): Outcome<Done> {
+  const transmitted = await leavePlatform(context, driverId);
+  if (transmitted.isErr()) return err(transmitted.error);
   const left = await leavePartners(context, driverId);
   if (left.isErr()) return left;
 

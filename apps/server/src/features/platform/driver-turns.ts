@@ -1,5 +1,4 @@
 import type { Id } from '@vtc/core/identifiers/id';
-import { sirenOf } from '@vtc/core/identifiers/siret';
 import type { Profile } from '@vtc/core/profile/profile';
 import { shuffle } from 'es-toolkit';
 import { ok } from 'neverthrow';
@@ -19,7 +18,7 @@ const INTERVALS_MS: Record<Sweep['every'], number> = { minute: 60_000, hour: 3_6
 interface Run {
   context: Context;
   platform: ApprovedPlatform;
-  /** Aborted once the sweep's next run is due. */
+  /** Once it is aborted, nothing more is begun. */
   timeIsUp: AbortSignal;
 }
 
@@ -43,14 +42,14 @@ export async function sellerProfile(read: DriverRead): Promise<Profile> {
   return profile;
 }
 
-async function openTurn(run: Run, driverId: Id): Promise<DriverTurn | undefined> {
+export async function openTurn(run: Run, driverId: Id): Promise<DriverTurn | undefined> {
   const { context, platform } = run;
   const read = await readAs(context, driverId);
   if (!read) return undefined;
   const profile = await sellerProfile(read);
   return {
     ...run,
-    session: platform.actingFor({ driverId, siren: sirenOf(profile.siret) }),
+    session: platform.actingFor(driverId),
     profile,
     read,
     async write(operation) {

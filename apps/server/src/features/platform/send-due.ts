@@ -55,10 +55,11 @@ async function settle(write: DriverWrite, row: TransmissionRow, delivery: Delive
   if (progress.depositedAt && row.invoiceId) await watchLifecycle(write, progress.depositedAt);
 }
 
-async function sendInOrder(turn: DriverTurn, after = 0): Promise<void> {
+export async function sendInOrder(turn: DriverTurn, after = 0): Promise<void> {
   const row = await turn.write((write) => claimNext(write, after));
   if (!row) return;
   const delivery = await deliver(turn, row);
+  if (delivery.code === 'unavailable') turn.context.log.warn('the platform is unavailable');
   await turn.write((write) => settle(write, row, delivery));
   const waitsForNextSweep = delivery.code === 'pending' || delivery.code === 'unavailable';
   if (!turn.timeIsUp.aborted) await sendInOrder(turn, waitsForNextSweep ? row.position : after);

@@ -1,4 +1,4 @@
-import type { BillingSnapshot } from '@vtc/core/documents/billing-snapshot';
+import { channelOf } from '@vtc/core/platform/channel';
 import { paymentEntry, saleEntry } from '@vtc/core/platform/reported-entry';
 import { eq, min } from 'drizzle-orm';
 import invariant from 'tiny-invariant';
@@ -11,13 +11,12 @@ import type { DriverTurn } from './driver-turns';
 import { addToReport } from './reports';
 import { type Arrival, platformArrivals } from './tables';
 
-// The buyer as frozen at issue: editing a client never moves an invoice's payments to another channel.
-const isEInvoiced = ({ buyer }: BillingSnapshot): boolean => buyer.category === 'frenchBusiness';
-
 async function sortDocument(write: DriverWrite, { recordId, vatReturns }: Arrival): Promise<void> {
   const document = await archivedSnapshot(write, recordId);
-  if (isEInvoiced(document)) await queueDocument(write, document);
-  else await addToReport(write, 'salesReport', saleEntry(document), vatReturns);
+  const channel = channelOf(document);
+  if (channel === 'eInvoicing') await queueDocument(write, document);
+  if (channel === 'eReporting')
+    await addToReport(write, 'salesReport', saleEntry(document), vatReturns);
 }
 
 async function sortPayment(write: DriverWrite, { recordId, vatReturns }: Arrival): Promise<void> {
@@ -26,8 +25,9 @@ async function sortPayment(write: DriverWrite, { recordId, vatReturns }: Arrival
   for (const allocation of payment.allocations) {
     const invoice = await archivedSnapshot(write, allocation.invoiceId);
     const entry = paymentEntry(invoice, payment, allocation);
-    if (isEInvoiced(invoice)) await queueCollection(write, entry, payment.sequence);
-    else await addToReport(write, 'paymentsReport', entry, vatReturns);
+    const channel = channelOf(invoice);
+    if (channel === 'eInvoicing') await queueCollection(write, entry, payment.sequence);
+    if (channel === 'eReporting') await addToReport(write, 'paymentsReport', entry, vatReturns);
   }
 }
 

@@ -57,14 +57,14 @@ export async function recordSubscription(
   if (!ownerId || (claimantId && claimantId !== ownerId))
     return err({ code: 'receipt_of_another_account' });
 
-  const freed =
-    stored && stored.ownerId !== ownerId
-      ? await takeFrom(context, stored.ownerId, word)
-      : await endReplaced(context, word);
-  if (freed.isErr()) return freed;
-
+  if (stored && stored.ownerId !== ownerId) {
+    const taken = await takeFrom(context, stored.ownerId, word);
+    if (taken.isErr()) return taken;
+  }
   const saved = await changeSubscriptions(context, ownerId, (write) => save(write, word));
+  if (saved.isErr()) return saved;
   // Its outcome is not needed: the store is asked again shortly, and says if it is still waiting.
-  if (saved.isOk()) await word.acknowledge?.();
-  return saved;
+  await word.acknowledge?.();
+  // Last, so that a server that dies midway leaves no paying driver without Premium.
+  return endReplaced(context, word);
 }

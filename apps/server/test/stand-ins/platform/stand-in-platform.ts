@@ -94,7 +94,6 @@ export async function startStandInPlatform(folder: string) {
     ...CREDENTIALS,
     name: 'Plateforme Exemple',
     registration: '9999',
-    organizationId: 'driverId',
     tokenUrl: `${service.url}/token`,
     flowUrl: `${service.url}/flow-service`,
     directoryUrl: `${service.url}/directory-service`,

@@ -36,4 +36,8 @@ export const platformProblems = {
   platform_not_offered: problemKind(422, 'Aucune plateforme agréée n’est proposée pour le moment.'),
   transmission_not_found: problemKind(404, 'Cet envoi n’existe pas.'),
   transmission_not_retryable: problemKind(422, 'Cet envoi ne peut pas être relancé.'),
+  transmissions_under_way: problemKind(
+    422,
+    'Vos derniers envois à la plateforme agréée sont en cours. Réessayez dans quelques minutes, ou arrêtez d’abord la transmission dans «\u00a0Facturation électronique\u00a0».',
+  ),
 };

@@ -1,7 +1,7 @@
 import { addMinutes, instant } from '@vtc/core/calendar/instant';
 import { err } from 'neverthrow';
 import { afterAll, beforeEach, expect, test } from 'vitest';
-import { withAccessToken } from '../../src/adapters/google/access-token';
+import { asServiceAccount } from '../../src/adapters/tokens/google-service-account';
 import { startGoogleTokenService } from '../stand-ins/google-token-service';
 import { A_MONDAY_MORNING } from '../support/examples';
 import { OUTAGES, startLocalService } from '../support/local-service';
@@ -22,10 +22,10 @@ beforeEach(() => {
 afterAll(() => Promise.all([tokens.close(), api.close()]));
 
 function aCaller({ scope = SCOPE, account = tokens.account, timeoutMs = 5_000 } = {}) {
-  const call = withAccessToken({ account, scope, clock });
+  const call = asServiceAccount({ account, scope, clock, timeoutMs });
   const grantsBefore = tokens.grantCount();
   return {
-    status: async () => (await call(api.url, { timeoutMs })).match(({ status }) => status, err),
+    status: async () => (await call(api.url)).match(({ status }) => status, err),
     grants: () => tokens.grantCount() - grantsBefore,
   };
 }
@@ -46,6 +46,15 @@ test('a revoked token is renewed, and the call goes through', async () => {
   tokens.revokeTokens();
 
   expect([await caller.status(), caller.grants()]).toEqual([200, 2]);
+});
+
+test('simultaneous calls share one token, and one renewal', async () => {
+  const caller = aCaller();
+  const threeAtOnce = () => Promise.all([caller.status(), caller.status(), caller.status()]);
+  expect([await threeAtOnce(), caller.grants()]).toEqual([[200, 200, 200], 1]);
+
+  tokens.revokeTokens();
+  expect([await threeAtOnce(), caller.grants()]).toEqual([[200, 200, 200], 2]);
 });
 
 test('a call that a fresh token does not help is not tried a third time', async () => {
