@@ -35,6 +35,9 @@ test('the profile is finished from Plus with no network, and keeps what another 
     await phone.review(`profile-part-${position}`);
     await phone.tap('Enregistrer');
   }
+  await phone.tap(/^Entreprise/);
+  await phone.tap('Micro-entreprise');
+  await phone.tap('Enregistrer');
   await phone.tap(/^Numérotation/);
   await phone.fill({ 'Numéro de la prochaine facture': '57' });
   await phone.review('profile-numbering');
@@ -44,6 +47,9 @@ test('the profile is finished from Plus with no network, and keeps what another 
   await phone.sees('Votre prochaine facture sera la F-2027-0057.');
   expect(await driver.must.getProfile()).toMatchObject({
     tradeName: 'Prestige Exemple',
+    legalForm: 'ME',
+    shareCapital: null,
+    rcsCity: null,
     waitingRate: 40_00,
     minFare: 30_00,
     iban: 'FR4199999000010001234567K27',

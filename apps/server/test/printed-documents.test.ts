@@ -184,6 +184,16 @@ test('long texts flow over pages with nothing cut or overlapping', async () => {
   expect(countOf('Désignation', pdf.text)).toBe(termsPage);
 });
 
+test('terms written as a long list of short clauses fill their pages', async () => {
+  const carriageTerms = range(1, 46)
+    .map((number) => `${number}. Bagages compris`)
+    .join('\n\n');
+
+  const { pdf } = await readSample(server, { profile: { carriageTerms } });
+
+  expect(pdf.pages).toHaveLength(3);
+});
+
 test('a line taller than a page goes on to the next', async () => {
   const stops = range(20).map(() => 'Étape '.repeat(50).trim());
   const { pdf } = await readSample(server, { rides: [{ stops }] });

@@ -11,7 +11,11 @@ export function ChoiceField<Typed extends FieldValues, Checked>({
   label,
   hint,
   options,
-}: FieldProps<Typed, Checked> & { options: readonly Option<unknown>[] }): ReactNode {
+  onChosen,
+}: FieldProps<Typed, Checked> & {
+  options: readonly Option<unknown>[];
+  onChosen?(value: unknown): void;
+}): ReactNode {
   const { field, fieldState } = useController({ control, name });
   return (
     <Field label={label} hint={hint} error={fieldState.error?.message}>
@@ -19,7 +23,10 @@ export function ChoiceField<Typed extends FieldValues, Checked>({
         label={label}
         options={options}
         value={field.value}
-        onChange={field.onChange}
+        onChange={(value) => {
+          field.onChange(value);
+          onChosen?.(value);
+        }}
       />
     </Field>
   );

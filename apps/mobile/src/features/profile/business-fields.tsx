@@ -18,9 +18,17 @@ const LEGAL_FORMS = LegalForm.options.map((value) => ({
 
 /** Who the seller is. It asks only what the chosen legal form needs. */
 export function BusinessFields(): ReactNode {
-  const { control } = useFormContext<z.input<typeof BusinessFormFields>>();
+  const { control, setValue } = useFormContext<z.input<typeof BusinessFormFields>>();
   const legalForm = LegalForm.safeParse(useWatch({ control, name: 'legalForm' })).data;
   const isCompany = legalForm !== undefined && !isSoleTrader(legalForm);
+
+  // Once hidden, they could no longer be corrected, and would still be printed.
+  function dropCompanyMentions(chosen: LegalForm): void {
+    if (!isCompany || !isSoleTrader(chosen)) return;
+    setValue('shareCapital', '');
+    setValue('rcsCity', '');
+  }
+
   return (
     <>
       <ChoiceField
@@ -28,6 +36,7 @@ export function BusinessFields(): ReactNode {
         name="legalForm"
         label="Forme juridique"
         options={LEGAL_FORMS}
+        onChosen={dropCompanyMentions}
       />
       <TextField
         control={control}

@@ -27,8 +27,12 @@ export function carriageTerms({ carriageTerms: terms, mediator }: Seller, say: S
     ...terms.split(/\n\s*\n/),
     mediator && say(mediator.fr, mediator.en, '\n'),
   ]);
+  const sections = clauses.flatMap(clauseSections);
   return [
     { block: stack([text(title, TYPE.heading), RULE], GAP.line), startsPage: true },
-    ...clauses.flatMap(clauseSections),
+    // A list of short numbered clauses looks like a run of headings, which no page could hold.
+    ...sections.map((section, index) =>
+      sections[index + 1]?.staysWithNext ? { ...section, staysWithNext: false } : section,
+    ),
   ];
 }
