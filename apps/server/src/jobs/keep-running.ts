@@ -9,7 +9,9 @@ const RESTART_AFTER_MS = 1_000;
 
 // Unbatched, a job's outcome is written with nobody waiting for it: a shutdown may lose it, and a
 // cut connection becomes an unhandled rejection that ends the process. Batched, it ends the runner.
-const preset = { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } };
+const BATCHED_OUTCOMES = { completeJobBatchDelay: 20, failJobBatchDelay: 0 };
+// In a burst, one query fetches the next jobs of all workers.
+const preset = { worker: { ...BATCHED_OUTCOMES, localQueue: { size: 16 } } };
 
 /** Works through the queue until `signal`, replacing a runner that a database outage has ended. */
 export async function keepRunning(

@@ -6,7 +6,7 @@ const QUIET_ZONE = 4;
 
 function figure(alt: string, height: number, paint: Mark['paint']): Block {
   const tags = [{ type: 'Figure' as const, alt }];
-  return () => ({ height, marks: [{ x: 0, y: 0, height, color: 'black', tags, paint }] });
+  return () => ({ height, marks: [{ x: 0, y: 0, height, color: '#000000', tags, paint }] });
 }
 
 /** Scaled to fit the frame, and set against its top left corner. */

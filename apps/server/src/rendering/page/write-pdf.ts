@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { APP_NAME } from '@vtc/core/app-name';
 import type { Instant } from '@vtc/core/calendar/instant';
-import { compact } from 'es-toolkit';
+import { compact, memoize } from 'es-toolkit';
 import PDFDocument from 'pdfkit';
 import type { Pdf } from '../text/face';
 import { type Block, decorative, type Mark, move, type Optional, type Tag } from './box';
@@ -38,6 +38,14 @@ function openPdf({ title, author, createdAt }: Layout): Pdf {
   });
 }
 
+/** For a colour written `#RRGGBB`. pdfkit would parse it anew, and write four times as much. */
+const fillWith = memoize((color: string): Buffer => {
+  const channels = Array.from(Buffer.from(color.slice(1), 'hex'), (byte) =>
+    (byte / 255).toFixed(3),
+  );
+  return Buffer.from(`${channels.join(' ')} rg\n`);
+});
+
 function paintPages(pdf: Pdf, pages: readonly Mark[][]): void {
   const root = pdf.struct('Document');
   const elements = new Map<Tag, Element>();
@@ -56,7 +64,7 @@ function paintPages(pdf: Pdf, pages: readonly Mark[][]): void {
     pdf.addPage();
     for (const [index, mark] of marks.entries()) {
       const tag = mark.tags.at(-1);
-      if (mark.color !== marks[index - 1]?.color) pdf.fillColor(mark.color);
+      if (mark.color !== marks[index - 1]?.color) pdf.addContent(fillWith(mark.color));
       // The lines of a paragraph or of a cell share their tags, and make one piece of content.
       if (mark.tags !== marks[index - 1]?.tags) {
         if (tag) mark.tags.reduce(enter, root).add(pdf.markStructureContent(tag.type));

@@ -20,7 +20,8 @@ const BEYOND_LATIN_1: Record<string, number> = {
 };
 
 const ASCII = String.fromCharCode(...range(32, 127));
-const CHARACTERS = `${Object.keys(BEYOND_LATIN_1).join('')}${ASCII}àâçéèêëîïôùûüÀÂÇÉÈÊÎÔ\u00a0°«»·×`;
+const ACCENTED = 'àáâãäçéèêëíîïñóôõöùúûüßÀÂÇÉÈÊÎÔÖ';
+const CHARACTERS = `${Object.keys(BEYOND_LATIN_1).join('')}${ASCII}${ACCENTED}\u00a0°«»·×`;
 const COVERED = new RegExp(`^[${escapeRegExp(CHARACTERS)}]*$`);
 
 /** Each code as it is written inside a PDF string. */
@@ -33,7 +34,7 @@ function codeAt(text: string, index: number): number {
 
 /**
  * Shaping and subsetting a font take most of pdfkit's time. This face does both once per process:
- * it is cut down to the characters of everyday French, and writes them straight to the page.
+ * it is cut down to the characters of French and its neighbours, and writes them straight out.
  */
 export async function fixedFace(packagePath: string): Promise<Face> {
   const trimming = { targetFormat: 'truetype' as const, noHinting: true, keepFeatures: ['kern'] };
