@@ -1,9 +1,9 @@
-import { once } from 'node:events';
 import { Readable } from 'node:stream';
-import ZipStream from 'zip-stream';
+import { buffer } from 'node:stream/consumers';
+import { pipeline } from 'node:stream/promises';
+import { crc32, createDeflateRaw } from 'node:zlib';
 import type { ServedFile } from '../http/handlers';
-
-const PIECES_PER_BLOCK = 1_000;
+import { fileHeader, indexEnd, indexEntry, type PackedFile } from './zip-records';
 
 export interface ZipEntry {
   /** Its path in the archive. */
@@ -14,39 +14,38 @@ export interface ZipEntry {
 
 type ZipEntries = AsyncIterable<ZipEntry> | Iterable<ZipEntry>;
 
-function addEntry(zip: ZipStream, { name, input }: ZipEntry): Promise<void> {
-  const store = input instanceof Uint8Array;
-  const source = store
-    ? Buffer.from(input.buffer, input.byteOffset, input.length)
-    : Readable.from(input);
-  return new Promise((resolve, reject) => {
-    zip.entry(source, { name, store }, (fault) => (fault ? reject(fault) : resolve()));
-  });
-}
-
-/**
- * Gives a function that takes what has been written so far. The library writes the index at one go,
- * a few bytes at a time: piped to a slow phone, the pieces for 60,000 files would hold 400 MB.
- */
-function collectOutput(zip: ZipStream): () => Buffer {
-  const blocks: Buffer[] = [];
-  const pieces: Buffer[] = [];
-  zip.on('data', (piece: Buffer) => {
-    if (pieces.push(piece) === PIECES_PER_BLOCK) blocks.push(Buffer.concat(pieces.splice(0)));
-  });
-  return () => Buffer.concat([...blocks.splice(0), ...pieces.splice(0)]);
-}
-
-async function* archiveOf(entries: ZipEntries): AsyncGenerator<Buffer> {
-  const zip = new ZipStream();
-  const takeOutput = collectOutput(zip);
-  for await (const entry of entries) {
-    await addEntry(zip, entry);
-    yield takeOutput();
+async function pack({ name, input }: ZipEntry): Promise<PackedFile> {
+  if (input instanceof Uint8Array) {
+    return { name, method: 'stored', data: input, size: input.length, checksum: crc32(input) };
   }
-  zip.finalize();
-  await once(zip, 'end');
-  yield takeOutput();
+  const measures = { size: 0, checksum: 0 };
+  async function* measure(texts: AsyncIterable<string>): AsyncGenerator<string> {
+    for await (const text of texts) {
+      measures.size += Buffer.byteLength(text);
+      if (text) measures.checksum = crc32(text, measures.checksum);
+      yield text;
+    }
+  }
+  const data = await pipeline(Readable.from(input), measure, createDeflateRaw(), buffer);
+  return { name, method: 'deflated', data, ...measures };
+}
+
+async function* archiveOf(entries: ZipEntries): AsyncGenerator<Uint8Array> {
+  const today = new Date();
+  // Kept as text, since each small Buffer would hold on to a whole slab of Node's pool.
+  const indexEntries: string[] = [];
+  let offset = 0;
+  for await (const entry of entries) {
+    const file = await pack(entry);
+    const header = fileHeader(file, today);
+    indexEntries.push(indexEntry(file, today, offset).toString('latin1'));
+    offset += header.length + file.data.length;
+    yield header;
+    yield file.data;
+  }
+  const index = Buffer.from(indexEntries.join(''), 'latin1');
+  yield index;
+  yield indexEnd({ files: indexEntries.length, start: offset, size: index.length });
 }
 
 /**
