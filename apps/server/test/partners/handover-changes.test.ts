@@ -1,0 +1,165 @@
+import { describe, expect, test } from 'vitest';
+import { twoPartners } from '../support/partners';
+import { refusalOf, succeed } from '../support/test-driver';
+import { testServer } from '../support/test-server';
+
+const server = await testServer();
+
+const NOON = '2027-03-16T11:00:00.000Z';
+const take = (driver, ride, type) => driver.api.advanceOrder({ ...ride, body: { type } });
+const statusOf = async (driver, ride) => (await driver.must.getOrder(ride)).status;
+
+describe('a sender who moves a ride', () => {
+  test('moves the offer, its price and its deadline', async () => {
+    const { sender, partner, offerRide } = await twoPartners(server);
+    const { ride } = await offerRide();
+
+    await sender.must.changeOrder({ ...ride, body: { scheduledAt: NOON, fare: 60_00 } });
+    await server.runJobs();
+
+    expect(await partner.records('handover')).toMatchObject([
+      { ride: { scheduledAt: NOON }, price: 66_00, expiresAt: '2027-03-16T09:00:00.000Z' },
+    ]);
+  });
+
+  test('moves the partner’s copy, whose own edits survive, and the partner is told', async () => {
+    const { sender, partner, acceptedRide } = await twoPartners(server);
+    const { order, ride, copy } = await acceptedRide();
+    await partner.must.changeOrder({ ...copy, body: { travelNumber: 'AF 123' } });
+    await partner.pushes();
+
+    const moved = { scheduledAt: NOON, pickup: 'Gare du Nord, Paris' };
+    await sender.must.changeOrder({ ...ride, body: moved });
+
+    expect(await partner.pushes()).toMatchObject([
+      { title: 'Course modifiée', opens: copy.params },
+    ]);
+    expect(await partner.must.getOrder(copy)).toMatchObject({
+      ...moved,
+      previousTimes: [order.scheduledAt],
+      travelNumber: 'AF 123',
+    });
+    expect(await partner.records('handover')).toMatchObject([{ needsAttention: true }]);
+  });
+});
+
+describe('a sender who cancels a ride', () => {
+  test('closes the offer at once', async () => {
+    const { sender, partner, offerRide } = await twoPartners(server);
+    const { ride, offer } = await offerRide();
+
+    await succeed(take(sender, ride, 'cancel'));
+
+    expect(await refusalOf(partner.api.acceptHandover(offer))).toMatchObject({
+      detail: 'Cette course a été annulée.',
+    });
+    expect(await partner.pushTitles()).toContain('Course annulée');
+  });
+
+  test('cancels the partner’s copy, and may then restore the ride as their own', async () => {
+    const { sender, partner, acceptedRide } = await twoPartners(server);
+    const { order, ride, copy } = await acceptedRide();
+
+    await succeed(take(sender, ride, 'cancel'));
+
+    expect(await partner.pushTitles()).toContain('Course annulée');
+    expect(await statusOf(partner, copy)).toBe('cancelled');
+    expect(await succeed(take(sender, ride, 'restore'))).toEqual(order);
+  });
+
+  test('does not take back a ride that the partner has driven', async () => {
+    const { sender, partner, acceptedRide } = await twoPartners(server);
+    const { ride, copy } = await acceptedRide();
+    await succeed(take(partner, copy, 'complete'));
+
+    await succeed(take(sender, ride, 'cancel'));
+    await server.runJobs();
+
+    expect(await statusOf(partner, copy)).toBe('done');
+    expect(await refusalOf(take(sender, ride, 'restore'))).toMatchObject({ status: 422 });
+  });
+});
+
+test('a partner who cancels gives the ride back, and the sender is warned until they acknowledge', async () => {
+  const { sender, partner, handOver, acceptedRide } = await twoPartners(server);
+  const { order, ride, offer, copy } = await acceptedRide();
+
+  await succeed(take(partner, copy, 'cancel'));
+
+  expect(await sender.pushTitles()).toContain('Course rendue');
+  expect(await statusOf(sender, ride)).toBe('handed_refused');
+  expect(await sender.records('handover')).toMatchObject([{ needsAttention: true }]);
+  expect(await sender.must.acknowledgeHandover(offer)).toMatchObject({ needsAttention: false });
+  expect(await succeed(handOver(order))).toMatchObject({ status: 'pending' });
+});
+
+test('ending a partnership closes its offers, and accepted rides stay linked', async () => {
+  const { sender, partner, partnership, offerRide, acceptedRide } = await twoPartners(server);
+  const [offered, accepted] = [await offerRide(), await acceptedRide()];
+  await sender.pushes();
+
+  await partner.must.removePartnership(partnership);
+
+  expect((await sender.pushTitles()).sort()).toEqual(['Course refusée', 'Fin d’un partenariat']);
+  expect(await statusOf(sender, offered.ride)).toBe('handed_refused');
+  expect(await statusOf(partner, accepted.copy)).toBe('confirmed');
+  await succeed(take(sender, accepted.ride, 'cancel'));
+  expect(await partner.pushTitles()).toContain('Course annulée');
+});
+
+describe('a deleted account', () => {
+  async function tablesNaming({ id }) {
+    const { rows } = await server.context.pool.query(
+      `select tablename from pg_tables where schemaname = 'public'
+       and table_to_xml(format('%I.%I', schemaname, tablename)::regclass, false, false, '')::text like $1`,
+      [`%${id}%`],
+    );
+    return rows;
+  }
+
+  test('of a partner gives the sender back the rides to come, and leaves no trace', async () => {
+    const { sender, partner, offerRide, acceptedRide } = await twoPartners(server);
+    const rides = [await offerRide(), await acceptedRide(), await acceptedRide({ inMinutes: 30 })];
+    await server.setClock('2027-03-15T12:00:00Z');
+    await sender.pushes();
+
+    await partner.must.deleteAccount();
+
+    expect((await sender.pushTitles()).sort()).toEqual(['Course refusée', 'Course rendue']);
+    expect(await Promise.all(rides.map(({ ride }) => statusOf(sender, ride)))).toEqual([
+      'handed_refused',
+      'handed_refused',
+      'handed_accepted',
+    ]);
+    expect(await tablesNaming(partner)).toEqual([]);
+  });
+
+  test('of a sender leaves the partner their rides, with a warning', async () => {
+    const { sender, partner, offerRide, acceptedRide } = await twoPartners(server);
+    await offerRide();
+    const { copy } = await acceptedRide();
+    await partner.pushes();
+
+    await sender.must.deleteAccount();
+
+    expect((await partner.pushTitles()).sort()).toEqual([
+      'Course à confirmer',
+      'Proposition retirée',
+    ]);
+    expect(await tablesNaming(sender)).toEqual([]);
+    await succeed(take(partner, copy, 'complete'));
+    expect(await succeed(partner.invoice([copy.params]))).toMatchObject({ gross: 55_00 });
+  });
+
+  test('of a sender who has only just cancelled or moved a ride still reaches the partner', async () => {
+    const { sender, partner, acceptedRide } = await twoPartners(server);
+    const [cancelled, moved] = [await acceptedRide(), await acceptedRide()];
+    await succeed(take(sender, cancelled.ride, 'cancel'));
+    await sender.must.changeOrder({ ...moved.ride, body: { scheduledAt: NOON } });
+
+    await sender.must.deleteAccount();
+
+    expect(await statusOf(partner, cancelled.copy)).toBe('cancelled');
+    expect(await partner.must.getOrder(moved.copy)).toMatchObject({ scheduledAt: NOON });
+  });
+});

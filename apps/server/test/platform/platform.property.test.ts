@@ -1,0 +1,196 @@
+import { addMinutes } from '@vtc/core/calendar/instant';
+import { groupBy, mapValues, pickBy, sumBy } from 'es-toolkit';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { readXml } from '../stand-ins/platform/flow-rules';
+import { A_MONDAY_MORNING } from '../support/examples';
+import {
+  A_BELGIAN_AGENCY,
+  aConnectedDriver,
+  collectedIn,
+  reportIn,
+  statusIn,
+} from '../support/platform';
+import { quickRenderer } from '../support/quick-renderer';
+import { testServer } from '../support/test-server';
+
+const server = await testServer({ ports: { renderer: quickRenderer } });
+
+const toCents = (text) => Math.round(Number(text) * 100);
+const signOf = (typeCode) => (typeCode === '381' ? -1 : 1);
+const share = (amount, { percent }) => Math.ceil((amount * percent) / 100);
+
+/** A step that the billing rules refuse, such as paying nothing, simply changes nothing. */
+const ACTIONS = {
+  pay: (driver, invoice, step) => driver.pay(invoice, share(invoice.balance, step)),
+  enterOldPayment: (driver, invoice, step) =>
+    driver.pay(invoice, share(invoice.balance, step), { paidOn: invoice.issuedOn }),
+  async creditAndRefund(driver, invoice, step) {
+    await driver.credit(invoice, share(invoice.gross - invoice.credited, step));
+    await driver.refund(invoice, -(await driver.reread(invoice)).balance);
+  },
+  async reverse(driver) {
+    const [payment] = (await driver.records('payment')).sort((a, b) => b.sequence - a.sequence);
+    if (payment) await driver.reverse(payment);
+  },
+  changeFrequency: (driver, _, { percent }) =>
+    driver.must.connectPlatform({ body: { vatReturns: percent > 50 ? 'monthly' : 'quarterly' } }),
+};
+
+const Ride = fc.record({
+  fare: fc.integer({ min: 1, max: 900_00 }),
+  extra: fc.integer({ min: 1, max: 50_00 }),
+});
+const Step = fc.record({
+  ride: Ride,
+  action: fc.constantFrom(...Object.keys(ACTIONS)),
+  pick: fc.nat(),
+  percent: fc.integer({ min: 1, max: 100 }),
+  daysLater: fc.nat(25),
+  health: fc.constantFrom('up', 'up', 'down'),
+});
+
+async function sweepLater(days, health) {
+  await server.setClock(addMinutes(await server.now(), days * 24 * 60));
+  await server.control('platform/health', { health });
+  await server.runJobs();
+}
+
+/** Each amount as `[channel, document or day, rate, cents]`, by the driver's own books. */
+async function amountsInBooks(driver, channelsOf) {
+  const [invoices, creditNotes, payments] = await Promise.all(
+    ['invoice', 'creditNote', 'payment'].map(driver.records),
+  );
+  const amounts = (channel, number, day, breakdown, sign = 1) =>
+    breakdown.map(({ vatRate, gross }) => [
+      channel,
+      ['10.3', '10.4'].includes(channel) ? day.replaceAll('-', '') : number,
+      vatRate,
+      sign * gross,
+    ]);
+  return [
+    ...[...invoices, ...creditNotes].flatMap((sale) =>
+      amounts(
+        channelsOf[sale.clientId][0],
+        sale.number,
+        sale.issuedOn,
+        sale.vatBreakdown,
+        sale.invoiceId ? -1 : 1,
+      ),
+    ),
+    ...payments.flatMap(({ paidOn, allocations }) =>
+      allocations.flatMap((part) =>
+        amounts(channelsOf[part.clientId][1], part.invoiceNumber, paidOn, part.vatBreakdown),
+      ),
+    ),
+  ];
+}
+
+function amountsInDocument({ base64 }) {
+  const {
+    ExchangedDocument: { ID, TypeCode },
+    SupplyChainTradeTransaction: trade,
+  } = readXml(base64).CrossIndustryInvoice;
+  return trade.ApplicableHeaderTradeSettlement.ApplicableTradeTax.map((tax) => [
+    'Factur-X',
+    ID,
+    toCents(tax.RateApplicablePercent),
+    signOf(TypeCode) * (toCents(tax.BasisAmount) + toCents(tax.CalculatedAmount)),
+  ]);
+}
+
+function amountsInReport({ TransactionsReport: sales = {}, PaymentsReport: payments = {} }) {
+  const paid = (channel, subject, { SubTotals }) =>
+    SubTotals.map((part) => [channel, subject, toCents(part.TaxPercent), toCents(part.Amount)]);
+  return [
+    sales.Invoice?.map(({ ID, TypeCode, TaxSubTotal }) =>
+      TaxSubTotal.map((part) => [
+        '10.1',
+        ID,
+        toCents(part.TaxCategory.Percent),
+        signOf(TypeCode) * (toCents(part.TaxableAmount) + toCents(part.TaxAmount)),
+      ]),
+    ),
+    sales.Transactions?.map((day) =>
+      day.TaxSubtotal.map((part) => [
+        '10.3',
+        day.Date,
+        toCents(part.TaxPercent),
+        toCents(part.TaxableAmount) + toCents(part.TaxTotal),
+      ]),
+    ),
+    payments.Invoice?.map(({ InvoiceID, Payment }) => paid('10.2', InvoiceID, Payment)),
+    payments.Transactions?.map(({ Payment }) => paid('10.4', Payment.Date, Payment)),
+  ].flatMap((amounts = []) => amounts.flat());
+}
+
+/** The same by what the platform holds, where only a correction replaces an earlier report. */
+function amountsAtPlatform(flows) {
+  const {
+    'Factur-X': documents = [],
+    CDAR: statuses = [],
+    FRR: reports = [],
+  } = groupBy(flows, (flow) => flow.flowSyntax);
+  function isReplaced(report, index) {
+    const next = reports.slice(index + 1).find(({ name }) => name === report.name);
+    return next && reportIn(next).ReportDocument.TypeCode === 'RE';
+  }
+  return [
+    ...documents.flatMap(amountsInDocument),
+    ...statuses.flatMap((flow) =>
+      collectedIn(flow).map((part) => [
+        '212',
+        statusIn(flow).IssuerAssignedID,
+        ...part.map(toCents),
+      ]),
+    ),
+    ...reports
+      .filter((report, index) => !isReplaced(report, index))
+      .map(reportIn)
+      .flatMap(amountsInReport),
+  ];
+}
+
+const totalled = (amounts) =>
+  pickBy(
+    mapValues(
+      groupBy(amounts, (amount) => amount.slice(0, 3).join(' ')),
+      (same) => sumBy(same, (amount) => amount[3]),
+    ),
+    Boolean,
+  );
+
+test('each euro invoiced or collected is reported exactly once, by exactly one channel', {
+  timeout: 120_000,
+}, async () => {
+  const history = fc.array(Step, { minLength: 9, maxLength: 12 });
+  await fc.assert(
+    fc.asyncProperty(history, async (steps) => {
+      await server.setClock(A_MONDAY_MORNING);
+      const driver = await aConnectedDriver(server);
+      const channelsOf = {
+        [driver.hotel.id]: ['Factur-X', '212'],
+        [(await driver.addClient(A_BELGIAN_AGENCY)).id]: ['10.1', '10.2'],
+        [(await driver.addClient()).id]: ['10.3', '10.4'],
+      };
+      const invoices = [];
+      for (const { ride, ...step } of steps) {
+        const clientId = Object.keys(channelsOf)[invoices.length % 3];
+        const extras = [{ label: 'Attente', quantity: 1, unitPrice: ride.extra, vatRate: 20_00 }];
+        invoices.push(await driver.invoiceRide({ clientId, fare: ride.fare, extras }));
+        await ACTIONS[step.action](
+          driver,
+          await driver.reread(invoices[step.pick % invoices.length]),
+          step,
+        );
+        await sweepLater(step.daysLater, step.health);
+      }
+      await sweepLater(32, 'up');
+
+      const [books, flows] = [await amountsInBooks(driver, channelsOf), await driver.flows()];
+      expect(flows.filter((flow) => flow.acknowledgement.status !== 'Ok')).toEqual([]);
+      expect(totalled(amountsAtPlatform(flows))).toEqual(totalled(books));
+    }),
+    { numRuns: 3, endOnFailure: true },
+  );
+});
