@@ -70,6 +70,10 @@ test('a missing VTC register number is asked for, and can be given offline', asy
 
   await phone.sees('EVTC075270009');
   await phone.sees('vous devrez permettre à l’agent de le joindre');
+  await phone.tap('Ajouter son téléphone');
+  await phone.fill({ Téléphone: '0639980012' });
+  await phone.tap('Enregistrer');
+  await expect(phone.field('Client')).toContainText('06 39 98 00 12');
   await phone.goOnline();
   await expect
     .poll(() => driver.must.getProfile())

@@ -22,14 +22,14 @@ test('an unknown SIRET cannot be saved, and a known one fills in the name and ad
 
   await phone.tap('Chercher par le nom');
   await phone.fill({ 'Nom et ville': 'exemple' });
-  await phone.sees('AGENCE EXEMPLE VOYAGES');
+  await phone.sees('Agence Exemple Voyages');
   await phone.review('company-search');
-  await phone.tap(/AGENCE EXEMPLE VOYAGES/);
+  await phone.tap(/Agence Exemple Voyages/);
   await expect(phone.field('Code postal')).toHaveValue('92100');
 
   await phone.fill({ SIRET: '123 456 782 00028' });
-  await expect(phone.field('Raison sociale')).toHaveValue('EXEMPLE TRANSPORT');
-  await expect(phone.field('Adresse')).toHaveValue('8 QUAI FICTIF');
+  await expect(phone.field('Raison sociale')).toHaveValue('Exemple Transport');
+  await expect(phone.field('Adresse')).toHaveValue('8 Quai Fictif');
   await phone.sees('Numéro de TVA vérifié');
   await phone.review('client-known-siret');
   await phone.tap('Enregistrer');
@@ -37,7 +37,7 @@ test('an unknown SIRET cannot be saved, and a known one fills in the name and ad
   await expect
     .poll(() => driver.records('client'))
     .toMatchObject([
-      { name: 'EXEMPLE TRANSPORT', siretVerified: true, vatValid: true, legalForm: 'SAS' },
+      { name: 'Exemple Transport', siretVerified: true, vatValid: true, legalForm: 'SAS' },
     ]);
 });
 
@@ -66,6 +66,7 @@ test('a company added offline with a wrong SIRET waits to be corrected, then syn
 
   await phone.goOnline();
   await phone.tap(/1 à vérifier/);
+  await phone.review('sync-refused');
   await phone.sees('SIRET introuvable');
   await phone.tap('Corriger le client');
   await phone.fill({ SIRET: A_HOTEL.siret });
@@ -193,6 +194,6 @@ test('a ride’s client comes from the contacts or the register, with a warning 
   await phone.sees('SIRET vérifié');
   await phone.tap('Enregistrer');
 
-  await expect(phone.control(/^Client.+HOTEL DE L’ETOILE/)).toBeVisible();
+  await expect(phone.control(/^Client.+Hôtel de l’Étoile/)).toBeVisible();
   await expect.poll(() => driver.records('client')).toHaveLength(3);
 });

@@ -13,7 +13,7 @@ test('a new driver goes from sign-in, through an empty dashboard, to a shared fi
   await phone.tap('Se connecter');
 
   await phone.fill({ 'Votre SIRET': '123 456 782 00010' });
-  await phone.sees(/EXEMPLE TRANSPORT/i);
+  await phone.sees('Exemple Transport');
   await phone.review('onboarding-siret');
   await phone.tap('Continuer');
   await expect(phone.field('Code postal')).toHaveValue('75001');

@@ -38,6 +38,7 @@ test('a draft is confirmed, delayed, closed with its extras, then cancelled for 
 
   await phone.tap('Annuler la course');
   await phone.fill({ 'Frais d’annulation': '20' });
+  await phone.review('order-cancellation');
   await phone.tap('Confirmer l’annulation');
   await expect(phone.field('Total TTC')).toContainText('22,00');
   await expect(phone.control(/^Facturer/)).toBeVisible();

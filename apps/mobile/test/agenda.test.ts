@@ -59,6 +59,21 @@ test('a hire of several days stays on the sign until it ends', async () => {
   });
 });
 
+test('rides that are over leave the day’s list, and one invoiced on the way stays at its top', async () => {
+  const { db, held } = await phoneHolding([
+    { inMinutes: -120, status: 'invoiced' },
+    { inMinutes: -10, status: 'invoiced' },
+    { inMinutes: 120 },
+    { inMinutes: 240 },
+  ]);
+
+  expect(await readAgenda(db, NOW, 'Europe/Paris')).toMatchObject({
+    earlier: [{ order: held[0] }],
+    current: { order: held[2] },
+    today: [{ order: held[1] }, { order: held[3] }],
+  });
+});
+
 test('Accueil finds its rides through indexes, and never reads through the past', async () => {
   const { phone, db } = await phoneHolding([{ inMinutes: 60 }]);
   const statements = [];

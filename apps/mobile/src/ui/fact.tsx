@@ -33,8 +33,8 @@ interface AmountRowProps {
 
 export function AmountRow({ label, amount, isTotal }: AmountRowProps): ReactNode {
   return (
-    <Inline align="flex-start" gap="md" role="group" aria-label={label}>
-      <Stack grow>
+    <Inline wrap align="flex-start" gap="md" role="group" aria-label={label}>
+      <Stack grow minWidth={80}>
         <Text variant={isTotal ? 'heading' : 'body'} color={isTotal ? 'ink' : 'muted'}>
           {label}
         </Text>

@@ -3,7 +3,7 @@ import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { Icon } from './icon';
-import { Text } from './text';
+import { LARGEST_SCALE, Text } from './text';
 import { useColors } from './theme';
 import { radius, size, space, typography } from './tokens';
 
@@ -60,6 +60,7 @@ export function Input({
         {...input}
         aria-label={label}
         aria-invalid={isInvalid}
+        maxFontSizeMultiplier={LARGEST_SCALE}
         placeholderTextColor={colors.muted}
         style={[
           styles.input,

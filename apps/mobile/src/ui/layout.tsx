@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from 'react';
-import { type FlexAlignType, View, type ViewProps } from 'react-native';
+import { type FlexAlignType, PixelRatio, View, type ViewProps } from 'react-native';
 import { space } from './tokens';
 
 interface LayoutProps extends Omit<ViewProps, 'style'> {
@@ -15,8 +15,12 @@ interface StackProps extends LayoutProps {
   minWidth?: number;
 }
 
-export function Stack({ gap = 'md', align, grow, minWidth, ...view }: StackProps): ReactNode {
-  const growth = grow && { flexGrow: 1, flexShrink: 1, flexBasis: minWidth ?? 0 };
+export function Stack({ gap = 'md', align, grow, minWidth = 0, ...view }: StackProps): ReactNode {
+  const growth = grow && {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: minWidth * PixelRatio.getFontScale(),
+  };
   return <View {...view} style={[{ gap: space[gap], alignItems: align }, growth]} />;
 }
 

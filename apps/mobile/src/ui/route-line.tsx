@@ -1,15 +1,30 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Text } from './text';
+import { PixelRatio, StyleSheet, View } from 'react-native';
+import { LARGEST_SCALE, Text } from './text';
 import { useColors } from './theme';
-import { space } from './tokens';
+import { space, typography } from './tokens';
 
-const MARK = 12;
-const MARK_TOP = 6;
+const LOOKS = {
+  full: { mark: 12, text: { variant: 'strong' }, gap: space.sm },
+  brief: {
+    mark: 9,
+    text: { variant: 'caption', color: 'muted', numberOfLines: 1 },
+    gap: space.none,
+  },
+} as const;
+
+interface RouteLineProps {
+  places: string[];
+  /** For a list: small, with one line to a place. */
+  isBrief?: boolean;
+}
 
 /** The places of a ride in order, joined by a line: a ring to start from, a square to end at. */
-export function RouteLine({ places }: { places: string[] }): ReactNode {
+export function RouteLine({ places, isBrief }: RouteLineProps): ReactNode {
   const { accent } = useColors();
+  const { mark, text, gap } = LOOKS[isBrief ? 'brief' : 'full'];
+  const scale = Math.min(PixelRatio.getFontScale(), LARGEST_SCALE);
+  const markTop = Math.ceil((typography[text.variant].lineHeight * scale - mark) / 2);
   const steps = places.map((place, position) => ({
     place,
     position,
@@ -18,19 +33,21 @@ export function RouteLine({ places }: { places: string[] }): ReactNode {
   return (
     <View>
       {steps.map(({ place, position, isLast }) => (
-        <View key={position} style={styles.step}>
-          <View style={styles.track}>
+        <View key={position} style={[styles.step, { gap: mark }]}>
+          <View style={[styles.track, { paddingTop: markTop }]}>
             <View
               style={[
                 styles.mark,
-                { borderColor: accent },
+                { width: mark, height: mark, borderColor: accent },
                 position > 0 && { backgroundColor: accent },
                 position > 0 && isLast && styles.square,
               ]}
             />
-            {!isLast && <View style={[styles.line, { backgroundColor: accent }]} />}
+            {!isLast && (
+              <View style={[styles.line, { backgroundColor: accent, marginBottom: -markTop }]} />
+            )}
           </View>
-          <Text variant="strong" style={!isLast && styles.spaced}>
+          <Text {...text} style={!isLast && { paddingBottom: gap }}>
             {place}
           </Text>
         </View>
@@ -40,10 +57,9 @@ export function RouteLine({ places }: { places: string[] }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  step: { flexDirection: 'row', gap: space.md },
-  track: { alignItems: 'center', paddingTop: MARK_TOP },
-  mark: { width: MARK, height: MARK, borderRadius: MARK / 2, borderWidth: 2.5 },
+  step: { flexDirection: 'row' },
+  track: { alignItems: 'center' },
+  mark: { borderRadius: space.sm, borderWidth: 2 },
   square: { borderRadius: 2 },
-  line: { flex: 1, width: 2, marginBottom: -MARK_TOP },
-  spaced: { paddingBottom: space.sm },
+  line: { flex: 1, width: 2 },
 });

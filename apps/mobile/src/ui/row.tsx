@@ -5,9 +5,9 @@ import SquareCheck from 'lucide-react-native/icons/square-check-big';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './icon';
-import { Stack } from './layout';
+import { Inline, Stack } from './layout';
 import { Text } from './text';
-import { useColors } from './theme';
+import { useColors, useIsTextLarge } from './theme';
 import { size, space } from './tokens';
 import { Touchable } from './touchable';
 
@@ -24,6 +24,27 @@ interface RowProps {
   onPress?(): void;
 }
 
+/** The surface of a row, with the rule above it. */
+export function RowFrame({
+  checked,
+  onPress,
+  children,
+}: Pick<RowProps, 'checked' | 'onPress'> & { children: ReactNode }): ReactNode {
+  const colors = useColors();
+  const style = [styles.row, { backgroundColor: colors.surface, borderColor: colors.rule }];
+  if (!onPress) return <View style={style}>{children}</View>;
+  return (
+    <Touchable
+      role={checked === undefined ? 'button' : 'checkbox'}
+      aria-checked={checked}
+      onPress={onPress}
+      style={style}
+    >
+      {children}
+    </Touchable>
+  );
+}
+
 export function Row({
   title,
   detail,
@@ -33,17 +54,16 @@ export function Row({
   checked,
   onPress,
 }: RowProps): ReactNode {
-  const colors = useColors();
+  const isTextLarge = useIsTextLarge();
   const isCheckbox = checked !== undefined;
-  const style = [styles.row, { backgroundColor: colors.surface, borderColor: colors.rule }];
   // What is cut short in a row that opens a screen is whole on that screen.
-  const lines = onPress && !isCheckbox ? 2 : undefined;
-  const content = (
-    <>
+  const lines = onPress && !isCheckbox && !isTextLarge ? 2 : undefined;
+  return (
+    <RowFrame checked={checked} onPress={onPress}>
       {isCheckbox && (
         <Icon glyph={checked ? SquareCheck : Square} color={checked ? 'accent' : 'outline'} />
       )}
-      {icon && <Icon glyph={icon} />}
+      {icon && !isTextLarge && <Icon glyph={icon} />}
       {leading && <View>{leading}</View>}
       <Stack gap="none" grow>
         <Text variant="strong" numberOfLines={lines}>
@@ -54,22 +74,11 @@ export function Row({
             {detail}
           </Text>
         )}
+        {trailing && isTextLarge && <Inline wrap>{trailing}</Inline>}
       </Stack>
-      {trailing && <View style={styles.trailing}>{trailing}</View>}
+      {trailing && !isTextLarge && <View style={styles.trailing}>{trailing}</View>}
       {onPress && !trailing && !isCheckbox && <Icon glyph={ChevronRight} color="outline" small />}
-    </>
-  );
-
-  if (!onPress) return <View style={style}>{content}</View>;
-  return (
-    <Touchable
-      role={isCheckbox ? 'checkbox' : 'button'}
-      aria-checked={checked}
-      onPress={onPress}
-      style={style}
-    >
-      {content}
-    </Touchable>
+    </RowFrame>
   );
 }
 

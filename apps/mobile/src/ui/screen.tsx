@@ -1,7 +1,7 @@
 import { NavigationContext } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import { type ReactNode, use } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { type ReactNode, use, useRef } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { Stack } from './layout';
@@ -10,6 +10,8 @@ import { Text } from './text';
 import { useColors } from './theme';
 import { size, space } from './tokens';
 import { useAndroidBack } from './use-android-back';
+
+const NARROWEST_TITLE = 104;
 
 interface ScreenProps {
   title: string;
@@ -23,6 +25,23 @@ interface ScreenProps {
   /** For a step of a flow. A screen that was opened from another goes back to it by default. */
   onBack?(): void;
   children: ReactNode;
+}
+
+/** With large text it can outgrow its share of the screen. It then scrolls, its button in sight. */
+function Footer({ children }: { children: ReactNode }): ReactNode {
+  const scroller = useRef<ScrollView>(null);
+  return (
+    <ScrollView
+      ref={scroller}
+      bounces={false}
+      keyboardShouldPersistTaps="handled"
+      onContentSizeChange={() => scroller.current?.scrollToEnd({ animated: false })}
+      style={[styles.footerFrame, { borderColor: useColors().rule }]}
+      contentContainerStyle={styles.footer}
+    >
+      {children}
+    </ScrollView>
+  );
 }
 
 export function Screen({
@@ -51,12 +70,12 @@ export function Screen({
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={[styles.header, goBack && styles.headerWithBack]}>
           {goBack && <IconButton label="Retour" icon={ArrowLeft} onPress={goBack} />}
-          <Stack gap="none" grow>
+          <Stack gap="none" grow minWidth={NARROWEST_TITLE}>
             <Text variant={goBack ? 'heading' : 'title'} role="heading" numberOfLines={2}>
               {title}
             </Text>
             {subtitle && (
-              <Text variant="caption" color="muted" numberOfLines={1}>
+              <Text variant="caption" color="muted" numberOfLines={2}>
                 {subtitle}
               </Text>
             )}
@@ -64,7 +83,7 @@ export function Screen({
           {actions}
         </View>
         {scrolls ? <Scroller>{children}</Scroller> : <View style={styles.fixed}>{children}</View>}
-        {footer && <View style={[styles.footer, { borderColor: colors.rule }]}>{footer}</View>}
+        {footer && <Footer>{footer}</Footer>}
       </KeyboardAvoidingView>
     </View>
   );
@@ -74,6 +93,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: space.xs,
     minHeight: size.target + 2 * space.sm,
@@ -82,10 +102,6 @@ const styles = StyleSheet.create({
   },
   headerWithBack: { paddingLeft: space.xs, paddingRight: space.sm },
   fixed: { flex: 1, gap: space.sm, paddingHorizontal: space.lg },
-  footer: {
-    gap: space.sm,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-    borderTopWidth: 1,
-  },
+  footerFrame: { flexGrow: 0, flexShrink: 0, maxHeight: '55%', borderTopWidth: 1 },
+  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
 });

@@ -12,7 +12,7 @@ interface SectionProps {
 export function Section({ title, aside, children }: SectionProps): ReactNode {
   return (
     <Stack gap="sm">
-      <Inline spread>
+      <Inline spread wrap>
         <Text variant="heading" role="heading" aria-level={2}>
           {title}
         </Text>

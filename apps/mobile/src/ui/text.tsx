@@ -3,6 +3,14 @@ import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } fro
 import { useColors } from './theme';
 import { type Palette, typography } from './tokens';
 
+/** Text follows the phone's text size up to twice its own. What is large already grows less. */
+export const LARGEST_SCALE = 2;
+const LARGEST_SCALES: Partial<Record<keyof typeof typography, number>> = {
+  display: 1.2,
+  title: 1.4,
+  heading: 1.75,
+};
+
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
   color?: keyof Palette;
@@ -22,6 +30,7 @@ export function Text({
   const look = { color: useColors()[color], textAlign: align };
   return (
     <NativeText
+      maxFontSizeMultiplier={LARGEST_SCALES[variant] ?? LARGEST_SCALE}
       {...props}
       style={[variants[variant], styles.text, tabular && styles.tabular, look, style]}
     />

@@ -37,8 +37,8 @@ test('a branch has its own address, and the legal name without the trade name', 
   expect(await aLookup().findBySiret(BRANCH)).toEqual(
     ok({
       siret: BRANCH,
-      name: 'EXEMPLE TRANSPORT',
-      address: { street: '8 QUAI FICTIF', postcode: '69002', city: 'LYON', country: 'FR' },
+      name: 'Exemple Transport',
+      address: { street: '8 Quai Fictif', postcode: '69002', city: 'Lyon', country: 'FR' },
       legalForm: 'SAS',
       vatNumber: 'FR11123456782',
       isClosed: false,

@@ -28,7 +28,7 @@ describe('saving a company', () => {
       siret: '12345678200028',
       siretVerified: true,
       legalForm: 'SAS',
-      address: { street: '8 QUAI FICTIF', postcode: '69002', city: 'LYON', country: 'FR' },
+      address: { street: '8 Quai Fictif', postcode: '69002', city: 'Lyon', country: 'FR' },
       vatNumber: 'FR11123456782',
       vatValid: true,
     });

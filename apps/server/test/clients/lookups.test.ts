@@ -12,7 +12,7 @@ const through = (...labels: string[]) => ({
 test('a driver with no profile yet finds a company by SIRET or by name', async () => {
   const hotel = await must.findCompany({ query: { siret: '111 222 337 00011' } });
 
-  expect(hotel).toMatchObject({ name: 'HOTEL DE L’ETOILE EXEMPLE', vatNumber: 'FR21111222337' });
+  expect(hotel).toMatchObject({ name: 'Hôtel de l’Étoile Exemple', vatNumber: 'FR21111222337' });
   expect(await must.searchCompanies({ query: { text: "l'Étoi" } })).toEqual({ companies: [hotel] });
 });
 

@@ -14,7 +14,7 @@ export const generalProblems = {
   link_expired: problemKind(404, 'Ce lien n’est pas valable, ou ne l’est plus.'),
   busy: problemKind(409, 'Réessayez'),
   too_large: problemKind(413, ({ maxBytes }: { maxBytes: number }) => {
-    return `Cet envoi est trop volumineux : la limite est de ${maxBytes / 2 ** 20} Mo.`;
+    return `Cet envoi est trop volumineux : la limite est de ${maxBytes / 2 ** 20} Mo.`;
   }),
   invalid_input: problemKind(422, ({ errors }: { errors: FieldError[] }) =>
     [...new Set(errors.map((error) => error.message))].join(' '),

@@ -3,7 +3,7 @@ import { code } from '../text/text-fields';
 
 export const Iban = code('Indiquez votre IBAN.').refine(
   (iban) => isValidIBAN(iban),
-  'Cet IBAN est invalide : recopiez-le depuis votre RIB.',
+  'Cet IBAN est invalide : recopiez-le depuis votre RIB.',
 );
 
 export const formatIban = (iban: string): string => friendlyFormatIBAN(iban) ?? iban;

@@ -24,7 +24,7 @@ function hasValidKeys(siret: string): boolean {
 
 export const Siret = code('Indiquez le SIRET.')
   .regex(/^\d{14}$/, { abort: true, error: 'Un SIRET compte 14 chiffres.' })
-  .refine(hasValidKeys, 'Ce SIRET est invalide : vérifiez chaque chiffre.');
+  .refine(hasValidKeys, 'Ce SIRET est invalide : vérifiez chaque chiffre.');
 export type Siret = z.infer<typeof Siret>;
 
 /** `123 456 782 00010`; a SIREN gives `123 456 782`. */

@@ -12,7 +12,7 @@ export function parseAmount(typed: string): Result<Cents, string> {
   if (/^[-−]/.test(bare)) return err('Le montant ne peut pas être négatif.');
   // `18.250` is either eighteen euros or eighteen thousand: a guess would be a wrong invoice.
   if (TOO_MANY_DECIMALS.test(bare)) {
-    return err('Deux décimales au plus : écrivez par exemple 18,25 ou 1 825.');
+    return err('Deux décimales au plus : écrivez par exemple 18,25 ou 1 825.');
   }
   const match = PLAIN.exec(bare) ?? GROUPED_WITH_DOTS.exec(bare) ?? GROUPED_WITH_COMMAS.exec(bare);
   if (!match || !/\d/.test(bare)) return err('Saisissez un montant en euros, par exemple 45,50.');

@@ -21,7 +21,7 @@ export const PROOF_LEGAL_BASIS =
   'Articles L. 3120-2 et R. 3120-2 du code des transports, arrêté du 6 août 2025';
 
 export const CLIENT_UNREACHABLE_WARNING =
-  'Sans nom ni téléphone du client, vous devrez permettre à l’agent de le joindre sans délai.';
+  'Sans le téléphone du client, vous devrez permettre à l’agent de le joindre sans délai.';
 
 /** The seven items that the order of 6 August 2025 requires, in its order. */
 const LABELS = {

@@ -32,7 +32,7 @@ function useRidesOf({ id }: Client): LocalList<{ order: BookingOrder }> {
 }
 
 function RideRow({ order, client }: { order: BookingOrder; client: Client }): ReactNode {
-  return <OrderRow order={order} clientName={order.passengerName ?? client.name} showsDay />;
+  return <OrderRow order={order} name={order.passengerName ?? client.name} showsDay />;
 }
 
 export function LatestRides({ client }: { client: Client }): ReactNode {

@@ -13,8 +13,7 @@ export function verificationBadge(client: Client): VerificationBadge | null {
     return {
       label: 'SIRET introuvable',
       tone: 'danger',
-      advice:
-        'Le répertoire des entreprises ne connaît pas ce SIRET. Corrigez-le avant de facturer.',
+      advice: 'Le registre des entreprises ne connaît pas ce SIRET. Corrigez-le avant de facturer.',
     };
   }
   if (vatNumber === 'rejected') {

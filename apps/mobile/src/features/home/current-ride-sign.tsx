@@ -9,6 +9,7 @@ import { Icon } from '../../ui/icon';
 import { Inline } from '../../ui/layout';
 import { Sign } from '../../ui/sign';
 import { Text } from '../../ui/text';
+import { useIsTextLarge } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { InvoiceAction } from '../invoices/invoice-action';
 import { RideSummary } from '../orders/ride-summary';
@@ -27,6 +28,7 @@ function countdown(now: Instant, pickupTime: Instant): string {
 
 export function CurrentRideSign({ ride }: { ride: Ride }): ReactNode {
   const now = useNow();
+  const isTextLarge = useIsTextLarge();
   const open = (): void => navigate('Order', { orderId: ride.order.id });
   const aside = (
     <Inline gap="xs">
@@ -36,10 +38,12 @@ export function CurrentRideSign({ ride }: { ride: Ride }): ReactNode {
   );
   return (
     <Sign>
+      {/* Large text would push the proof below the fold. */}
+      {isTextLarge && <RideTiles ride={ride} />}
       <Touchable onPress={open}>
         <RideSummary ride={ride} aside={aside} />
       </Touchable>
-      <RideTiles ride={ride} />
+      {!isTextLarge && <RideTiles ride={ride} />}
       {isInvoiceable(ride.order, now) && <InvoiceAction order={ride.order} isBrief />}
     </Sign>
   );

@@ -16,7 +16,7 @@ import type { Agenda } from './read-agenda';
 import { Timeline } from './timeline';
 import { useAgenda } from './use-agenda';
 
-function Rides({ hasOrders, current, today, later, toInvoice }: Agenda): ReactNode {
+function Rides({ hasOrders, current, earlier, today, later, toInvoice }: Agenda): ReactNode {
   if (!hasOrders) {
     return (
       <EmptyState
@@ -58,6 +58,7 @@ function Rides({ hasOrders, current, today, later, toInvoice }: Agenda): ReactNo
           />
         }
       />
+      <Timeline title="Plus tôt aujourd’hui" rides={earlier} />
     </>
   );
 }

@@ -1,6 +1,6 @@
 import type { Instant } from '@vtc/core/calendar/instant';
 import { dayAt, startOfDay, type TimeZone } from '@vtc/core/calendar/time-zone';
-import { currentRide } from '@vtc/core/orders/agenda';
+import { currentRide, expectedEnd } from '@vtc/core/orders/agenda';
 import { and, desc, gte, notInArray } from 'drizzle-orm';
 import { compact, differenceBy, partition } from 'es-toolkit';
 import type { Db } from '../../sync/local-database';
@@ -14,6 +14,8 @@ const MOST_TO_INVOICE = 3;
 export interface Agenda {
   hasOrders: boolean;
   current: Ride | undefined;
+  /** The day's rides that are over, kept apart so that they do not push the next ones down. */
+  earlier: Ride[];
   today: Ride[];
   later: Ride[];
   toInvoice: { latest: Ride[]; count: number };
@@ -40,15 +42,14 @@ export async function readAgenda(db: Db, now: Instant, zone: TimeZone): Promise<
   );
   const current = candidates.find(({ order }) => order === currentOrder);
   const notShownYet = differenceBy(planned, compact([current, ...latest]), ({ order }) => order.id);
-  const [today, later] = partition(
-    notShownYet,
-    ({ order }) => dayAt(order.scheduledAt, zone) === day,
-  );
+  const [earlier, toCome] = partition(notShownYet, ({ order }) => expectedEnd(order) <= now);
+  const [today, later] = partition(toCome, ({ order }) => dayAt(order.scheduledAt, zone) === day);
   return {
     hasOrders: anyRide !== undefined,
     current,
+    earlier,
     today,
     later: later.slice(0, MOST_LATER),
-    toInvoice: { latest, count },
+    toInvoice: { latest: latest.filter(({ order }) => order.id !== currentOrder?.id), count },
   };
 }

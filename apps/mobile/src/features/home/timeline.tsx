@@ -28,7 +28,7 @@ export function Timeline({ title, rides, aside, showsDay, offersRoute }: Timelin
             <Stack grow>
               <OrderRow
                 order={order}
-                clientName={client.name}
+                name={(offersRoute && order.passengerName) || client.name}
                 showsDay={showsDay}
                 hidesPrice={offersRoute}
               />

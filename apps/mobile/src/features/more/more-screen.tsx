@@ -28,6 +28,7 @@ import { SyncIndicator, useSyncBadge } from '../sync/sync-indicator';
 
 export function MoreScreen(): ReactNode {
   const profile = useProfile();
+  const lacksMention = !(profile.vtcRegistration && profile.insurance && profile.mediator);
   const syncBadge = useSyncBadge();
   const locked = !usePremium().isPremium && <PremiumBadge />;
 
@@ -38,6 +39,7 @@ export function MoreScreen(): ReactNode {
           icon={Briefcase}
           title="Profil"
           detail={legalNameOf(profile)}
+          trailing={lacksMention && <Badge label="À compléter" tone="warning" />}
           onPress={() => navigate('Profile')}
         />
       </Rows>

@@ -9,6 +9,7 @@ import {
 } from '@vtc/core/orders/booking-proof';
 import { partition } from 'es-toolkit';
 import type { ReactNode } from 'react';
+import { navigate } from '../../navigation/navigate';
 import { Card } from '../../ui/card';
 import { Stack } from '../../ui/layout';
 import { Loaded } from '../../ui/loaded';
@@ -38,7 +39,7 @@ function Items({ items }: { items: ProofItem[] }): ReactNode {
   ));
 }
 
-function Proof({ proof }: { proof: BookingProof }): ReactNode {
+function Proof({ proof, clientId }: { proof: BookingProof; clientId: string }): ReactNode {
   const [booking, parties] = partition(proof.items, ({ key }) => ON_THE_SIGN.includes(key));
   return (
     <>
@@ -48,7 +49,17 @@ function Proof({ proof }: { proof: BookingProof }): ReactNode {
       <Card>
         <Items items={parties} />
       </Card>
-      {proof.isClientUnreachable && <Notice tone="warning">{CLIENT_UNREACHABLE_WARNING}</Notice>}
+      {proof.isClientUnreachable && (
+        <Notice
+          tone="warning"
+          action={{
+            label: 'Ajouter son téléphone',
+            onPress: () => navigate('ClientEditor', { clientId }),
+          }}
+        >
+          {CLIENT_UNREACHABLE_WARNING}
+        </Notice>
+      )}
       <Text variant="small" color="muted" align="center">
         {PROOF_LEGAL_BASIS}
       </Text>
@@ -64,7 +75,7 @@ function RideProof({ ride }: { ride: Ride }): ReactNode {
         subtitle={`Bon de commande ${proof.reference}`}
         footer={<ShareDocumentButton documentId={ride.order.id} name={proof.reference} />}
       >
-        <Proof proof={proof} />
+        <Proof proof={proof} clientId={ride.client.id} />
       </Screen>
     ),
     (refusal) => (

@@ -6,15 +6,15 @@ import { memo, type ReactNode } from 'react';
 import { navigate } from '../../navigation/navigate';
 import { Amount } from '../../ui/amount';
 import { Badge } from '../../ui/badge';
-import { Row } from '../../ui/row';
+import { RouteRow } from '../../ui/route-row';
 import { Text } from '../../ui/text';
 import { useProfile } from '../profile/use-profile';
 import { orderBadge } from './order-badge';
-import { hasPrice, routeInWords } from './rides';
+import { hasPrice, placesOf } from './rides';
 
 interface OrderRowProps {
   order: BookingOrder;
-  clientName: string;
+  name: string;
   /** For a list that is not grouped by day. */
   showsDay?: boolean;
   hidesPrice?: boolean;
@@ -22,18 +22,18 @@ interface OrderRowProps {
 
 export const OrderRow = memo(function OrderRow({
   order,
-  clientName,
+  name,
   showsDay,
   hidesPrice,
 }: OrderRowProps): ReactNode {
   const profile = useProfile();
   const { day, time } = wallTimeAt(order.scheduledAt, profile.timeZone);
   return (
-    <Row
-      title={clientName}
-      detail={routeInWords(order)}
+    <RouteRow
+      title={name}
+      places={placesOf(order)}
       onPress={() => navigate('Order', { orderId: order.id })}
-      leading={
+      when={
         <>
           <Text variant="strong" tabular>
             {time}
@@ -45,12 +45,10 @@ export const OrderRow = memo(function OrderRow({
           )}
         </>
       }
-      trailing={
-        <>
-          {!hidesPrice && hasPrice(order) && <Amount amount={billOrders([order], profile).gross} />}
-          {order.status !== 'confirmed' && <Badge {...orderBadge(order)} />}
-        </>
+      amount={
+        !hidesPrice && hasPrice(order) && <Amount amount={billOrders([order], profile).gross} />
       }
+      badge={order.status !== 'confirmed' && <Badge {...orderBadge(order)} />}
     />
   );
 });

@@ -50,7 +50,7 @@ export function OrdersScreen({ filter = 'all' }: { filter?: OrderFilter }): Reac
         list={list}
         keyOf={({ order }) => order.id}
         groupOf={({ order }) => formatRideDay(dayAt(order.scheduledAt, timeZone), today)}
-        renderItem={({ order, client }) => <OrderRow order={order} clientName={client.name} />}
+        renderItem={({ order, client }) => <OrderRow order={order} name={client.name} />}
         empty={<EmptyState icon={CarFront} title="Aucune course" hint={hint} />}
       />
     </Screen>

@@ -25,6 +25,8 @@ import { saveChanges } from './save-changes';
 const WAITING = 'Attente';
 const LABELS = [WAITING, 'Péage', 'Parking'];
 const WAITING_MINUTES = [10, 15, 30, 45, 60];
+const WAITING_RATE_HINT =
+  'Pour qu’il se calcule seul, indiquez votre tarif d’attente dans Plus › Profil › Tarifs.';
 const AmountForm = z.object({ unitPrice: typedAmount(Price) });
 
 interface ExtraSheetProps {
@@ -70,6 +72,7 @@ function ExtraSheet({ order, label, onClose }: ExtraSheetProps): ReactNode {
         kind="money"
         label={waits.length > 0 ? 'Autre montant' : 'Montant'}
         unit={priceUnit(order.priceBasis, vatRate)}
+        hint={label === WAITING && !waitingRate ? WAITING_RATE_HINT : undefined}
         autoFocus={waits.length === 0}
       />
       <ProblemNotice problem={add.problem} />

@@ -55,8 +55,14 @@ export function BusinessFields(): ReactNode {
         </Inline>
       )}
       <TextField control={control} name="address.street" label="Adresse" />
-      <TextField control={control} name="address.postcode" label="Code postal" kind="digits" />
-      <TextField control={control} name="address.city" label="Ville" kind="name" />
+      <Inline wrap align="flex-start" gap="md">
+        <Stack grow minWidth={90}>
+          <TextField control={control} name="address.postcode" label="Code postal" kind="digits" />
+        </Stack>
+        <Stack grow minWidth={170}>
+          <TextField control={control} name="address.city" label="Ville" kind="name" />
+        </Stack>
+      </Inline>
       <TextField control={control} name="phone" label="Téléphone" kind="phone" autoComplete="tel" />
     </>
   );

@@ -3,6 +3,7 @@ import { routes } from '@vtc/core/contract/routes';
 import { type ReactNode, useState } from 'react';
 import { TextField } from '../../forms/text-field';
 import { useCheckedForm } from '../../forms/use-draft-form';
+import { AppMark } from '../../ui/app-mark';
 import { Button } from '../../ui/button';
 import { ProblemNotice } from '../../ui/notice';
 import { RouteLine } from '../../ui/route-line';
@@ -31,6 +32,7 @@ export function SignInScreen(): ReactNode {
       footer={<Button label="Recevoir un code" isPending={send.isPending} onPress={submit} />}
     >
       <Sign>
+        <AppMark />
         <Text variant="title">Vos courses VTC, du bon de commande à la facture.</Text>
         <RouteLine places={JOURNEY} />
       </Sign>

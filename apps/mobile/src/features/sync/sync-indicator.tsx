@@ -13,7 +13,7 @@ export function useSyncBadge(): BadgeProps | null {
   if (refused.length > 0) return { tone: 'danger', label: `${refused.length} à vérifier` };
   if (problem?.code === 'sign_in_required') return { tone: 'warning', label: 'Connexion expirée' };
   const words = [problem && 'Hors ligne', queued > 0 && `${queued} en attente`].filter(Boolean);
-  return words.length > 0 ? { tone: 'muted', label: words.join(' · ') } : null;
+  return words.length > 0 ? { tone: 'muted', label: words.join('\n') } : null;
 }
 
 /** For the header of each tab. */

@@ -20,19 +20,19 @@ export function SyncScreen(): ReactNode {
   const { queued, refused } = useOutbox();
   const sync = useAction(useWorkspace().device.sync);
 
-  const footer =
-    problem?.code === 'sign_in_required' ? (
-      <Button label="Se reconnecter" onPress={() => navigate('SignInAgain')} />
-    ) : (
-      <Button label="Synchroniser" isPending={sync.isPending} onPress={sync.run} />
-    );
+  const isSignedOut = problem?.code === 'sign_in_required';
+  const footer = isSignedOut ? (
+    <Button label="Se reconnecter" onPress={() => navigate('SignInAgain')} />
+  ) : (
+    <Button label="Synchroniser" isPending={sync.isPending} onPress={sync.run} />
+  );
   return (
     <Screen title="Synchronisation" footer={footer}>
       {problem && <Notice tone="warning">{problem.detail}</Notice>}
       {queued > 0 && (
         <Notice>
           {countOf(queued, 'modification attend', 'modifications attendent')} sur ce téléphone.
-          L’envoi reprend tout seul.
+          L’envoi {isSignedOut ? 'reprendra après votre reconnexion' : 'reprend tout seul'}.
         </Notice>
       )}
       {refused.length > 0 && (

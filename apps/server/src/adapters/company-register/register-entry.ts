@@ -1,6 +1,7 @@
 import { Address, splitAddressLine } from '@vtc/core/identifiers/address';
 import { VatNumber } from '@vtc/core/identifiers/vat-number';
 import type { Company } from '@vtc/core/lookups/company';
+import { properCase } from '@vtc/core/text/proper-case';
 import { compact } from 'es-toolkit';
 import { z } from 'zod';
 
@@ -50,14 +51,17 @@ export const RegisterEntry = z.object({
 export type RegisterEntry = z.infer<typeof RegisterEntry>;
 
 function addressOf(oneLine: string | null): Address | null {
-  return Address.safeParse({ ...splitAddressLine(oneLine ?? ''), country: 'FR' }).data ?? null;
+  const address = Address.safeParse({ ...splitAddressLine(oneLine ?? ''), country: 'FR' }).data;
+  if (!address) return null;
+  return { ...address, street: properCase(address.street), city: properCase(address.city) };
 }
 
 /** The entry's establishments, each with its own address: those that matched, then the head office. */
 export function establishmentsOf(entry: RegisterEntry): Company[] {
+  // `nom_complet` appends trade names in brackets, which have no place on an invoice.
+  const name = entry.nom_raison_sociale ?? entry.nom_complet;
   const company = {
-    // `nom_complet` appends trade names in brackets, which have no place on an invoice.
-    name: entry.nom_raison_sociale ?? entry.nom_complet,
+    name: name && properCase(name),
     legalForm:
       LEGAL_FORMS.find(([start]) => entry.nature_juridique?.startsWith(start))?.[1] ?? null,
     vatNumber: entry.tva[0] ?? null,

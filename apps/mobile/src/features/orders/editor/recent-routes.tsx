@@ -2,7 +2,6 @@ import { billOrders } from '@vtc/core/invoices/bill-orders';
 import { duplicateOf } from '@vtc/core/orders/copy-ride';
 import { desc, eq } from 'drizzle-orm';
 import { uniqBy } from 'es-toolkit';
-import History from 'lucide-react-native/icons/history';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useLocalQuery } from '../../../data/use-local-query';
@@ -10,10 +9,12 @@ import { Field } from '../../../forms/field';
 import { usePorts } from '../../../session/contexts';
 import { Amount } from '../../../ui/amount';
 import { Rows } from '../../../ui/card';
-import { Row } from '../../../ui/row';
+import { Stack } from '../../../ui/layout';
+import { RouteLine } from '../../../ui/route-line';
+import { RowFrame } from '../../../ui/row';
 import { FlatFareOffers } from '../../flat-fares/flat-fare-offers';
 import { useProfile } from '../../profile/use-profile';
-import { routeInWords, selectRides } from '../rides';
+import { placesOf, routeInWords, selectRides } from '../rides';
 import { orders } from '../tables';
 import { asTyped, type OrderForm, type StartingFields } from './order-form';
 
@@ -61,13 +62,12 @@ export function RecentRoutes({ form }: { form: OrderForm }): ReactNode {
         <Field label="Trajets récents">
           <Rows>
             {routes.map((route) => (
-              <Row
-                key={routeInWords(route)}
-                icon={History}
-                title={routeInWords(route)}
-                trailing={<Amount amount={billOrders([route], profile).gross} />}
-                onPress={() => take(route)}
-              />
+              <RowFrame key={routeInWords(route)} onPress={() => take(route)}>
+                <Stack grow>
+                  <RouteLine places={placesOf(route)} isBrief />
+                </Stack>
+                <Amount amount={billOrders([route], profile).gross} />
+              </RowFrame>
             ))}
           </Rows>
         </Field>
