@@ -90,6 +90,7 @@ test('a buyer missing from the directory is looked up daily, then addressed as i
   const address = '<ram:URIID schemeID="0225">111222337_11122233700011</ram:URIID>';
   const attachments = await (await getDocument(new Uint8Array(sent)).promise).getAttachments();
   expect(String(Buffer.from(attachments['factur-x.xml'].content))).toContain(address);
+  expect(sent.includes('/Subtype /Image'), 'the copy has the logo').toBe(true);
   expect(String(paid)).toContain(address);
 });
 

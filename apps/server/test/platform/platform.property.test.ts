@@ -2,6 +2,7 @@ import { addMinutes } from '@vtc/core/calendar/instant';
 import { groupBy, mapValues, pickBy, sumBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { sendDue } from '../../src/features/platform/send-due';
 import { readXml } from '../stand-ins/platform/flow-rules';
 import { A_MONDAY_MORNING } from '../support/examples';
 import {
@@ -12,49 +13,34 @@ import {
   statusIn,
 } from '../support/platform';
 import { quickRenderer } from '../support/quick-renderer';
+import { aHistory, liveThrough } from '../support/random-history';
 import { testServer } from '../support/test-server';
+
+const HISTORIES = Number(process.env.HISTORIES ?? 10);
 
 const server = await testServer({ ports: { renderer: quickRenderer } });
 
 const toCents = (text) => Math.round(Number(text) * 100);
-const signOf = (typeCode) => (typeCode === '381' ? -1 : 1);
-const share = (amount, { percent }) => Math.ceil((amount * percent) / 100);
+const signOf = (typeCode) => (['381', '503'].includes(typeCode) ? -1 : 1);
 
-/** A step that the billing rules refuse, such as paying nothing, simply changes nothing. */
-const ACTIONS = {
-  pay: (driver, invoice, step) => driver.pay(invoice, share(invoice.balance, step)),
-  enterOldPayment: (driver, invoice, step) =>
-    driver.pay(invoice, share(invoice.balance, step), { paidOn: invoice.issuedOn }),
-  async creditAndRefund(driver, invoice, step) {
-    await driver.credit(invoice, share(invoice.gross - invoice.credited, step));
-    await driver.refund(invoice, -(await driver.reread(invoice)).balance);
-  },
-  async reverse(driver) {
-    const [payment] = (await driver.records('payment')).sort((a, b) => b.sequence - a.sequence);
-    if (payment) await driver.reverse(payment);
-  },
-  changeFrequency: (driver, _, { percent }) =>
-    driver.must.connectPlatform({ body: { vatReturns: percent > 50 ? 'monthly' : 'quarterly' } }),
-};
-
-const Ride = fc.record({
-  fare: fc.integer({ min: 1, max: 900_00 }),
-  extra: fc.integer({ min: 1, max: 50_00 }),
-});
-const Step = fc.record({
-  ride: Ride,
-  action: fc.constantFrom(...Object.keys(ACTIONS)),
-  pick: fc.nat(),
-  percent: fc.integer({ min: 1, max: 100 }),
-  daysLater: fc.nat(25),
-  health: fc.constantFrom('up', 'up', 'down'),
-});
-
-async function sweepLater(days, health) {
-  await server.setClock(addMinutes(await server.now(), days * 24 * 60));
+async function sweep(health) {
   await server.control('platform/health', { health });
-  await server.runJobs();
+  await sendDue.run(server.context);
 }
+
+const wait = async (days) => server.setClock(addMinutes(await server.now(), days * 24 * 60));
+const fileVat = (vatReturns) => (driver) => driver.must.connectPlatform({ body: { vatReturns } });
+
+/** What may come between two steps of a driver's billing. */
+const INTERLUDES = {
+  nothing: () => {},
+  sweep: () => sweep('up'),
+  sweepInOutage: () => sweep('down'),
+  sweepWeeksLater: () => wait(25).then(() => sweep('up')),
+  fileMonthly: fileVat('monthly'),
+  fileQuarterly: fileVat('quarterly'),
+};
+const someInterludes = fc.infiniteStream(fc.constantFrom(...Object.keys(INTERLUDES)));
 
 /** Each amount as `[channel, document or day, rate, cents]`, by the driver's own books. */
 async function amountsInBooks(driver, channelsOf) {
@@ -161,11 +147,11 @@ const totalled = (amounts) =>
   );
 
 test('each euro invoiced or collected is reported exactly once, by exactly one channel', {
-  timeout: 120_000,
+  timeout: HISTORIES * 40_000,
 }, async () => {
-  const history = fc.array(Step, { minLength: 9, maxLength: 12 });
+  const channelsMet = new Set();
   await fc.assert(
-    fc.asyncProperty(history, async (steps) => {
+    fc.asyncProperty(aHistory, someInterludes, async (history, interludes) => {
       await server.setClock(A_MONDAY_MORNING);
       const driver = await aConnectedDriver(server);
       const channelsOf = {
@@ -173,24 +159,21 @@ test('each euro invoiced or collected is reported exactly once, by exactly one c
         [(await driver.addClient(A_BELGIAN_AGENCY)).id]: ['10.1', '10.2'],
         [(await driver.addClient()).id]: ['10.3', '10.4'],
       };
-      const invoices = [];
-      for (const { ride, ...step } of steps) {
-        const clientId = Object.keys(channelsOf)[invoices.length % 3];
-        const extras = [{ label: 'Attente', quantity: 1, unitPrice: ride.extra, vatRate: 20_00 }];
-        invoices.push(await driver.invoiceRide({ clientId, fare: ride.fare, extras }));
-        await ACTIONS[step.action](
-          driver,
-          await driver.reread(invoices[step.pick % invoices.length]),
-          step,
-        );
-        await sweepLater(step.daysLater, step.health);
+      const clients = Object.keys(channelsOf).map((id) => ({ id }));
+      for (const { id } of clients) await driver.invoiceRide({ clientId: id });
+      for (const step of history) {
+        await liveThrough([step], { server, driver, clients });
+        await INTERLUDES[interludes.next().value](driver);
       }
-      await sweepLater(32, 'up');
+      await wait(32);
+      await sweep('up');
 
       const [books, flows] = [await amountsInBooks(driver, channelsOf), await driver.flows()];
       expect(flows.filter((flow) => flow.acknowledgement.status !== 'Ok')).toEqual([]);
       expect(totalled(amountsAtPlatform(flows))).toEqual(totalled(books));
+      for (const [channel] of books) channelsMet.add(channel);
     }),
-    { numRuns: 3, endOnFailure: true },
+    { numRuns: HISTORIES, endOnFailure: true },
   );
+  expect(channelsMet.size).toBe(6);
 });

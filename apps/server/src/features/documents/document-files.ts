@@ -1,3 +1,4 @@
+import type { BillingSnapshot } from '@vtc/core/documents/billing-snapshot';
 import { and, eq } from 'drizzle-orm';
 import invariant from 'tiny-invariant';
 import type { Context } from '../../context';
@@ -31,13 +32,15 @@ const selectFrozen = prepared((db) =>
     .where(isGivenDocument),
 );
 
-async function renderFromSnapshot(
+/** With `changes`, the files are a copy, which is never stored. */
+export async function renderFromSnapshot(
   { db, renderer }: Context,
   { ownerId, id }: DocumentKey,
+  changes?: Pick<BillingSnapshot, 'buyer'>,
 ): Promise<FacturXFiles> {
   const [frozen] = await selectFrozen(db).execute({ ownerId, id });
   invariant(frozen, 'a document is found before it is rendered');
-  return renderer.facturX(frozen.snapshot, frozen.logo);
+  return renderer.facturX({ ...frozen.snapshot, ...changes }, frozen.logo);
 }
 
 const workKeyOf = ({ ownerId, id }: DocumentKey): string => `files:${ownerId}:${id}`;

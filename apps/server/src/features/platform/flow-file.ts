@@ -9,7 +9,7 @@ import type { FlowFile, PlatformFailure } from '../../ports/approved-platform';
 import { collectionStatusXml } from '../../rendering/platform/collection-status-xml';
 import { eReportXml } from '../../rendering/platform/e-report-xml';
 import { archivedSnapshot } from '../documents/archive-document';
-import { documentFiles } from '../documents/document-files';
+import { documentFiles, renderFromSnapshot } from '../documents/document-files';
 import type { DriverTurn } from './driver-turns';
 import { entriesOf } from './reports';
 import type { TransmissionRow } from './tables';
@@ -32,12 +32,12 @@ async function addressed({ read, session }: DriverTurn, id: Id): Addressed<Billi
 /** The archived file is addressed to the buyer's bare SIREN. Any other address takes a copy. */
 async function documentFile(
   { context, read }: DriverTurn,
-  document: BillingSnapshot,
+  { id, buyer }: BillingSnapshot,
 ): Promise<FlowFile> {
-  const { siret, electronicAddress } = document.buyer;
-  const files = await (siret && electronicAddress === sirenOf(siret)
-    ? documentFiles(context, { ownerId: read.driver.id, id: document.id })
-    : context.renderer.facturX(document, null));
+  const key = { ownerId: read.driver.id, id };
+  const files = await (buyer.siret && buyer.electronicAddress === sirenOf(buyer.siret)
+    ? documentFiles(context, key)
+    : renderFromSnapshot(context, key, { buyer }));
   invariant(files, 'a document is archived as it is issued');
   return { syntax: 'Factur-X', content: files.pdf };
 }
