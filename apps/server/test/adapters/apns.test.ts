@@ -80,6 +80,8 @@ test.each([
   [410, 'ExpiredToken', 'dead_token'],
   [400, 'BadDeviceToken', 'dead_token'],
   [413, 'PayloadTooLarge', 'refused'],
+  [400, 'IdleTimeout', 'unavailable'],
+  [403, undefined, 'unavailable'],
   [429, 'TooManyRequests', 'unavailable'],
   [503, 'ServiceUnavailable', 'unavailable'],
 ])('%i %s means %s', async (status, reason, code) => {

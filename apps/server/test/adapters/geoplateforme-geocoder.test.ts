@@ -21,7 +21,7 @@ const features = [
 
 const service = await startLocalService((http) => {
   http.get('/geocodage/search', ({ query }, reply) =>
-    /^[\p{L}\d].{2,199}$/u.test(query.q)
+    /^[\p{Cased}\d].{2,199}$/u.test(query.q.trim())
       ? { features }
       : reply.status(400).send({ code: 400, message: 'Failed parsing query' }),
   );
@@ -31,6 +31,9 @@ const service = await startLocalService((http) => {
     query.distanceUnit === 'meter'
       ? { distance: 28412.6, duration: 2130.4 }
       : reply.status(404).send({ error: { errorType: 'NotFound', message: ' No path found ' } }),
+  );
+  http.setNotFoundHandler((_, reply) =>
+    reply.status(404).send({ error: { message: 'Not found' } }),
   );
 });
 const aGeocoder = (timeoutMs?: number) =>
@@ -60,6 +63,15 @@ test('a road distance is in whole metres, and there is none across the sea', asy
     ok({ distanceMeters: 28_413, isEstimate: false }),
   );
   expect(await aGeocoder().measure(PARIS, AJACCIO)).toEqual(ok(null));
+});
+
+test.each(['« la ', '巴黎北站'])('%j, which the service refuses, is no outage', async (text) => {
+  expect(await aGeocoder().suggest(text)).toEqual(ok([]));
+});
+
+test('a gateway that has lost the planner does not mean that there is no road', async () => {
+  const geocoder = geoplateformeGeocoder({ baseUrl: `${service.url}/moved` });
+  expect(await geocoder.measure(PARIS, ROISSY)).toEqual(err('unavailable'));
 });
 
 test('a French look-alike is not taken for an address abroad', async () => {

@@ -5,6 +5,16 @@ import { INVENTED_COMPANIES, UNKNOWN_SIRET } from '../stand-ins/invented-compani
 import { OUTAGES, startLocalService } from '../support/local-service';
 
 const BRANCH = '12345678200028';
+const FOREIGN_COMPANY = {
+  siren: '666777883',
+  nom_complet: 'BEISPIEL REISEN',
+  nature_juridique: '3220',
+  siege: {
+    siret: '66677788300015',
+    adresse: '1 BEISPIELSTRASSE 10115 BERLIN ALLEMAGNE',
+    commune: null,
+  },
+};
 let searches: Record<string, string>[];
 let isOverLimit: boolean;
 
@@ -14,15 +24,17 @@ const register = await startLocalService((http) =>
     if (isOverLimit)
       return reply.status(429).header('retry-after', '60').send({ erreur: 'Trop de requêtes' });
     if (query.minimal !== 'true') return reply.status(400).send({ erreur: 'include sans minimal' });
-    const results = INVENTED_COMPANIES.filter(
-      ({ siren, nom_complet }) =>
-        query.q.startsWith(siren) || nom_complet.includes(query.q.toUpperCase()),
-    ).map((entry) => ({
-      tva: null,
-      ...entry,
-      nom_raison_sociale: entry.nom_complet,
-      nom_complet: `${entry.nom_complet} (ENSEIGNE)`,
-    }));
+    const results = [...INVENTED_COMPANIES, FOREIGN_COMPANY]
+      .filter(
+        ({ siren, nom_complet }) =>
+          query.q.startsWith(siren) || nom_complet.includes(query.q.toUpperCase()),
+      )
+      .map((entry) => ({
+        tva: null,
+        ...entry,
+        nom_raison_sociale: entry.nature_juridique === '1000' ? null : entry.nom_complet,
+        nom_complet: `${entry.nom_complet} (ENSEIGNE) (SIGLE)`,
+      }));
     return { results, total_results: results.length };
   }),
 );
@@ -52,6 +64,14 @@ test.each([UNKNOWN_SIRET, '12345678200036'])(
     expect(await aLookup().findBySiret(siret)).toEqual(ok(null));
   },
 );
+
+test('a sole trader is named without the trade name too', async () => {
+  expect(await aLookup().searchByName('karim')).toMatchObject(ok([{ name: 'Karim Exemple' }]));
+});
+
+test('an address abroad is not taken for a French one', async () => {
+  expect(await aLookup().searchByName('beispiel')).toMatchObject(ok([{ address: null }]));
+});
 
 test('a closed company is found by number, and not offered by name', async () => {
   expect(await aLookup().findBySiret('44455566800011')).toMatchObject(ok({ isClosed: true }));

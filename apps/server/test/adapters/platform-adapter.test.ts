@@ -73,6 +73,12 @@ test.each(OUTAGES)('an outage (%s) never reads as a buyer who is missing', async
   expect(await session.findAddress(A_HOTEL.siret)).toEqual(err({ code: 'unavailable' }));
 });
 
+test.each([200, 403, 404])('a gateway’s page (%i) is an outage, not a verdict', async (status) => {
+  const { session, behaviour } = await aPlatform();
+  behaviour.gatewayStatus = status;
+  expect(await session.postFlow(AN_INVOICE)).toEqual(err({ code: 'unavailable' }));
+});
+
 test.each([
   [[400, 403, 404, 413, 422], 'denied'],
   [[401, 408, 429, 500, 503], 'unavailable'],
@@ -105,6 +111,16 @@ test.each([
   const { session, behaviour } = await aPlatform();
   behaviour.directory = addresses.map((address) => directoryLine(address));
   expect(await session.findAddress(A_HOTEL.siret)).toEqual(ok(expected));
+});
+
+test('the directory is read past short pages, and past a line with no status', async () => {
+  const { session, behaviour } = await aPlatform();
+  const directory = [
+    { ...directoryLine('111222337_11122233700029'), directoryLineStatus: undefined },
+    directoryLine('111222337'),
+  ];
+  Object.assign(behaviour, { directory, pageSize: 1, countsLines: true });
+  expect(await session.findAddress(A_HOTEL.siret)).toEqual(ok('111222337'));
 });
 
 test('an address that is not open yet receives nothing', async () => {

@@ -34,6 +34,8 @@ const Unmasked = z
 const Establishment = z.object({
   siret: Unmasked,
   adresse: Unmasked,
+  /** Null for an establishment abroad, whose address may still look French. */
+  commune: z.string().nullish(),
   etat_administratif: Unmasked,
 });
 
@@ -58,8 +60,8 @@ function addressOf(oneLine: string | null): Address | null {
 
 /** The entry's establishments, each with its own address: those that matched, then the head office. */
 export function establishmentsOf(entry: RegisterEntry): Company[] {
-  // `nom_complet` appends trade names in brackets, which have no place on an invoice.
-  const name = entry.nom_raison_sociale ?? entry.nom_complet;
+  // A sole trader has only `nom_complet`, which appends birth and trade names in brackets.
+  const name = entry.nom_raison_sociale ?? entry.nom_complet?.replace(/ \(.*\)$/, '') ?? null;
   const company = {
     name: name && properCase(name),
     legalForm:
@@ -67,9 +69,10 @@ export function establishmentsOf(entry: RegisterEntry): Company[] {
     vatNumber: entry.tva[0] ?? null,
   };
   return compact([...(entry.matching_etablissements ?? []), entry.siege]).flatMap(
-    ({ siret, adresse, etat_administratif }) => {
+    ({ siret, adresse, commune, etat_administratif }) => {
       const isClosed = etat_administratif === 'F' || entry.etat_administratif === 'C';
-      return siret ? { ...company, siret, address: addressOf(adresse), isClosed } : [];
+      const address = commune === null ? null : addressOf(adresse);
+      return siret ? { ...company, siret, address, isClosed } : [];
     },
   );
 }

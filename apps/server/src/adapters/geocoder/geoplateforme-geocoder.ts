@@ -7,8 +7,8 @@ import { type Geocoder, MOST_SUGGESTIONS } from '../../ports/geocoder';
 import { readJson } from '../http';
 import { cached, type PublicServiceOptions, publicService } from '../public-service';
 
-/** The service takes 3 to 200 characters, from a letter or a digit on. */
-const ACCEPTED_SEARCH = /[\p{L}\p{N}].{2,199}/u;
+/** The service trims, then takes 3 to 200 characters, from a digit or a letter with a case on. */
+const ACCEPTED_SEARCH = /[\p{Lu}\p{Ll}\d].{1,198}\S/u;
 
 /** An address has a text where a point of interest has a list. */
 const FirstText = z
@@ -28,7 +28,9 @@ const Feature = z.object({
 });
 const SearchReply = z.object({ features: z.array(Feature) });
 const RouteReply = z.object({ distance: z.number().nonnegative() });
-const NoRouteReply = z.object({ error: z.object({ message: z.string() }) });
+const NoRouteReply = z.object({
+  error: z.object({ message: z.string().includes('No path found') }),
+});
 
 const BY_CAR = {
   resource: 'bdtopo-osrm',

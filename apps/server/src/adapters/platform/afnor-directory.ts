@@ -15,11 +15,15 @@ function linesOf(
   const search = { filters: { siren: { op: 'strict', value: siren } }, limit: PAGE_SIZE, ignore };
   return directory
     .json(DirectoryPage, '/v1/directory-line/search', search)
-    .andThen(({ results }) =>
-      results.length < PAGE_SIZE
-        ? okAsync(results)
-        : linesOf(directory, siren, ignore + PAGE_SIZE).map((rest) => [...results, ...rest]),
-    );
+    .andThen(({ results, totalNumberOfResults }) => {
+      const seen = ignore + results.length;
+      // `limit` is only a maximum: a platform may give shorter pages.
+      const hasMore =
+        results.length >= PAGE_SIZE || (results.length > 0 && seen < totalNumberOfResults);
+      return hasMore
+        ? linesOf(directory, siren, seen).map((rest) => [...results, ...rest])
+        : okAsync(results);
+    });
 }
 
 /** The establishment's own address, or else the whole company's; never another establishment's. */

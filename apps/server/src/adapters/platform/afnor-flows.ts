@@ -31,7 +31,8 @@ export function postFlow(flows: AfnorService, flow: Flow): PlatformAnswer<string
   const info = JSON.stringify({ flowSyntax: syntax, name, trackingId, sha256 });
 
   const form = new FormData();
-  form.set('flowInfo', new Blob([info], { type: 'application/json' }));
+  // With no file name the part is a field, as the standard has it, and not a second upload.
+  form.set('flowInfo', new Blob([info], { type: 'application/json' }), '');
   form.set('file', new Blob([new Uint8Array(content)], { type: `application/${format}` }), name);
   return flows.json(PostedFlow, '/v1/flows', form).map(({ flowId }) => flowId);
 }

@@ -2,6 +2,7 @@ import { Instant } from '@vtc/core/calendar/instant';
 import { uniq } from 'es-toolkit';
 import { z } from 'zod';
 import type { Acknowledgement, PlatformFailure } from '../../ports/approved-platform';
+import { readJson, type ServiceReply } from '../http';
 
 export const UNAVAILABLE: PlatformFailure = { code: 'unavailable' };
 
@@ -25,8 +26,19 @@ const REASONS = new Map([
   ['InvoiceLCAmountError', 'Le montant encaissé ne correspond pas à la facture'],
 ]);
 
-export function failureOf(status: number): PlatformFailure {
-  const reason = FINAL_STATUSES.get(status);
+const GATEWAY_STATUSES = [403, 404];
+const PlatformError = z.object({ errorCode: z.string() });
+
+/** A firewall's or a gateway's page, or a maintenance notice, says nothing about the request. */
+function isFromPlatform(reply: ServiceReply): boolean {
+  if (reply.status < 300) return !reply.headers.get('content-type')?.startsWith('text/html');
+  return !GATEWAY_STATUSES.includes(reply.status) || readJson(reply, PlatformError).isOk();
+}
+
+export function failureOf(reply: ServiceReply): PlatformFailure | null {
+  if (!isFromPlatform(reply)) return UNAVAILABLE;
+  if (reply.status < 300) return null;
+  const reason = FINAL_STATUSES.get(reply.status);
   return reason ? { code: 'denied', reason } : UNAVAILABLE;
 }
 
@@ -53,8 +65,12 @@ export const CheckedFlow = PostedFlow.extend({
 const DirectoryLine = z.object({
   addressingIdentifier: z.string(),
   siret: z.string().nullish(),
-  directoryLineStatus: z.string(),
+  directoryLineStatus: z.string().nullish(),
 });
 export type DirectoryLine = z.infer<typeof DirectoryLine>;
 
-export const DirectoryPage = z.object({ results: z.array(DirectoryLine).default([]) });
+export const DirectoryPage = z.object({
+  results: z.array(DirectoryLine).default([]),
+  /** -1 when the platform has not counted. */
+  totalNumberOfResults: z.number().default(-1),
+});

@@ -31,7 +31,10 @@ export function afnorService(url: string, { send, organizationId }: ServiceOptio
     });
     return new ResultAsync(reply)
       .mapErr(() => UNAVAILABLE)
-      .andThen((answer) => (answer.status < 300 ? ok(answer) : err(failureOf(answer.status))));
+      .andThen((answer) => {
+        const failure = failureOf(answer);
+        return failure ? err(failure) : ok(answer);
+      });
   }
 
   return {

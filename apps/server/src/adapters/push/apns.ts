@@ -34,7 +34,10 @@ const reasonOf = (reply: Reply): string | undefined =>
 function failureOf(reply: Reply): PushFailure {
   const reason = reasonOf(reply);
   if (reply.status === 410 || reason === 'BadDeviceToken') return { code: 'dead_token', reason };
-  return { code: reply.status === 429 || reply.status >= 500 ? 'unavailable' : 'refused', reason };
+  // `IdleTimeout` comes with a 400, but blames the connection. With no reason, it is not Apple.
+  const isOutage =
+    !reason || reason === 'IdleTimeout' || reply.status === 429 || reply.status >= 500;
+  return { code: isOutage ? 'unavailable' : 'refused', reason };
 }
 
 export function apnsChannel(options: ApnsOptions): PushChannel {

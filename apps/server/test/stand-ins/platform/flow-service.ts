@@ -66,10 +66,10 @@ export function mountFlowService(
 
   http.post<{ Body: FormData }>('/flow-service/v1/flows', async (request, reply) => {
     const [file, flowInfo] = [request.body.get('file'), request.body.get('flowInfo')];
-    if (!(file instanceof Blob && flowInfo))
+    if (!(file instanceof Blob && typeof flowInfo === 'string'))
       return reply.status(400).send({ errorCode: 'MISSING_REQUIRED_FIELD' });
 
-    const { sha256, ...info } = JSON.parse(await new Response(flowInfo).text());
+    const { sha256, ...info } = JSON.parse(flowInfo);
     const content = Buffer.from(await file.arrayBuffer());
     const base64 = content.toString('base64');
     const faults = {

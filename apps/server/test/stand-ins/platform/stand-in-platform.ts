@@ -10,6 +10,10 @@ const CREDENTIALS = { clientId: 'example-client', clientSecret: 'example-secret'
 
 interface Behaviour extends FlowBehaviour {
   directory: ReturnType<typeof directoryLine>[];
+  /** Whether the directory gives its total, which the standard leaves optional. */
+  countsLines: boolean;
+  /** While it is set, a gateway answers for both APIs, with this status and a web page. */
+  gatewayStatus: number | null;
   /** The only valid one: changing it expires those already given out. */
   token: string;
   /** While it is set, both APIs answer with this status. */
@@ -48,6 +52,8 @@ function mountAccess(http: FastifyInstance, behaviour: Behaviour) {
 
   http.addHook('preHandler', async (request, reply) => {
     if (request.url === '/token') return;
+    if (behaviour.gatewayStatus)
+      return reply.status(behaviour.gatewayStatus).type('text/html').send('<h1>Maintenance</h1>');
     const status =
       request.headers.authorization === `Bearer ${behaviour.token}` ? behaviour.refusesWith : 401;
     if (status) return reply.status(status).send({ errorCode: `HTTP_${status}` });
@@ -67,6 +73,8 @@ export async function startStandInPlatform(folder: string) {
     directory: [directoryLine('123456782'), directoryLine('111222337')],
     token: randomUUID(),
     refusesWith: null,
+    gatewayStatus: null,
+    countsLines: false,
     pageSize: 100,
     checks: 'done',
     losesReplies: false,
@@ -83,8 +91,8 @@ export async function startStandInPlatform(folder: string) {
       ({ body }) => {
         const lines = behaviour.directory.filter(({ siren }) => siren === body.filters.siren.value);
         return {
-          totalNumberOfResults: -1,
-          results: lines.slice(body.ignore, body.ignore + body.limit),
+          totalNumberOfResults: behaviour.countsLines ? lines.length : -1,
+          results: lines.slice(body.ignore, body.ignore + Math.min(body.limit, behaviour.pageSize)),
         };
       },
     );
