@@ -12,7 +12,7 @@ const FOREIGN_COMPANY = {
   siege: {
     siret: '66677788300015',
     adresse: '1 BEISPIELSTRASSE 10115 BERLIN ALLEMAGNE',
-    commune: null,
+    libelle_pays_etranger: 'ALLEMAGNE',
   },
 };
 let searches: Record<string, string>[];

@@ -34,8 +34,8 @@ const Unmasked = z
 const Establishment = z.object({
   siret: Unmasked,
   adresse: Unmasked,
-  /** Null for an establishment abroad, whose address may still look French. */
-  commune: z.string().nullish(),
+  /** Set for an establishment abroad, whose address may still look French. */
+  libelle_pays_etranger: Unmasked,
   etat_administratif: Unmasked,
 });
 
@@ -69,9 +69,9 @@ export function establishmentsOf(entry: RegisterEntry): Company[] {
     vatNumber: entry.tva[0] ?? null,
   };
   return compact([...(entry.matching_etablissements ?? []), entry.siege]).flatMap(
-    ({ siret, adresse, commune, etat_administratif }) => {
+    ({ siret, adresse, libelle_pays_etranger, etat_administratif }) => {
       const isClosed = etat_administratif === 'F' || entry.etat_administratif === 'C';
-      const address = commune === null ? null : addressOf(adresse);
+      const address = libelle_pays_etranger ? null : addressOf(adresse);
       return siret ? { ...company, siret, address, isClosed } : [];
     },
   );
