@@ -70,7 +70,7 @@ async function checkForm({ check }, { schema, encoding }, form) {
     assert(encoding[name].contentType.split(', ').includes(type), `${name} is ${type}`);
   check(schema, {
     file: await form.get('file').text(),
-    flowInfo: JSON.parse(await form.get('flowInfo').text()),
+    flowInfo: JSON.parse(form.get('flowInfo')),
   });
 }
 
