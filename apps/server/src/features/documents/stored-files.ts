@@ -111,8 +111,8 @@ export async function storeFiles(
   files: FacturXFiles,
 ): Promise<void> {
   const { db, clock } = context;
-  await Promise.all(
-    FORMATS.map((format) => context.files.write(fileKey(document, format), files[format])),
+  await context.files.write(
+    FORMATS.map((format) => ({ key: fileKey(document, format), content: files[format] })),
   );
 
   const hashes = hashesOf(files);
