@@ -45,6 +45,8 @@ function Tabs(): ReactNode {
         headerShown: false,
         tabBarInactiveTintColor: colors.muted,
         tabBarLabelStyle: typography.small,
+        // Five labels share the width, so they keep their size.
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         tabBarStyle: { height },
       }}

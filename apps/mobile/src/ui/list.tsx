@@ -5,6 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from './text';
 import { radius, space } from './tokens';
 
+/** How far past the screen's edge rows are drawn ahead, in points. */
+const DRAW_DISTANCE = 200;
+
 export interface ListProps<Item> {
   items: readonly Item[];
   keyOf(item: Item): string;
@@ -59,6 +62,7 @@ export function List<Item>({
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
       onEndReached={onEndReached}
+      drawDistance={DRAW_DISTANCE}
       // Left on, it would hold the old first row in place and hide a new one above it.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

@@ -1,11 +1,19 @@
 import { type CalendarDay, shiftDay, yearOf } from '@vtc/core/calendar/calendar-day';
 import { formatShortDay } from '@vtc/core/calendar/format-dates';
-import { upperFirst } from 'es-toolkit';
+import { memoize, upperFirst } from 'es-toolkit';
+
+const namedDaysAround = memoize(
+  (today: CalendarDay) =>
+    new Map([
+      [shiftDay(today, { days: -1 }), 'Hier'],
+      [today, 'Aujourd’hui'],
+      [shiftDay(today, { days: 1 }), 'Demain'],
+    ]),
+);
 
 export function formatRideDay(day: CalendarDay, today: CalendarDay): string {
-  if (day === today) return 'Aujourd’hui';
-  if (day === shiftDay(today, { days: 1 })) return 'Demain';
-  if (day === shiftDay(today, { days: -1 })) return 'Hier';
+  const name = namedDaysAround(today).get(day);
+  if (name) return name;
   const shortDay = upperFirst(formatShortDay(day));
   return yearOf(day) === yearOf(today) ? shortDay : `${shortDay} ${yearOf(day)}`;
 }
