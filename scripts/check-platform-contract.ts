@@ -66,8 +66,9 @@ function operationOf({ method, routeOptions }) {
 }
 
 async function checkForm({ check }, { schema, encoding }, form) {
-  for (const [name, { type }] of form)
-    assert(encoding[name].contentType.split(', ').includes(type), `${name} is ${type}`);
+  // A parsed form keeps the type of a file, and not that of a field.
+  const { type } = form.get('file');
+  assert(encoding.file.contentType.split(', ').includes(type), `the file is ${type}`);
   check(schema, {
     file: await form.get('file').text(),
     flowInfo: JSON.parse(form.get('flowInfo')),
