@@ -1,11 +1,29 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
+
+const common = {
+  setupFiles: ['packages/core/test/seed-properties.ts'],
+  // Loading the code costs more than most files' tests. Each still has its own server and data.
+  isolate: false,
+  // These only end a test that hangs. No test measures time.
+  testTimeout: 180_000,
+  hookTimeout: 180_000,
+};
 
 export default defineConfig({
   test: {
-    include: ['{apps,packages}/*/{src,test}/**/*.test.ts'],
-    setupFiles: ['packages/core/test/seed-properties.ts'],
-    // These only end a test that hangs. No test measures time.
-    testTimeout: 180_000,
-    hookTimeout: 180_000,
+    // More workers would run out of PostgreSQL's default hundred connections.
+    maxWorkers: Math.min(availableParallelism(), 4),
+    projects: [
+      { test: { ...common, name: 'rules', include: ['{apps,packages}/*/src/**/*.test.ts'] } },
+      {
+        test: {
+          ...common,
+          name: 'server',
+          include: ['apps/*/test/**/*.test.ts'],
+          globalSetup: 'apps/server/test/support/template-database.ts',
+        },
+      },
+    ],
   },
 });

@@ -2,6 +2,7 @@ import { type Route, requestSchemaOf, Upload } from '@vtc/core/contract/route';
 import { cloneDeep, mapValues } from 'es-toolkit';
 import { set } from 'es-toolkit/compat';
 import fc from 'fast-check';
+import { expect } from 'vitest';
 import { z } from 'zod';
 import { A_COMPANY_PROFILE, A_HOTEL, A_MONDAY_MORNING } from './examples';
 
@@ -111,11 +112,19 @@ const FILES = fc
   )
   .map(([start, rest]) => Buffer.concat([Buffer.from(start, 'latin1'), rest]));
 
-let draws = 0;
+const drawsByFile = new Map<unknown, number>();
 
-/** Different at each call, and the same at each run. */
-export const draw = <Value>(values: fc.Arbitrary<Value>, numRuns: number) =>
-  fc.sample(values, { numRuns, unbiased: true, seed: fc.readConfigureGlobal().seed + ++draws });
+/** Different at each call, and the same at each run, whichever files ran before. */
+export function draw<Value>(values: fc.Arbitrary<Value>, numRuns: number) {
+  const file = expect.getState().testPath;
+  const draws = (drawsByFile.get(file) ?? 0) + 1;
+  drawsByFile.set(file, draws);
+  return fc.sample(values, {
+    numRuns,
+    unbiased: true,
+    seed: fc.readConfigureGlobal().seed + draws,
+  });
+}
 
 /** Up to `most` requests that pass the route's schema, and so reach its rules. */
 export function validRequests(route: Route, idsFor: IdsFor, most: number) {

@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { systemClock } from '@vtc/core/calendar/clock';
 import { routes } from '@vtc/core/contract/routes';
 import { execaNode } from 'execa';
 import pg from 'pg';
-import { afterAll, expect, onTestFinished } from 'vitest';
+import { expect, onTestFinished } from 'vitest';
 import { startSmtpServer } from '../stand-ins/smtp-server';
 import { A_COMPANY_PROFILE } from './examples';
 import { startLocalService } from './local-service';
@@ -14,10 +13,10 @@ import { runCommand, startProcess } from './production-process';
 import { scratchStorage } from './scratch-storage';
 import { succeed, testDriver } from './test-driver';
 
+/** Once for each of Vitest's workers. */
 async function build() {
   const cwd = fileURLToPath(new URL('../..', import.meta.url));
-  const output = join(cwd, 'node_modules/.cache', `build-${randomUUID()}`);
-  afterAll(() => rm(output, { recursive: true }));
+  const output = join(cwd, 'node_modules/.cache', `build-${process.env.VITEST_POOL_ID}`);
   await execaNode('build.ts', [output], { cwd, nodeOptions: ['--import', 'tsx'] });
   return join(output, 'main.js');
 }

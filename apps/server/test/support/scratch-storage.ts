@@ -7,7 +7,7 @@ import { dropDatabase, prepareDatabase } from '../../dev/postgres';
 /** A migrated database and a file volume that nothing else uses: empty, or a copy of others. */
 export async function scratchStorage(original?: { name: string; storageDir: string }) {
   const name = `vtc_test_${randomUUID().replaceAll('-', '')}`;
-  const databaseUrl = await prepareDatabase(name, original?.name);
+  const databaseUrl = await prepareDatabase(name, original?.name ?? process.env.TEMPLATE_DATABASE);
   const storageDir = await mkdtemp(join(tmpdir(), 'vtc-files-'));
   if (original) await cp(original.storageDir, storageDir, { recursive: true });
   const discard = () =>
