@@ -9,10 +9,16 @@ import type { Sweep } from '../jobs/job';
 import type { Signer } from './signer';
 import { rateWindows } from './tables';
 
-/** Limits by network address are wide, as a mobile operator puts many phones behind one address. */
+/**
+ * Limits by network address are wide, as a mobile operator puts many phones behind one address.
+ * A claimant is an e-mail as given from one network address. Each gets only a share of that e-mail's
+ * allowance, so that a stranger cannot spend the driver's.
+ */
 export const RATE_LIMITS = {
-  signInCodesPerEmail: { most: 5, minutes: 15 },
+  signInCodesPerClaimant: { most: 5, minutes: 15 },
+  signInCodesPerEmail: { most: 15, minutes: 15 },
   signInCodesPerAddress: { most: 100, minutes: 15 },
+  signInAttemptsPerClaimant: { most: 9, minutes: 60 },
   signInAttemptsPerEmail: { most: 20, minutes: 60 },
   publicRequestsPerAddress: { most: 1_200, minutes: 1 },
   requestsPerDriver: { most: 3_000, minutes: 1 },

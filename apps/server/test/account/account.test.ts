@@ -123,7 +123,7 @@ test('only the archive is left of an account that used every feature', async () 
 
   await partner.must.deleteAccount();
   // Counts by network address belong to nobody, and end within the hour.
-  await own.setClock('2027-03-15T09:30:00Z');
+  await own.setClock('2027-03-15T10:05:00Z');
   await own.runJobs();
   expect(await tablesHolding(own)).toEqual(ARCHIVE);
 });

@@ -1,11 +1,15 @@
 import { addMinutes } from '@vtc/core/calendar/instant';
+import { createApiClient } from '@vtc/core/contract/api-client';
 import { routes } from '@vtc/core/contract/routes';
+import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { RATE_LIMITS } from '../../src/security/rate-limits';
 import { errorCodes, refusalOf, succeed } from '../support/test-driver';
 import { testServer } from '../support/test-server';
 
-const server = await testServer({ settings: { rateLimits: RATE_LIMITS } });
+const server = await testServer({
+  settings: { rateLimits: RATE_LIMITS, trustedProxies: ['127.0.0.1'] },
+});
 
 const askForCode = (email) => server.call(routes.sendSignInCode, { body: { email } });
 const enter = (email, code) => server.call(routes.signIn, { body: { email, code } });
@@ -65,6 +69,34 @@ test('a sixth code in a quarter of an hour waits for the next', async () => {
 
   await wait(15);
   expect(await refusalOf(askForCode('eager@driver.example'))).toBeUndefined();
+});
+
+/** Calls as the proxy would for someone at that network address. */
+const callFrom = (address) =>
+  createApiClient(server.url, (url, init) =>
+    fetch(url, { ...init, headers: { ...init.headers, 'x-forwarded-for': address } }),
+  );
+
+test('a stranger who spends all their codes and guesses does not lock the driver out', async () => {
+  const email = 'pestered@driver.example';
+  const stranger = callFrom('192.0.2.1');
+  await Promise.all(range(20).map(() => stranger(routes.sendSignInCode, { body: { email } })));
+  const code = otherThan(await server.lastCodeFor(email));
+  await Promise.all(range(25).map(() => stranger(routes.signIn, { body: { email, code } })));
+
+  expect(await server.mailTo(email)).toHaveLength(5);
+  expect(await refusalOf(enter(email, await codeFor(email)))).toBeUndefined();
+});
+
+test('however many addresses they come from, an e-mail gets 15 codes and 20 guesses', async () => {
+  const body = { email: 'besieged@driver.example', code: '000000' };
+  async function refusedOf25(route) {
+    const calls = range(25).map((host) => callFrom(`192.0.2.${host}`)(route, { body }));
+    return errorCodes(await Promise.all(calls)).filter((code) => code === 'too_many_requests');
+  }
+
+  expect(await refusedOf25(routes.signIn)).toHaveLength(5);
+  expect(await refusedOf25(routes.sendSignInCode)).toHaveLength(10);
 });
 
 test('an address that refuses mail is reported', async () => {

@@ -11,7 +11,7 @@ export const signInFeature: Feature = {
     onPublic(routes.sendSignInCode, (context, { body }, address) =>
       sendSignInCode(context, body.email, address),
     ),
-    onPublic(routes.signIn, (context, { body }) => signIn(context, body)),
+    onPublic(routes.signIn, (context, { body }, address) => signIn(context, body, address)),
     onPublic(routes.refreshTokens, (context, { body }) =>
       refreshSession(context, body.refreshToken),
     ),

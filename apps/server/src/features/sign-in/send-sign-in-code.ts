@@ -33,6 +33,7 @@ export async function sendSignInCode(
 ): Promise<Result<Done, Refused>> {
   return safeTry<Done, Refused>(async function* () {
     yield* await spendAllowance(context, 'signInCodesPerAddress', address);
+    yield* await spendAllowance(context, 'signInCodesPerClaimant', `${email} ${address}`);
     yield* await spendAllowance(context, 'signInCodesPerEmail', email);
 
     const code = String(randomInt(1_000_000)).padStart(6, '0');

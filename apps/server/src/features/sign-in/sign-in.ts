@@ -14,7 +14,10 @@ const ATTEMPTS_PER_CODE = 5;
 export async function signIn(
   context: Context,
   { email, code }: { email: string; code: string },
+  address: string,
 ): Promise<Result<Tokens, Refusal<'wrong_code' | 'code_expired' | 'too_many_requests'>>> {
+  const share = await spendAllowance(context, 'signInAttemptsPerClaimant', `${email} ${address}`);
+  if (share.isErr()) return err(share.error);
   const allowed = await spendAllowance(context, 'signInAttemptsPerEmail', email);
   if (allowed.isErr()) return err(allowed.error);
 
