@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { routes } from '@vtc/core/contract/routes';
 import { audit } from '@vtc/server/src/features/audit/audit';
+import { aQuoteFor } from '@vtc/server/test/support/quotes';
 import { restorableServer } from '@vtc/server/test/support/restorable-server';
 import { refusalOf, succeed } from '@vtc/server/test/support/test-driver';
 import { keyBy } from 'es-toolkit';
@@ -109,3 +110,67 @@ test('a mere restart puts nobody’s numbering in doubt', async () => {
 
   expect(await driver.invoiceRide()).toMatchObject({ number: 'F-2027-0001' });
 });
+
+test('a restore that nobody declared is proved by a phone that is ahead, for its own driver', async () => {
+  const [driver, other] = [await server.aDriver(), await server.aDriver()];
+  await server.backUp();
+  await driver.invoiceRide();
+  const phone = await testPhone(server, driver);
+  await phone.sync();
+  await server.restoreUnnoticed();
+
+  expect(await succeed(lastKnownNumber(phone))).toMatchObject({ lastSequence: 1 });
+
+  expect(await driver.records('order')).toMatchObject([{ status: 'done' }]);
+  expect(await driver.must.getNumbering()).toMatchObject({ isConfirmed: false });
+  expect(await other.must.getNumbering()).toMatchObject({ isConfirmed: true });
+});
+
+test('a lost quote’s number is not used again', async () => {
+  const driver = await server.aDriver();
+  const client = await driver.addClient();
+  const quote = () => driver.api.issueQuote(aQuoteFor(client));
+  await server.backUp();
+  await succeed(quote());
+  await succeed(quote());
+  const phone = await testPhone(server, driver);
+  await phone.sync();
+  await server.restore();
+
+  expect(await refusalOf(quote())).toMatchObject({ code: 'numbering_unconfirmed' });
+  await driver.must.confirmNumbering({ body: await succeed(lastKnownNumber(phone)) });
+
+  expect(await succeed(quote())).toMatchObject({ number: 'D-2027-0003' });
+});
+
+test.each([
+  ['before', '2027-12-31T22:59:00.000Z'],
+  ['after', '2027-12-31T23:01:00.000Z'],
+])(
+  'asked %s midnight on New Year’s Eve, the last number counts for its own year',
+  async (_, askedAt) => {
+    await server.setClock('2027-12-31T22:50:00.000Z');
+    const driver = await server.aDriver();
+    await server.backUp();
+    await driver.invoiceRide();
+    const phone = await testPhone(server, driver);
+    await phone.sync();
+    await server.restore();
+    await server.setClock(askedAt);
+    const body = await succeed(lastKnownNumber(phone));
+
+    await server.setClock('2027-12-31T23:05:00.000Z');
+    await driver.must.confirmNumbering({ body });
+
+    expect(await driver.must.getNumbering()).toMatchObject({ year: 2028, lastSequence: 0 });
+    // In Guadeloupe the old year has five hours to go.
+    const address = {
+      street: '1 rue Inventée',
+      postcode: '97110',
+      city: 'Pointe-à-Pitre',
+      country: 'FR',
+    };
+    await driver.must.changeProfile({ body: { address } });
+    expect(await driver.invoiceRide()).toMatchObject({ number: 'F-2027-0002' });
+  },
+);

@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { threadedRenderer } from './adapters/renderer/threaded-renderer';
+import { rootFault } from './database/database-faults';
 import { migrate } from './database/migrate';
 import { audit } from './features/audit/audit';
 import { declareRestore, noticeRestore } from './features/recovery/notice-restore';
@@ -40,7 +41,11 @@ const log = createLog(
 );
 
 // The build lays the migrations and the rendering thread's code beside this file.
-await migrate(variables.DATABASE_URL, fileURLToPath(new URL('migrations', import.meta.url)));
+const migrations = fileURLToPath(new URL('migrations', import.meta.url));
+await migrate(variables.DATABASE_URL, migrations).catch((fault: unknown) => {
+  const { message, code } = Object(rootFault(fault));
+  stop([`DATABASE_URL: cannot prepare this database: ${message || code}`]);
+});
 const renderer = threadedRenderer({
   workerFile: new URL('render-worker.js', import.meta.url),
   mostThreads: variables.RENDER_THREADS,

@@ -73,3 +73,12 @@ test('it refuses to start on bad settings, and names each one', async () => {
     stderr: 'PUBLIC_URL: must start with https://\nSIGNING_KEYS: is required\n',
   });
 });
+
+test('it says in one line that its database does not exist', async () => {
+  const site = await productionSite();
+  expect(await site.run([], { DATABASE_URL: `${site.settings.DATABASE_URL}_typo` })).toEqual({
+    exitCode: 2,
+    stdout: '',
+    stderr: expect.stringMatching(/^DATABASE_URL: cannot prepare this database: .*_typo.*\n$/),
+  });
+});

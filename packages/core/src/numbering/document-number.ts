@@ -18,3 +18,8 @@ export function documentNumber(kind: NumberedKind, year: number, sequence: numbe
   const number = `${NUMBERING[kind].prefix}-${year}-${String(sequence).padStart(4, '0')}`;
   return { number, year, sequence };
 }
+
+export function readDocumentNumber(number: string): Omit<DocumentNumber, 'number'> {
+  const [, year, sequence] = number.split('-');
+  return { year: Number(year), sequence: Number(sequence) };
+}

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { LastSequence, type Numbering } from '@vtc/core/contract/features/recovery';
+import { LastSequence } from '@vtc/core/contract/features/recovery';
 import { toProblem } from '@vtc/core/contract/problems';
 import { routes } from '@vtc/core/contract/routes';
 import { documentNumber } from '@vtc/core/numbering/document-number';
@@ -15,12 +15,12 @@ import { goBack } from '../../navigation/navigate';
 import { useWorkspace } from '../../session/contexts';
 import { Loaded } from '../../ui/loaded';
 import { Notice } from '../../ui/notice';
-import { lastKnownNumber } from './last-known-number';
+import { type KnownNumbers, lastKnownNumber } from './last-known-number';
 import { LostRecordsSection } from './lost-records';
 
 const TITLE = 'Votre dernier numéro';
 
-function ConfirmNumberingForm({ year, lastSequence }: Numbering): ReactNode {
+function ConfirmNumberingForm({ year, lastSequence, lastLost }: KnownNumbers): ReactNode {
   const tooLow = toProblem({ code: 'last_number_too_low', lastSequence }).detail;
   const schema = z.object({
     lastSequence: typedWholeNumber(LastSequence.min(lastSequence, tooLow)),
@@ -28,7 +28,7 @@ function ConfirmNumberingForm({ year, lastSequence }: Numbering): ReactNode {
   const form = useDraftForm('confirm-numbering', schema, { lastSequence: String(lastSequence) });
   const action = useServerAction(
     routes.confirmNumbering,
-    (body: z.infer<typeof schema>) => ({ body }),
+    (typed: z.infer<typeof schema>) => ({ body: { ...typed, year, lastLost } }),
     {
       onDone() {
         form.draft.forget();

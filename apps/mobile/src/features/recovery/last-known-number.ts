@@ -1,20 +1,34 @@
-import type { Numbering } from '@vtc/core/contract/features/recovery';
+import type { LastNumbers } from '@vtc/core/contract/features/recovery';
 import type { Problem } from '@vtc/core/contract/problems';
 import { routes } from '@vtc/core/contract/routes';
+import { readDocumentNumber } from '@vtc/core/numbering/document-number';
+import { orderBy, uniqBy } from 'es-toolkit';
 import { err, type Result } from 'neverthrow';
 import type { Workspace } from '../../session/workspace';
 import { readLostRecords } from './read-lost-records';
 
-/** The highest number that the server or this phone has seen. Only a full sync tells what was lost. */
+export type KnownNumbers = Required<LastNumbers>;
+type LostNumber = KnownNumbers['lastLost'][number];
+
+function lastOfEachYear(kind: LostNumber['kind'], lost: { number: string }[]): LostNumber[] {
+  const numbers = lost.map(({ number }) => ({ kind, ...readDocumentNumber(number) }));
+  return uniqBy(orderBy(numbers, ['sequence'], ['desc']), ({ year }) => year);
+}
+
+/** The highest numbers that the server or this phone has seen. Only a full sync tells what was lost. */
 export async function lastKnownNumber({
   device,
   session,
-}: Pick<Workspace, 'device' | 'session'>): Promise<Result<Numbering, Problem>> {
+}: Pick<Workspace, 'device' | 'session'>): Promise<Result<KnownNumbers, Problem>> {
   const synced = await device.sync();
   if (synced.isErr()) return err(synced.error);
-  const { documents } = await readLostRecords(device.db);
-  return (await session.call(routes.getNumbering, {})).map((numbering) => {
-    const lastLost = documents.findLast(({ year }) => year === numbering.year)?.sequence ?? 0;
-    return { ...numbering, lastSequence: Math.max(numbering.lastSequence, lastLost) };
+  const { documents, quotes } = await readLostRecords(device.db);
+  return (await session.call(routes.getNumbering, {})).map(({ year, lastSequence }) => {
+    const lost = documents.findLast((document) => document.year === year);
+    return {
+      year,
+      lastSequence: Math.max(lastSequence, lost?.sequence ?? 0),
+      lastLost: [...lastOfEachYear('invoice', documents), ...lastOfEachYear('quote', quotes)],
+    };
   });
 }

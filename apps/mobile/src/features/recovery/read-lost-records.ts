@@ -1,5 +1,6 @@
 import type { IssuedDocument } from '@vtc/core/invoices/invoice';
 import type { Payment } from '@vtc/core/payments/payment';
+import type { Quote } from '@vtc/core/quotes/quote';
 import type { Change } from '@vtc/core/sync/records';
 import { sortBy } from 'es-toolkit';
 import type { Db } from '../../sync/local-database';
@@ -9,6 +10,7 @@ import { LOST_RECORDS } from '../../sync/recover';
 interface LostRecords {
   documents: IssuedDocument[];
   payments: Payment[];
+  quotes: Quote[];
 }
 
 /** What this phone remembers and a restored server does not. */
@@ -19,5 +21,6 @@ export async function readLostRecords(db: Db): Promise<LostRecords> {
   return {
     documents: sortBy(ofKinds<IssuedDocument>('invoice', 'creditNote'), ['year', 'sequence']),
     payments: sortBy(ofKinds<Payment>('payment'), ['sequence']),
+    quotes: ofKinds<Quote>('quote'),
   };
 }

@@ -33,7 +33,7 @@ export async function takeNextNumber(
   kind: NumberedKind,
 ): Promise<DocumentNumber> {
   invariant(
-    NUMBERING[kind].series !== 'invoice' || write.driver.isNumberingConfirmed,
+    kind === 'order' || write.driver.isNumberingConfirmed,
     'nothing is issued on a series in doubt',
   );
   const year = yearOf(write.today);

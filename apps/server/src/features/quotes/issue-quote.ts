@@ -13,6 +13,7 @@ export async function issueQuote(write: DriverWrite, request: NewQuote): Outcome
   const { db, driver, now, today } = write;
   const { id, ride } = request;
   if (ride.scheduledAt <= now) return err({ code: 'quoted_ride_is_past' });
+  if (!driver.isNumberingConfirmed) return err({ code: 'numbering_unconfirmed' });
   const client = await clientToBook(write, ride.clientId);
   if (!client) return err({ code: 'client_not_found' });
 

@@ -19,9 +19,7 @@ async function purgeLostNumbers({ db, clock }: Context): Promise<void> {
 export const recoveryFeature: Feature = {
   handlers: [
     onRead(routes.getNumbering, async (read) => ok(await getNumbering(read))),
-    onWrite(routes.confirmNumbering, (write, { body }) =>
-      confirmNumbering(write, body.lastSequence),
-    ),
+    onWrite(routes.confirmNumbering, (write, { body }) => confirmNumbering(write, body)),
   ],
   sweeps: [
     { name: 'notice-restore', every: 'minute', run: noticeRestore },

@@ -1,8 +1,8 @@
-import { isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull, type SQL, sql } from 'drizzle-orm';
 import { ok } from 'neverthrow';
 import type { Context } from '../../context';
 import type { Db } from '../../database/database';
-import { changes, drivers } from '../../database/tables';
+import { changes, type Driver, drivers } from '../../database/tables';
 import { databaseLives } from './tables';
 
 // A dump gets a new cluster or new object ids; a recovery to a point in time gets a new timeline.
@@ -13,11 +13,24 @@ const FINGERPRINT = sql<string>`concat_ws('.',
   'drivers'::regclass::oid)`;
 
 /** Makes each phone compare what it holds, and stops each driver's invoices until they confirm. */
-async function markRestored(db: Db): Promise<void> {
+async function markRestored(db: Db, which?: SQL): Promise<void> {
   const backupRevision = sql`(select coalesce(max(revision), 0) from ${changes} where owner_id = drivers.id)`;
   await db
     .update(drivers)
-    .set({ epoch: sql`default`, isNumberingConfirmed: false, backupRevision });
+    .set({ epoch: sql`default`, isNumberingConfirmed: false, backupRevision })
+    .where(which);
+}
+
+/**
+ * A phone has seen a revision that the database never reached: a restore went unnoticed. Its word
+ * counts for its own driver alone, or one account could stop everybody's invoices.
+ */
+export async function noticeDriverIsAhead(
+  { db, log }: Context,
+  { id, epoch }: Driver,
+): Promise<void> {
+  log.warn({ driverId: id }, 'a phone is ahead of the database');
+  await markRestored(db, and(eq(drivers.id, id), eq(drivers.epoch, epoch)));
 }
 
 /** Run at each start and each minute, so that a restore is handled with nobody having to say so. */

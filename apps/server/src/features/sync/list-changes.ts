@@ -1,6 +1,6 @@
 import type { ChangePage } from '@vtc/core/contract/features/sync';
 import type { Change, RecordKind } from '@vtc/core/sync/records';
-import { gt } from 'drizzle-orm';
+import { gte } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
 import invariant from 'tiny-invariant';
 import type { DriverRead } from '../../database/driver-scope';
@@ -27,22 +27,25 @@ async function loadKind(
 
 /**
  * Records are read after their stamps, so one may be newer than the cursor says. It then comes
- * again on a later page, which is harmless.
+ * again on a later page, which is harmless. Undefined for a cursor beyond the driver's last revision.
  */
 export async function listChanges(
   read: DriverRead,
   feeds: Feeds,
   cursor = '',
-): Promise<ChangePage> {
+): Promise<ChangePage | undefined> {
   const { epoch, backupRevision } = read.driver;
   const [, seenEpoch = epoch, seen = 0] = /^(.+)\.(\d{1,15})$/.exec(cursor) ?? [];
   const after = seenEpoch === epoch ? Number(seen) : 0;
-  const next = await read.db
+  // The cursor's own stamp is still there, unless a later one has replaced it.
+  const fromCursor = await read.db
     .select({ kind: changes.kind, id: changes.id, revision: changes.revision })
     .from(changes)
-    .where(owned(read, changes, gt(changes.revision, after)))
+    .where(owned(read, changes, gte(changes.revision, after)))
     .orderBy(changes.revision)
-    .limit(PAGE_SIZE);
+    .limit(PAGE_SIZE + 1);
+  if (after > 0 && fromCursor.length === 0) return undefined;
+  const next = fromCursor.filter(({ revision }) => revision > after).slice(0, PAGE_SIZE);
   // A page never mixes what a backup held with what was written since.
   const fromBackup = next.filter(({ revision }) => revision <= backupRevision);
   const stamps = fromBackup.length > 0 ? fromBackup : next;

@@ -10,6 +10,20 @@ export const LastSequence = z
   .min(0)
   .max(9_999_999);
 
+const Year = z.int().min(2000).max(2899);
+
+const LastNumbers = z.object({
+  /** The driver's word for the invoices and credit notes of `year`, by default this one. */
+  lastSequence: LastSequence,
+  year: Year.optional(),
+  /** For each series and year, the last lost number that the phone remembers. */
+  lastLost: z
+    .array(z.object({ kind: z.enum(['invoice', 'quote']), year: Year, sequence: LastSequence }))
+    .max(100)
+    .optional(),
+});
+export type LastNumbers = z.infer<typeof LastNumbers>;
+
 export const recoveryRoutes = {
   getNumbering: {
     method: 'GET',
@@ -22,7 +36,7 @@ export const recoveryRoutes = {
     method: 'POST',
     path: '/v1/numbering/confirmation',
     summary: 'After a restore, give the last number really used. Nothing is issued until then.',
-    body: z.object({ lastSequence: LastSequence }),
+    body: LastNumbers,
     answer: Numbering,
   },
 } as const satisfies Routes;
