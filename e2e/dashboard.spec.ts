@@ -19,10 +19,10 @@ test('after the daily job, an unpaid invoice is overdue on the dashboard for wha
   await phone.restart();
 
   await expect(phone.control(/1\sfacture en retard/)).toContainText('130,00 €');
-  await expect(phone.control(/F-2027-0001/)).toContainText('130,00 €');
+  await expect(phone.control(/F-2027-0001\sÉchéance/)).toContainText('130,00 €');
   await phone.tap(/1\sfacture en retard/);
   await expect(phone.control('En retard')).toBeChecked();
-  await phone.tap(/F-2027-0001/);
+  await phone.tap(/F-2027-0001\sÉchéance/);
   await phone.sees('Reste dû : 130,00 €');
   await phone.review('invoice-overdue');
 });
