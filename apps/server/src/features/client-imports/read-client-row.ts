@@ -2,7 +2,7 @@ import { ImportedClient } from '@vtc/core/client-imports/import-preview';
 import { IN_FRENCH } from '@vtc/core/contract/check-input';
 import { countryOfVatNumber } from '@vtc/core/identifiers/vat-number';
 import { compact, deburr } from 'es-toolkit';
-import { truncate } from 'es-toolkit/compat';
+import truncate from 'es-toolkit/compat/truncate';
 import type { z } from 'zod';
 import type { Cells } from './columns';
 import { addressText, readAddress } from './read-address';
