@@ -24,6 +24,7 @@ test('a ride booked offline for a new client has its proof in one tap, and syncs
   await phone.restart();
   await phone.sees('Gare de Lyon, hall 2');
   await phone.restart();
+  phone.taps = 0;
   await phone.tap('Justificatif');
   await expect(phone.field('Exploitant')).toContainText('Exemple Transport');
   await expect(phone.field('Inscription au registre des VTC')).toContainText('EVTC075270001');
@@ -32,6 +33,7 @@ test('a ride booked offline for a new client has its proof in one tap, and syncs
   await expect(phone.field('Date et heure de la réservation')).toContainText('15 mars 2027 à 10:0');
   await expect(phone.field('Date et heure de la prise en charge')).toContainText('à 10:45');
   await expect(phone.field('Lieu de la prise en charge')).toContainText('Gare de Lyon, hall 2');
+  expect(phone.taps).toBe(1);
   await phone.review('booking-proof');
 
   await server.setClock('2027-03-15T18:00:00.000Z');

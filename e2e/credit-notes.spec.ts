@@ -11,7 +11,7 @@ test('on a 60.00 invoice a credit of 70 is refused, and a credit of 60 cancels i
   const phone = await phoneOf(driver);
   await openInvoice(phone, 'F-2027-0001');
 
-  await phone.tap('Émettre un avoir');
+  await phone.tap(/^Émettre un avoir/);
   await phone.fill({ 'Montant TTC': '70', Motif: 'Course contestée' });
   await phone.tap('Émettre l’avoir');
   await phone.sees('L’avoir ne peut pas dépasser 60,00 €');
@@ -35,7 +35,7 @@ test('correcting a paid invoice reopens its ride, and the payment follows to the
   const phone = await phoneOf(driver);
   await openInvoice(phone, 'F-2027-0001');
 
-  await phone.tap('Corriger');
+  await phone.tap(/^Corriger/);
   await phone.sees('Les 55,00 € reçus sont conservés');
   await phone.tap('Erreur d’adresse');
   await phone.review('correction');

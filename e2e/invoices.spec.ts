@@ -29,6 +29,7 @@ test('two taps turn a 50.00 ride at 20 % into the year’s first invoice, which 
   await phone.tap('Aperçu du PDF');
   const source = await phone.page.getByTitle('Aperçu de F-2027-0001').getAttribute('src');
   expect((await fetch(source)).headers.get('content-type')).toBe('application/pdf');
+  await phone.review('invoice-preview');
 });
 
 test('four taps give an invoice paid by card to the share sheet, with no VAT under the franchise', async ({
@@ -139,6 +140,7 @@ test('five taps put a hotel’s 30 rides on one invoice, without the one unticke
   server,
   phoneOf,
 }) => {
+  await server.setClock('2027-03-02T09:00:00.000Z');
   const driver = await aBillingDriver(server);
   const ride = { clientId: (await driver.addClient(A_HOTEL)).id, fare: 60_00, priceBasis: 'gross' };
   await driver.addOrders(30, { ...ride, scheduledAt: '2027-02-28T22:30:00.000Z' });
@@ -149,6 +151,7 @@ test('five taps put a hotel’s 30 rides on one invoice, without the one unticke
   });
   await driver.addOrder({ ...ride, scheduledAt: '2027-01-31T22:30:00.000Z' });
   await driver.addOrder({ scheduledAt: '2027-02-10T09:00:00.000Z' });
+  await driver.addOrder({ ...ride, scheduledAt: '2027-03-01T09:00:00.000Z' });
   const phone = await phoneOf(driver);
 
   await phone.tap('Factures');

@@ -35,7 +35,9 @@ test('a driver invites a partner and hands over a ride, then is notified that it
   await partnerPhone.sees('EVTC075270001');
   await partnerPhone.review('partners');
   await partnerPhone.tap('Accepter l’invitation');
-  await expect(senderPhone.control(/^Karim Exemple/)).toBeVisible();
+  await senderPhone.tap(/^Karim Exemple/);
+  await senderPhone.sees('EVTC075270002');
+  await senderPhone.review('partner');
 
   await senderPhone.restart();
   await openHandover(senderPhone);
@@ -110,7 +112,9 @@ test('a driver keeps the client, and the partner sees only the price set for the
   await senderPhone.sees('Proposée à Karim Exemple');
 
   const partnerPhone = await phoneOf(partner);
-  await partnerPhone.tap('Répondre');
+  await partnerPhone.tap('Plus');
+  await expect(partnerPhone.control(/^Courses reçues/)).toContainText('1 en attente');
+  await tapThrough(partnerPhone, 'Accueil', 'Répondre');
   await partnerPhone.sees('Sous-traitance pour Exemple Transport');
   await partnerPhone.tap('Accepter');
   await partnerPhone.sees('vous facturez Exemple Transport');

@@ -27,6 +27,7 @@ test('just after midnight in Paris, a payment keeps the day that was picked, and
   expect(await driver.records('payment')).toMatchObject([{ paidOn: '2027-07-15', amount: 77_00 }]);
   await phone.review('payment');
   await phone.tap('Annuler ce paiement');
+  await phone.review('payment-reversal');
   await phone.tap('Confirmer l’annulation');
   await expect(phone.control('Marquer payée')).toBeVisible();
   expect(await driver.reread(invoice)).toMatchObject({ balance: 77_00 });
@@ -45,6 +46,8 @@ test('one transfer is spread over the ticked invoices, once even if its reply is
 
   await phone.tap(/Encaissé ce mois-ci/);
   await phone.tap('Saisir un paiement');
+  await phone.sees('3 factures à encaisser');
+  await phone.review('debtors');
   await phone.tap(/Hôtel de l’Étoile/);
   await phone.tap(/F-2027-0002/);
   await expect(phone.field('Montant reçu')).toHaveValue('143,00');
@@ -77,6 +80,8 @@ test('a credit on a paid invoice is refunded, and comes off the money collected'
 
   await phone.sees('22,00 € à rembourser');
   await phone.tap('Rembourser');
+  await phone.sees('Montant remboursé');
+  await phone.review('refund');
   await phone.tap('Enregistrer le remboursement');
 
   await expect(phone.control(/Remboursé/)).toContainText('-22,00 €');

@@ -37,6 +37,8 @@ test('a code entered at sign-up earns a month once the new driver has paid for t
   await referrer.sees('1 mois gagné sur 7');
   await referrer.review('referral');
   await referrer.tap('Retour');
+  await referrer.tap('Réglages');
+  await referrer.sees(`Code ${code} 1 mois gagné sur 7`);
   await referrer.tap(/^Abonnement/);
   await referrer.sees('Actif jusqu’au 15 mai 2027');
 });

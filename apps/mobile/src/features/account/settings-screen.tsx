@@ -8,6 +8,7 @@ import { NotificationsRow } from '../notifications/notifications-row';
 import { LegalLinks } from '../premium/legal-links';
 import { usePremium } from '../premium/use-premium';
 import { useProfile } from '../profile/use-profile';
+import { ReferralRow } from '../referrals/referral-row';
 import { FullCopyButton } from './full-copy-button';
 import { SignOutButton } from './sign-out-button';
 
@@ -24,11 +25,7 @@ export function SettingsScreen(): ReactNode {
           detail={isPremium ? 'Premium' : 'Offre gratuite'}
           onPress={() => navigate('Subscription')}
         />
-        <Row
-          title="Parrainage"
-          detail="Votre code et vos mois gagnés"
-          onPress={() => navigate('Referral')}
-        />
+        <ReferralRow />
       </Rows>
       <Rows>
         <NotificationsRow />

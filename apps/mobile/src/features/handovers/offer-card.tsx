@@ -109,7 +109,7 @@ export function OfferCard({ offer }: { offer: Handover }): ReactNode {
       <ClashNotice slot={ride} />
       <Answer offer={offer} />
       <Text variant="caption" color="muted" align="center">
-        {`Répondez avant le ${formatInstant(expiresAt, timeZone)}.`}
+        {`Répondez avant le ${formatInstant(expiresAt, timeZone)}.\nUn refus est définitif.`}
       </Text>
     </Card>
   );

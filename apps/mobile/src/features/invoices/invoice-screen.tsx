@@ -32,11 +32,13 @@ function InvoiceMenu({ invoice }: { invoice: Invoice }): ReactNode {
           <Row
             icon={FileMinus}
             title="Émettre un avoir"
+            detail="Déduire tout ou partie du montant"
             onPress={() => navigate('CreditNoteEditor', { invoiceId })}
           />
           <Row
             icon={Undo2}
             title="Corriger"
+            detail="Annuler la facture pour la refaire"
             onPress={() => navigate('Correction', { invoiceId })}
           />
         </>

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Loaded } from '../../ui/loaded';
 import { MonthlyClients } from './monthly-clients';
 import { MonthlyRides } from './monthly-rides';
-import { useLatestDayToInvoice } from './use-rides-to-invoice';
+import { useMonthToInvoice } from './use-rides-to-invoice';
 
 interface MonthlyInvoiceProps {
   clientId?: Id;
@@ -14,7 +14,7 @@ interface MonthlyInvoiceProps {
 /** Asks for the client, unless it is given, then for the rides. */
 export function MonthlyInvoiceScreen({ clientId, month }: MonthlyInvoiceProps): ReactNode {
   return (
-    <Loaded query={useLatestDayToInvoice(clientId)} screenTitle="Facture mensuelle">
+    <Loaded query={useMonthToInvoice(clientId)} screenTitle="Facture mensuelle">
       {(latest) =>
         clientId ? (
           <MonthlyRides clientId={clientId} initialMonth={month ?? latest} />

@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { type CalendarDay, periodOf, shiftDay } from '@vtc/core/calendar/calendar-day';
 import type { Instant } from '@vtc/core/calendar/instant';
-import { dayAt, startOfDay } from '@vtc/core/calendar/time-zone';
+import { dayAt, startOfDay, type TimeZone } from '@vtc/core/calendar/time-zone';
 import type { Id } from '@vtc/core/identifiers/id';
 import { and, desc, eq, gte, lt, type SQL } from 'drizzle-orm';
 import { useLocalQuery } from '../../data/use-local-query';
@@ -10,34 +10,43 @@ import { leftToInvoice, type Ride, selectRides } from '../orders/rides';
 import { orders } from '../orders/tables';
 import { useProfile } from '../profile/use-profile';
 
+const DAYS_TO_CLOSE_A_MONTH = 10;
+
+function isInMonth(day: CalendarDay, zone: TimeZone): SQL | undefined {
+  const { from } = periodOf(day, 'month');
+  return and(
+    gte(orders.scheduledAt, startOfDay(from, zone)),
+    lt(orders.scheduledAt, startOfDay(shiftDay(from, { months: 1 }), zone)),
+  );
+}
+
 function isLeftFor(clientId: Id | undefined, now: Instant): SQL | undefined {
   return and(leftToInvoice(now), clientId ? eq(orders.clientId, clientId) : undefined);
 }
 
-/** The day of the latest ride left to invoice, or else today. */
-export function useLatestDayToInvoice(clientId?: Id): UseQueryResult<CalendarDay> {
+/**
+ * A day of the month to offer first: that of the latest ride left to invoice. Early in a month,
+ * the one that has just ended comes first, as long as it has a ride left.
+ */
+export function useMonthToInvoice(clientId?: Id): UseQueryResult<CalendarDay> {
   const now = useNow();
   const { timeZone } = useProfile();
-  return useLocalQuery(['latest-to-invoice', clientId], async (db) => {
-    const [ride] = await selectRides(db, isLeftFor(clientId, now), desc(orders.scheduledAt)).limit(
-      1,
-    );
-    return dayAt(ride?.order.scheduledAt ?? now, timeZone);
+  const today = dayAt(now, timeZone);
+  return useLocalQuery(['month-to-invoice', clientId, today], async (db) => {
+    const closing = isInMonth(shiftDay(today, { days: -DAYS_TO_CLOSE_A_MONTH }), timeZone);
+    const isLeft = isLeftFor(clientId, now);
+    for (const condition of [and(isLeft, closing), isLeft]) {
+      const [ride] = await selectRides(db, condition, desc(orders.scheduledAt)).limit(1);
+      if (ride) return dayAt(ride.order.scheduledAt, timeZone);
+    }
+    return today;
   });
 }
 
 export function useRidesToInvoice(month: CalendarDay, clientId?: Id): UseQueryResult<Ride[]> {
   const now = useNow();
   const { timeZone } = useProfile();
-  const { from } = periodOf(month, 'month');
-  return useLocalQuery(['rides-to-invoice', from, clientId, now], (db) =>
-    selectRides(
-      db,
-      and(
-        isLeftFor(clientId, now),
-        gte(orders.scheduledAt, startOfDay(from, timeZone)),
-        lt(orders.scheduledAt, startOfDay(shiftDay(from, { months: 1 }), timeZone)),
-      ),
-    ),
+  return useLocalQuery(['rides-to-invoice', month, clientId, now], (db) =>
+    selectRides(db, and(isLeftFor(clientId, now), isInMonth(month, timeZone))),
   );
 }

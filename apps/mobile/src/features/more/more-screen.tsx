@@ -21,6 +21,7 @@ import { Rows } from '../../ui/card';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
+import { useOpenHandovers } from '../handovers/use-handovers';
 import { PremiumBadge } from '../premium/premium-badge';
 import { usePremium } from '../premium/use-premium';
 import { useProfile } from '../profile/use-profile';
@@ -29,6 +30,7 @@ import { SyncIndicator, useSyncBadge } from '../sync/sync-indicator';
 export function MoreScreen(): ReactNode {
   const profile = useProfile();
   const lacksMention = !(profile.vtcRegistration && profile.insurance && profile.mediator);
+  const { offers } = useOpenHandovers();
   const syncBadge = useSyncBadge();
   const locked = !usePremium().isPremium && <PremiumBadge />;
 
@@ -53,7 +55,14 @@ export function MoreScreen(): ReactNode {
             trailing={locked}
             onPress={() => navigate('Partners')}
           />
-          <Row icon={Inbox} title="Courses reçues" onPress={() => navigate('Inbox')} />
+          <Row
+            icon={Inbox}
+            title="Courses reçues"
+            trailing={
+              offers.length > 0 && <Badge tone="warning" label={`${offers.length} en attente`} />
+            }
+            onPress={() => navigate('Inbox')}
+          />
           <Row
             icon={AlarmClock}
             title="Rappels avant course"

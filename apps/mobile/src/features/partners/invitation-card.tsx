@@ -17,6 +17,9 @@ export function InvitationCard({ partnership }: { partnership: Partnership }): R
     <Card>
       <Text variant="heading">{partnerName(partnership)}</Text>
       <PartnerFacts partnership={partnership} />
+      <Text variant="caption" color="muted">
+        Recevoir ses courses est gratuit, et vous restez libre de les refuser.
+      </Text>
       <ProblemNotice problem={accept.problem ?? decline.problem} />
       <Button label="Accepter l’invitation" isPending={accept.isPending} onPress={accept.run} />
       <Button label="Décliner" variant="link" isPending={decline.isPending} onPress={decline.run} />

@@ -57,7 +57,7 @@ export function PaymentEditor({ kind, invoices: current }: PaymentEditorProps): 
         name="amount"
         kind="money"
         label={amount}
-        hint={isGrouped ? 'Il règle d’abord les factures cochées les plus anciennes.' : hint}
+        hint={isGrouped ? 'Les factures anciennes sont réglées en premier.' : hint}
       />
       <ChoiceField
         control={control}

@@ -45,7 +45,7 @@ function Reversal({ payment }: { payment: Payment }): ReactNode {
       <ConfirmButton
         label={`Annuler ce ${noun}`}
         question={`Annuler ce ${noun}\u00a0?`}
-        consequence="La somme redevient due. Votre registre garde la saisie et son annulation, comme la loi l’exige."
+        consequence={`La somme ${payment.kind === 'refund' ? 'est de nouveau à rembourser' : 'redevient due'}. Votre registre garde la saisie et son annulation, comme la loi l’exige.`}
         confirmLabel="Confirmer l’annulation"
         isPending={reverse.isPending}
         onConfirm={reverse.run}

@@ -17,7 +17,7 @@ export function PremiumBenefits(): ReactNode {
         title="Factures illimitées"
         detail={`Au lieu de ${FREE_INVOICES_PER_MONTH} par mois`}
       />
-      <Row icon={Handshake} title="Courses cédées aux confrères" />
+      <Row icon={Handshake} title="Courses confiées à un partenaire" />
       <Row icon={Navigation} title="Itinéraire en un geste" detail="Waze, Google Maps ou Plans" />
       <Row icon={FolderDown} title="Export pour votre comptable" />
       <Row icon={Gift} title="Parrainage" detail={`Jusqu’à ${MOST_REFERRAL_MONTHS} mois offerts`} />

@@ -5,12 +5,13 @@ import { Card } from '../../ui/card';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Text } from '../../ui/text';
 
+export const earnedMonthsInWords = (months: number): string =>
+  `${countOf(months, 'mois gagné', 'mois gagnés')} sur ${MOST_REFERRAL_MONTHS}`;
+
 export function EarnedMonths({ monthsEarned, pendingReferrals }: ReferralStanding): ReactNode {
   return (
     <Card>
-      <Text variant="heading">
-        {countOf(monthsEarned, 'mois gagné', 'mois gagnés')} sur {MOST_REFERRAL_MONTHS}
-      </Text>
+      <Text variant="heading">{earnedMonthsInWords(monthsEarned)}</Text>
       <ProgressBar label="Mois gagnés" share={monthsEarned / MOST_REFERRAL_MONTHS} />
       {pendingReferrals > 0 && monthsEarned < MOST_REFERRAL_MONTHS && (
         <Text>{countOf(pendingReferrals, 'parrainage')} en attente</Text>
