@@ -32,6 +32,11 @@ function openRidesOf({ clientId, orderIds, lines }: Invoice): void {
   else replaceScreen('MonthlyInvoice', { clientId, month: lines[0]?.servedOn });
 }
 
+function whatReopens({ kind, orderIds }: Invoice): string {
+  if (kind === 'depositInvoice') return 'L’acompte n’est plus déduit de la course';
+  return orderIds.length > 1 ? 'Ses courses sont rouvertes' : 'Sa course est rouverte';
+}
+
 function Consequences({ invoice }: { invoice: Invoice }): ReactNode {
   return (
     <Rows>
@@ -42,9 +47,7 @@ function Consequences({ invoice }: { invoice: Invoice }): ReactNode {
       />
       <Row
         icon={CarFront}
-        title={
-          invoice.orderIds.length > 1 ? 'Ses courses sont rouvertes' : 'Sa course est rouverte'
-        }
+        title={whatReopens(invoice)}
         detail="Rectifiez l’erreur, puis facturez à nouveau."
       />
       {invoice.paid > 0 && (

@@ -9,6 +9,11 @@ import { Sign } from '../../ui/sign';
 import { Text } from '../../ui/text';
 import { readPeriod } from './read-period';
 
+function documentsInWords(invoices: number, creditNotes: number): string {
+  const invoiced = invoices > 0 ? countOf(invoices, 'facture') : 'Aucune facture';
+  return creditNotes > 0 ? `${invoiced}, ${countOf(creditNotes, 'avoir')}` : invoiced;
+}
+
 export function PeriodSign({ period }: { period: DayRange }): ReactNode {
   const figures = useLocalQuery(['exportPeriod', period], (db) => readPeriod(db, period));
   return (
@@ -16,7 +21,7 @@ export function PeriodSign({ period }: { period: DayRange }): ReactNode {
       {({ invoices, creditNotes, gross }) => (
         <Sign>
           <Stack gap="xs">
-            <Text variant="strong">{`${countOf(invoices, 'facture')}, ${countOf(creditNotes, 'avoir')}`}</Text>
+            <Text variant="strong">{documentsInWords(invoices, creditNotes)}</Text>
             <Amount amount={gross} variant="display" />
             <Text variant="caption" color="muted">
               Total TTC, avoirs déduits
