@@ -9,6 +9,7 @@ import House from 'lucide-react-native/icons/house';
 import Menu from 'lucide-react-native/icons/menu';
 import Users from 'lucide-react-native/icons/users';
 import { type ComponentType, createElement, type ReactNode, useState } from 'react';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { screens, tabScreens } from '../features/screens';
 import { useColors } from '../ui/theme';
@@ -17,6 +18,10 @@ import { navigation, TABS } from './navigate';
 
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
+
+// In a browser, a card gives the screens beneath it no size. Their lists would then find that any
+// number of rows fit, and draw them all.
+const presentation = Platform.OS === 'web' ? 'transparentModal' : 'card';
 
 const TAB_BAR: { name: keyof typeof tabScreens; title: string; icon: LucideIcon }[] = [
   { name: 'Home', title: 'Accueil', icon: House },
@@ -86,7 +91,7 @@ export function Navigator({ children }: { children: ReactNode }): ReactNode {
       documentTitle={{ enabled: false }}
       onReady={() => setReady(true)}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false, presentation }}>
         <Stack.Screen name={TABS} component={Tabs} />
         {STACK_ROUTES.map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />
