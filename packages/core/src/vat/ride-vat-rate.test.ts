@@ -10,6 +10,7 @@ test.each([
   ['hourly hire in Réunion takes its standard rate', hourly, aSeller(2_10, '97400'), 8_50],
   ['the order’s own rate comes before both', { ...hourly, vatRate: 10_00 }, aSeller(20_00), 10_00],
   ['the franchise comes before all else', { ...hourly, vatRate: 20_00 }, aSeller(0), 0],
+  ['an order cannot exempt itself', { vatRate: 0 }, aSeller(10_00), 10_00],
 ])('%s', (_, ride, seller, rate) => {
   expect(rideVatRate(aRide(ride), seller)).toBe(rate);
 });

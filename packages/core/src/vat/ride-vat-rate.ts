@@ -16,7 +16,8 @@ export function rideVatRate(
   const day = dayAt(ride.scheduledAt, profile.timeZone);
   const usualRate = vatRegimeOn(profile.vatRegimes, day).vatRate;
   if (usualRate === 0) return 0;
-  if (ride.vatRate !== null) return ride.vatRate;
+  // A zero on the order means the franchise, which only the regime can grant.
+  if (ride.vatRate) return ride.vatRate;
   // Hire priced on time alone is no contract of carriage, so the reduced rate does not cover it.
   if (ride.kind === 'hourlyHire') return territoryRatesOn(profile.address.postcode, day).standard;
   return usualRate;
