@@ -59,7 +59,7 @@ test('a hire of several days stays on the sign until it ends', async () => {
   });
 });
 
-test('rides that are over leave the day’s list, and one invoiced on the way stays at its top', async () => {
+test('rides that are over leave the day’s list, and one invoiced on the way stays on the sign', async () => {
   const { db, held } = await phoneHolding([
     { inMinutes: -120, status: 'invoiced' },
     { inMinutes: -10, status: 'invoiced' },
@@ -69,8 +69,8 @@ test('rides that are over leave the day’s list, and one invoiced on the way st
 
   expect(await readAgenda(db, NOW, 'Europe/Paris')).toMatchObject({
     earlier: [{ order: held[0] }],
-    current: { order: held[2] },
-    today: [{ order: held[1] }, { order: held[3] }],
+    current: { order: held[1] },
+    today: [{ order: held[2] }, { order: held[3] }],
   });
 });
 

@@ -18,6 +18,13 @@ describe('the current ride', () => {
     expect(currentRide(day, at(now)).scheduledAt).toBe(at(expected));
   });
 
+  test('stays that of a ride invoiced with the passenger aboard, until it should have ended', () => {
+    const rides = [ride('09:00', { status: 'invoiced' }), ride('14:00')];
+
+    expect(currentRide(rides, at('09:30'))).toBe(rides[0]);
+    expect(currentRide(rides, at('10:05'))).toBe(rides[1]);
+  });
+
   test.each(['draft', 'cancelled', 'done', 'handed_accepted'])('is never %s', (status) => {
     expect(currentRide([ride('09:00', { status })], at('08:30'))).toBeUndefined();
   });

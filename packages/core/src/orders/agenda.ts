@@ -33,20 +33,22 @@ export function likelyPickupTime(moment: Instant): Instant {
   return addMinutes(instant(Math.ceil(Date.parse(moment) / QUARTER_MS) * QUARTER_MS), 60);
 }
 
+/** A client who pays in the car gets the invoice before the ride is over. */
+const mayBeInvoicedAboard = ({ status, cancellationFee, handover }: BookingOrder): boolean =>
+  status === 'invoiced' && !cancellationFee && handover?.side !== 'sender';
+
 /** The ride whose proof an officer would ask for now. */
 export function currentRide(
   orders: readonly BookingOrder[],
   now: Instant,
 ): BookingOrder | undefined {
-  const rides = sortBy(
-    orders.filter(({ status }) => TO_DRIVE.includes(status)),
-    ['scheduledAt'],
-  );
-  const next = rides.find(({ scheduledAt }) => scheduledAt > now);
-  const runningAt = (moment: Instant): BookingOrder | undefined =>
+  const inOrder = sortBy(orders, ['scheduledAt']);
+  const toDrive = inOrder.filter(({ status }) => TO_DRIVE.includes(status));
+  const next = toDrive.find(({ scheduledAt }) => scheduledAt > now);
+  const runningAt = (moment: Instant, rides = toDrive): BookingOrder | undefined =>
     rides.findLast((ride) => ride.scheduledAt <= now && expectedEnd(ride) > moment);
 
-  const underWay = runningAt(now);
+  const underWay = runningAt(now) ?? runningAt(now, inOrder.filter(mayBeInvoicedAboard));
   if (underWay) return underWay;
   if (next && next.scheduledAt <= addMinutes(now, APPROACH_MINUTES)) return next;
   return runningAt(addMinutes(now, -OVERRUN_MINUTES)) ?? next;
