@@ -52,7 +52,7 @@ test('a refused address is shown, and the corrected one is kept', async ({ serve
   await expect(phone.control('Corriger l’adresse')).toBeHidden();
   expect(await driver.records('client')).toMatchObject([{ billingEmail: 'anais@client.example' }]);
   await phone.tap(/^Envoyer au client/);
-  await phone.text('Refusé').scrollIntoViewIfNeeded();
+  await phone.text(/^Refusé$/).scrollIntoViewIfNeeded();
   await phone.review('sending-history');
 });
 

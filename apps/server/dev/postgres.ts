@@ -7,7 +7,7 @@ const MIGRATIONS = fileURLToPath(new URL('../migrations', import.meta.url));
 
 const serverUrl = (): URL => new URL(process.env.DATABASE_URL || DEFAULT_URL);
 
-export function urlOfDatabase(name: string): string {
+function urlOfDatabase(name: string): string {
   return Object.assign(serverUrl(), { pathname: name }).href;
 }
 

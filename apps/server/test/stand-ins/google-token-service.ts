@@ -51,5 +51,3 @@ export async function startGoogleTokenService(clock: Clock = systemClock) {
     grantCount: () => grants,
   });
 }
-
-export type GoogleTokenService = Awaited<ReturnType<typeof startGoogleTokenService>>;

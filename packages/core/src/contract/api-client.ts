@@ -5,7 +5,7 @@ import { type AnswerOf, type RequestOf, type Route, Upload } from './route';
 const TIMEOUT_MS = 15_000;
 const UPLOAD_TIMEOUT_MS = 120_000;
 
-export interface CallOptions {
+interface CallOptions {
   accessToken?: string;
   idempotencyKey?: string;
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { cleanLine, cleanParagraphs } from './clean-text';
 
-export const REQUIRED = 'Ce champ est obligatoire.';
+const REQUIRED = 'Ce champ est obligatoire.';
 
 function text(clean: (typed: string) => string, maxLength: number, missing: string): z.ZodString {
   return z

@@ -13,7 +13,7 @@ const TOP_CLIENTS = 5;
 const OVERDUE_LISTED = 5;
 
 export type MonthTotal = typeof monthTotals.$inferSelect;
-export type ClientTotal = typeof clientTotals.$inferSelect;
+type ClientTotal = typeof clientTotals.$inferSelect;
 
 export interface DashboardFigures {
   collectedThisMonth: Cents;

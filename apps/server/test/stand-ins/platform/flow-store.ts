@@ -15,7 +15,7 @@ export interface FlowMetadata {
   acknowledgement: { status: 'Pending' | 'Ok' | 'Error'; details?: object[] };
 }
 
-export interface StoredFlow {
+interface StoredFlow {
   organizationId: string;
   metadata: FlowMetadata;
   base64: string;
