@@ -42,6 +42,7 @@ test('a driver crosses the franchise threshold: earlier rides stay exempt, later
   await phone.review('franchise-crossed');
   await phone.tap('Passer à la TVA');
   await expect(phone.field('À partir des courses du')).toHaveValue('2027-10-12');
+  await phone.review('vat-regime');
   await phone.tap('Enregistrer');
 
   await phone.sees('Aucune TVA collectée sur cette période.');

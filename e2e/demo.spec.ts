@@ -21,4 +21,16 @@ test('a newcomer reaches six months of invented data from the first screen', asy
     await phone.sees(row);
     await phone.review(`demo-${tab.toLowerCase()}`);
   }
+
+  await phone.tap(/^Marc Fictif/);
+  for (const [list, row, name] of [
+    ['Toutes ses courses', 'Gare Montparnasse', 'client-rides'],
+    ['Tous ses documents', /F-2027-00/, 'client-documents'],
+  ]) {
+    await phone.tap(list);
+    await expect(phone.control(list)).toBeHidden();
+    await phone.sees(row);
+    await phone.review(name);
+    await phone.tap('Retour');
+  }
 });

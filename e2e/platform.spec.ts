@@ -60,6 +60,7 @@ test('a driver opts in, sees why an invoice was refused, sends a rejected report
   await expect(phone.control(/Encaissements du 1er au 31 mars 2027/)).toContainText(
     'À transmettre',
   );
+  await phone.review('platform-past');
 });
 
 test('where no platform is offered, the driver is told what to do instead', async ({

@@ -82,3 +82,20 @@ test('a driver whose payment failed is warned, and keeps Premium after a restart
   await openSubscription(phone);
   await phone.sees('Actif jusqu’au 1er mai 2027');
 });
+
+test('the terms and the privacy notice can be read with no account', async ({
+  server,
+  phoneOf,
+}) => {
+  const phone = await phoneOf();
+  await phone.sees('Recevoir un code');
+
+  for (const [page, title] of [
+    ['terms', 'Conditions d’utilisation'],
+    ['privacy', 'confidentialité'],
+  ]) {
+    await phone.page.goto(`${server.url}/legal/${page}`);
+    await phone.sees(title);
+    await phone.review(`legal-${page}`);
+  }
+});

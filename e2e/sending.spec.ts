@@ -82,6 +82,7 @@ test('a credit note goes by WhatsApp or SMS in the client’s language, with a l
   await phone.review('sending-link');
 
   await phone.tap('Désactiver le lien');
+  await phone.review('sending-revocation');
   await phone.tap('Désactiver');
   await phone.sees('Lien désactivé');
   await phone.page.goto(link);

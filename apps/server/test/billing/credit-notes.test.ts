@@ -14,6 +14,9 @@ test('a credit above the invoice is refused; one that equals it cancels it and f
     status: 422,
     detail: 'L’avoir ne peut pas dépasser 60,00\u00a0€ TTC.',
   });
+  expect(await refusalOf(driver.credit(invoice, 60_01))).toMatchObject({
+    code: 'credit_exceeds_invoice',
+  });
   const creditNote = await succeed(driver.credit(invoice, 60_00));
 
   expect(creditNote).toMatchObject({

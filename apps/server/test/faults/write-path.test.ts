@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { routes } from '@vtc/core/contract/routes';
 import { expect, test } from 'vitest';
-import { A_PASSENGER } from '../support/examples';
+import { A_COMPANY_PROFILE, A_PASSENGER } from '../support/examples';
 import { refusalOf } from '../support/test-driver';
 import { testServer } from '../support/test-server';
 
@@ -31,6 +31,19 @@ test('a key belongs to one request of one driver', async () => {
   expect(await refusalOf(driver.api.createClient(aNewClient(), options))).toMatchObject({
     code: 'idempotency_key_reused',
   });
+});
+
+test('a write that is refused midway leaves nothing of what it had begun', async () => {
+  const driver = await server.aDriver();
+  await driver.invoiceRide();
+  const before = await driver.must.getProfile();
+
+  const body = { ...A_COMPANY_PROFILE, legalName: 'Autre Exemple', nextInvoiceNumber: 50 };
+
+  expect(await refusalOf(driver.api.saveProfile({ body }))).toMatchObject({
+    code: 'numbering_started',
+  });
+  expect(await driver.must.getProfile()).toEqual(before);
 });
 
 test('bad input is refused in French, naming its field', async () => {

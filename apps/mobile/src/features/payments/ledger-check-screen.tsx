@@ -20,7 +20,7 @@ function Verdict({ intactEntries, fault, hash }: LedgerCheck): ReactNode {
   const checked = countOf(intactEntries, 'écriture vérifiée', 'écritures vérifiées');
   if (fault) {
     return (
-      <Notice tone="danger">{`${FAULTS[fault]}, après ${checked}. Contactez l’assistance.`}</Notice>
+      <Notice tone="danger">{`${FAULTS[fault]}, après ${checked}. Signalez-le à l’éditeur, dont l’adresse figure sur la fiche de l’application.`}</Notice>
     );
   }
   return (
