@@ -7,7 +7,7 @@ export function cleanParagraphs(typed: string): string {
   return typed
     .replace(/\r\n?|[\v\f\u2028\u2029]/g, '\n')
     .replace(INVISIBLE, '')
-    .replace(/[\t ]+/g, ' ')
+    .replace(/[\t ]{2,}|\t/g, ' ')
     .normalize('NFC')
     .trim();
 }

@@ -84,9 +84,10 @@ export function row(
       return { x, box: block(width) };
     });
     const height = Math.max(0, ...boxes.map(({ box }) => box.height));
-    const marks = boxes.flatMap(({ x, box }) =>
-      move(box.marks, x, (height - box.height) * shareOfSlack),
-    );
+    const marks: Mark[] = [];
+    for (const { x, box } of boxes) {
+      marks.push(...move(box.marks, x, (height - box.height) * shareOfSlack));
+    }
     return { height, marks };
   };
 }

@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import QRCode from 'qrcode';
 import type { Block, Mark } from './box';
 
@@ -18,22 +19,31 @@ export function picture(
   return figure(alt, frame[1], (pdf, x, y) => pdf.image(Buffer.from(image), x, y, { fit: frame }));
 }
 
+/** A rectangle for each run of dark modules in one line of a QR code. */
+function barsOf(modules: Uint8Array, line: number): string {
+  let bars = '';
+  for (let start = modules.indexOf(1); start >= 0;) {
+    const light = modules.indexOf(0, start);
+    const end = light < 0 ? modules.length : light;
+    bars += `${start} ${line} ${end - start} 1 re\n`;
+    start = modules.indexOf(1, end);
+  }
+  return bars;
+}
+
 export function qrCode(content: string, alt: string, side: number): Block {
   // Any mask is valid, and trying all eight would take as long as the rest of an invoice.
   const { modules } = QRCode.create([{ mode: 'byte', data: Buffer.from(content) }], {
     errorCorrectionLevel: 'M',
     maskPattern: 2,
   });
-  const grid = modules.data.join('');
-  const bars: string[] = [];
-  for (let line = 0; line < modules.size; line += 1) {
-    const bits = grid.slice(line * modules.size, (line + 1) * modules.size);
-    for (const bar of bits.matchAll(/1+/g)) bars.push(`${bar.index} ${line} ${bar[0].length} 1 re`);
-  }
+  const bars = range(modules.size).map((line) =>
+    barsOf(modules.data.subarray(line * modules.size, (line + 1) * modules.size), line),
+  );
   return figure(alt, side, (pdf, x, y) => {
     pdf.save().rect(x, y, side, side).fill('white');
     pdf.translate(x, y).scale(side / (modules.size + 2 * QUIET_ZONE));
-    pdf.translate(QUIET_ZONE, QUIET_ZONE).addContent(bars.join('\n'));
+    pdf.translate(QUIET_ZONE, QUIET_ZONE).addContent(bars.join(''));
     pdf.fill('black').restore();
   });
 }

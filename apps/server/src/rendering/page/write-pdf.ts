@@ -2,9 +2,9 @@ import { once } from 'node:events';
 import { APP_NAME } from '@vtc/core/app-name';
 import type { Instant } from '@vtc/core/calendar/instant';
 import { compact, memoize } from 'es-toolkit';
-import PDFDocument from 'pdfkit';
 import type { Pdf } from '../text/face';
 import { type Block, decorative, type Mark, move, type Optional, type Tag } from './box';
+import { BufferedPdf } from './buffered-pdf';
 import { paginate, type Section } from './paginate';
 
 const A4 = { width: 595.28, height: 841.89 };
@@ -21,8 +21,8 @@ export interface Layout {
   footer(page: number, pageCount: number): Block;
 }
 
-function openPdf({ title, author, createdAt }: Layout): Pdf {
-  return new PDFDocument({
+function openPdf({ title, author, createdAt }: Layout): BufferedPdf {
+  return new BufferedPdf({
     size: [A4.width, A4.height],
     margin: 0,
     autoFirstPage: false,
@@ -39,14 +39,14 @@ function openPdf({ title, author, createdAt }: Layout): Pdf {
 }
 
 /** For a colour written `#RRGGBB`. pdfkit would parse it anew, and write four times as much. */
-const fillWith = memoize((color: string): Buffer => {
+const fillWith = memoize((color: string): string => {
   const channels = Array.from(Buffer.from(color.slice(1), 'hex'), (byte) =>
     (byte / 255).toFixed(3),
   );
-  return Buffer.from(`${channels.join(' ')} rg\n`);
+  return `${channels.join(' ')} rg`;
 });
 
-function paintPages(pdf: Pdf, pages: readonly Mark[][]): void {
+function paintPages(pdf: BufferedPdf, pages: readonly Mark[][]): void {
   const root = pdf.struct('Document');
   const elements = new Map<Tag, Element>();
   pdf.addStructure(root);
@@ -60,20 +60,28 @@ function paintPages(pdf: Pdf, pages: readonly Mark[][]): void {
     return element;
   }
 
-  for (const marks of pages) {
-    pdf.addPage();
-    for (const [index, mark] of marks.entries()) {
-      const tag = mark.tags.at(-1);
-      if (mark.color !== marks[index - 1]?.color) pdf.addContent(fillWith(mark.color));
-      // The lines of a paragraph or of a cell share their tags, and make one piece of content.
-      if (mark.tags !== marks[index - 1]?.tags) {
-        if (tag) mark.tags.reduce(enter, root).add(pdf.markStructureContent(tag.type));
-        else pdf.markContent('Artifact');
-      }
-      mark.paint(pdf, MARGIN.side + mark.x, MARGIN.top + mark.y);
-      if (mark.tags !== marks[index + 1]?.tags) pdf.endMarkedContent();
-    }
+  function beginContent(tags: readonly Tag[]): void {
+    const tag = tags.at(-1);
+    if (tag) tags.reduce(enter, root).add(pdf.markStructureContent(tag.type));
+    else pdf.markContent('Artifact');
   }
+
+  function paintMarks(marks: readonly Mark[]): void {
+    let previous: Mark | undefined;
+    for (const mark of marks) {
+      // The lines of a paragraph or of a cell share their tags, and make one piece of content.
+      if (mark.tags !== previous?.tags) {
+        if (previous) pdf.endMarkedContent();
+        beginContent(mark.tags);
+      }
+      if (mark.color !== previous?.color) pdf.addContent(fillWith(mark.color));
+      mark.paint(pdf, MARGIN.side + mark.x, MARGIN.top + mark.y);
+      previous = mark;
+    }
+    if (previous) pdf.endMarkedContent();
+  }
+
+  for (const marks of pages) pdf.addPaintedPage(() => paintMarks(marks));
 }
 
 /** A tagged PDF/A-3 on A4 pages. `finish` may add attachments and metadata. */

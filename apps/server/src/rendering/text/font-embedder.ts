@@ -28,6 +28,7 @@ export function fontEmbedder(font: Font, program: Buffer, widths: number[]): (pd
     ItalicAngle: 0,
     StemV: 0,
   };
+  const firstCode = widths.findIndex((width) => width > 0);
   const embedded = new WeakMap<Pdf, Reference>();
 
   function embed(pdf: Pdf): Reference {
@@ -36,9 +37,9 @@ export function fontEmbedder(font: Font, program: Buffer, widths: number[]): (pd
       Subtype: 'TrueType',
       BaseFont: name,
       Encoding: 'WinAnsiEncoding',
-      FirstChar: 0,
+      FirstChar: firstCode,
       LastChar: widths.length - 1,
-      Widths: widths,
+      Widths: widths.slice(firstCode),
       FontDescriptor: addObject(pdf, {
         Type: 'FontDescriptor',
         FontName: name,
