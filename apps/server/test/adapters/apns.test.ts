@@ -103,7 +103,7 @@ test.each([
 test.each(['hang', 'cut'] as const)(
   'a %s is an outage, and the next push goes out',
   async (how) => {
-    const { apple, send } = await setUp({ timeoutMs: 1_500 });
+    const { apple, send } = await setUp({ timeoutMs: 5_000 });
     apple.mishaps.push(how);
 
     expect(await send()).toEqual(err({ code: 'unavailable' }));

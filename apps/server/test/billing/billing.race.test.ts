@@ -98,8 +98,6 @@ test('a lock that is never freed ends in « Réessayez », and uses no number', 
   onTestFinished(() => holder.release());
   await holder.query('begin');
   await holder.query('select from drivers where id = $1 for update', [driver.id]);
-  // Last in this file, since the server's connections keep this short wait.
-  pool.on('acquire', (client) => client.query('set lock_timeout = 20'));
 
   const problem = await refusalOf(driver.invoice([order]));
   await holder.query('rollback');
