@@ -440,6 +440,7 @@ CREATE TABLE "quotes" (
 	"ride" jsonb NOT NULL,
 	"bill" jsonb NOT NULL,
 	"snapshot" jsonb NOT NULL,
+	"logo" "bytea",
 	"status" text NOT NULL,
 	"order_id" uuid,
 	CONSTRAINT "quotes_owner_id_id_pk" PRIMARY KEY("owner_id","id"),

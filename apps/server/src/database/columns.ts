@@ -13,4 +13,6 @@ export const instantColumn = customType<{ data: Instant; driverData: string }>({
   fromDriver: instant,
 });
 
+export const bytesColumn = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
+
 export const dayColumn = customType<{ data: CalendarDay }>({ dataType: () => 'date' });

@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { aLogo, downloadFiles } from '../support/documents';
+import { aQuoteFor } from '../support/quotes';
 import { readPdf } from '../support/read-documents';
 import { refusalOf } from '../support/test-driver';
 import { testServer } from '../support/test-server';
@@ -10,6 +11,14 @@ const A_PNG = await aLogo('#ff0000').png().toBuffer();
 
 const metadataOf = ({ image }) => sharp(Buffer.from(image.split(',')[1], 'base64')).metadata();
 
+/** The RGB value of a pixel inside the logo's frame on the first page. */
+async function readLogoColor(pdf) {
+  const { pages } = await readPdf(pdf);
+  const { data, width } = await pages[0].pixels();
+  const offset = 4 * (166 * width + 160);
+  return [...data.slice(offset, offset + 3)];
+}
+
 test('a logo heads the invoices issued while it is set', async () => {
   const driver = await server.aDriver();
   const before = await driver.invoiceRide();
@@ -17,14 +26,20 @@ test('a logo heads the invoices issued while it is set', async () => {
   const during = await driver.invoiceRide();
   await driver.must.removeLogo();
 
-  async function colorInCorner(invoice) {
-    const { pages } = await readPdf((await downloadFiles(driver, invoice)).pdf);
-    const { data, width } = await pages[0].pixels();
-    const pixel = 4 * (166 * width + 160);
-    return [...data.slice(pixel, pixel + 3)];
-  }
-  expect(await colorInCorner(before)).toEqual([255, 255, 255]);
-  expect(await colorInCorner(during)).toEqual([255, 0, 0]);
+  expect(await readLogoColor((await downloadFiles(driver, before)).pdf)).toEqual([255, 255, 255]);
+  expect(await readLogoColor((await downloadFiles(driver, during)).pdf)).toEqual([255, 0, 0]);
+});
+
+test('a quote keeps the logo that it was issued with', async () => {
+  const driver = await server.aDriver();
+  await driver.must.saveLogo({ body: A_PNG });
+  const quote = await driver.must.issueQuote(aQuoteFor(await driver.addClient()));
+
+  await driver.must.removeLogo();
+
+  const links = await driver.must.getDocumentLinks({ params: { id: quote.id } });
+  const pdf = Buffer.from(await (await fetch(links.pdf)).arrayBuffer());
+  expect(await readLogoColor(pdf)).toEqual([255, 0, 0]);
 });
 
 test.each([

@@ -11,7 +11,7 @@ import { currentLogo } from '../logo/current-logo';
 import { listPartnerships } from '../partners/find-partnerships';
 import { getPlatformAccess } from '../platform/connection';
 import { getEntitlement } from '../premium/get-entitlement';
-import { findQuoteSnapshot } from '../quotes/find-quote-snapshot';
+import { renderQuote } from '../quotes/render-quote';
 import { quoteRecords } from '../quotes/tables';
 import { getReferralStanding } from '../referrals/get-referral-standing';
 import { copiedRecords, pagesOfKind } from './copied-records';
@@ -37,15 +37,11 @@ async function accountFacts(read: DriverRead, context: Context): Promise<object>
   };
 }
 
-async function* quoteEntries(
-  read: DriverRead,
-  logo: Buffer | null,
-  { renderer }: Context,
-): AsyncGenerator<ZipEntry> {
+async function* renderQuotes(read: DriverRead, context: Context): AsyncGenerator<ZipEntry> {
   for await (const page of pagesOfKind(read, 'quote', quoteRecords)) {
-    for (const { id, number } of page) {
-      const quote = await findQuoteSnapshot(read, id);
-      if (quote) yield { name: `devis/${number}.pdf`, input: await renderer.quote(quote, logo) };
+    for (const { id } of page) {
+      const pdf = await renderQuote(read, id, context);
+      if (pdf) yield { name: `devis/${pdf.fileName}`, input: pdf.content };
     }
   }
 }
@@ -64,7 +60,7 @@ export async function* fullCopy(
 
   const logo = await currentLogo(read);
   if (logo) yield { name: 'logo.png', input: logo };
-  yield* quoteEntries(read, logo, context);
+  yield* renderQuotes(read, context);
 
   const books = await openBooks(read);
   yield salesJournal(books);

@@ -8,7 +8,7 @@ import type { Outcome } from '../../database/write-path';
 import { signedDownload } from '../../downloads/signed-download';
 import type { ServedFile } from '../../http/handlers';
 import { currentLogo } from '../logo/current-logo';
-import { findQuoteSnapshot } from '../quotes/find-quote-snapshot';
+import { renderQuote } from '../quotes/render-quote';
 import { documentFiles } from './document-files';
 import { proofOfOrder } from './proof-of-order';
 
@@ -25,11 +25,10 @@ async function serveProof(read: DriverRead, id: Id, { renderer }: Context): Outc
   }));
 }
 
-async function serveQuote(read: DriverRead, id: Id, { renderer }: Context): Outcome<ServedFile> {
-  const quote = await findQuoteSnapshot(read, id);
-  if (!quote) return err({ code: 'document_not_found' });
-  const content = await renderer.quote(quote, await currentLogo(read));
-  return ok({ contentType: CONTENT_TYPES.pdf, content, fileName: `${quote.number}.pdf` });
+async function serveQuote(read: DriverRead, id: Id, context: Context): Outcome<ServedFile> {
+  const pdf = await renderQuote(read, id, context);
+  if (!pdf) return err({ code: 'document_not_found' });
+  return ok({ ...pdf, contentType: CONTENT_TYPES.pdf });
 }
 
 export const documentDownload = signedDownload({

@@ -4,7 +4,7 @@ import { ok } from 'neverthrow';
 import type { Context } from '../../context';
 import type { DriverRead } from '../../database/driver-scope';
 import type { Outcome } from '../../database/write-path';
-import { findQuoteSnapshot } from '../quotes/find-quote-snapshot';
+import { quoteRecords } from '../quotes/tables';
 import { documentDownload, type LinkedFile } from './document-download';
 import { proofOfOrder } from './proof-of-order';
 import { findDocument } from './stored-files';
@@ -19,6 +19,6 @@ export async function getDocumentLinks(
 
   if (await findDocument(read, { ownerId: read.driver.id, id }))
     return ok({ pdf: await linkTo('pdf'), facturx: await linkTo('xml') });
-  if (await findQuoteSnapshot(read, id)) return ok({ pdf: await linkTo('quote') });
+  if (await quoteRecords.find(read, id)) return ok({ pdf: await linkTo('quote') });
   return (await proofOfOrder(read, id)).asyncMap(async () => ({ pdf: await linkTo('proof') }));
 }

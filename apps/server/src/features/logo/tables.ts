@@ -1,7 +1,6 @@
-import { customType, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { bytesColumn } from '../../database/columns';
 import { owner } from '../../database/tables';
-
-const bytesColumn = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
 
 /** The logo that the driver's next documents will carry. */
 export const logos = pgTable(

@@ -4,6 +4,7 @@ import type { Quote } from '@vtc/core/quotes/quote';
 import { err } from 'neverthrow';
 import type { DriverWrite } from '../../database/driver-scope';
 import type { Outcome } from '../../database/write-path';
+import { currentLogo } from '../logo/current-logo';
 import { takeNextNumber } from '../numbering/take-next-number';
 import { clientToBook } from '../orders/client-to-book';
 import { getProfile } from '../profile/get-profile';
@@ -38,7 +39,10 @@ export async function issueQuote(write: DriverWrite, request: NewQuote): Outcome
       status: 'open',
       orderId: null,
     };
-    await db.insert(quotes).values({ ...quote, snapshot, ownerId: driver.id, clientId: client.id });
+    const logo = await currentLogo(write);
+    await db
+      .insert(quotes)
+      .values({ ...quote, snapshot, logo, ownerId: driver.id, clientId: client.id });
     return quote;
   });
 }

@@ -10,7 +10,7 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { dayColumn, instantColumn } from '../../database/columns';
+import { bytesColumn, dayColumn, instantColumn } from '../../database/columns';
 import { ownedRecords } from '../../database/owned-records';
 import { owner } from '../../database/tables';
 import { clients } from '../clients/tables';
@@ -28,6 +28,8 @@ export const quotes = pgTable(
     ride: jsonb().$type<Quote['ride']>().notNull(),
     bill: jsonb().$type<Quote['bill']>().notNull(),
     snapshot: jsonb().$type<QuoteSnapshot>().notNull(),
+    /** The driver's logo at `issuedAt`. Unlike an invoice's, it is deleted with the account. */
+    logo: bytesColumn(),
     status: text().$type<Quote['status']>().notNull(),
     orderId: uuid(),
   },
