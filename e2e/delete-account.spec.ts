@@ -1,5 +1,8 @@
 import { unzipped } from '@vtc/server/test/support/archives';
+import { subscribe } from '@vtc/server/test/support/subscribers';
 import { expect, test } from './support/fixtures';
+
+const SUBSCRIPTION_WARNING = 'résiliez-le dans l’App Store ou Google Play';
 
 /** Runs in the page: whether any file that the app keeps on the device holds this text. */
 async function isOnDevice(text) {
@@ -28,7 +31,7 @@ test('a driver takes a free copy, deletes the account and leaves nothing on the 
 
   await phone.sees('jusqu’au 31 décembre 2037');
   await phone.sees('Votre dernière facture : F-2027-0001.');
-  await phone.sees('résiliez-le dans l’App Store ou Google Play');
+  await expect(phone.text(SUBSCRIPTION_WARNING)).toHaveCount(0);
   await phone.review('delete-account');
   const copy = await phone.sharedFile(() => phone.tap('Télécharger mes données'));
   expect(Object.keys(unzipped(copy.bytes))).toEqual(
@@ -51,4 +54,19 @@ test('a driver takes a free copy, deletes the account and leaves nothing on the 
     expect(await phone.page.evaluate(isOnDevice, text), text).toBe(false);
   expect((await server.mailTo(driver.email))[0].text).toContain('F-2027-0001');
   expect((await driver.newSession()).driverId).not.toBe(driver.id);
+});
+
+test('a subscriber is warned that deleting the account does not cancel the subscription', async ({
+  server,
+  phoneOf,
+}) => {
+  const driver = await server.aDriver({ premium: false });
+  await subscribe(server, driver);
+  const phone = await phoneOf(driver);
+
+  await phone.tap(/^Plus/);
+  await phone.tap('Réglages');
+  await phone.tap('Supprimer le compte');
+
+  await phone.sees(SUBSCRIPTION_WARNING);
 });

@@ -17,10 +17,12 @@ import { Notice, ProblemNotice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Sign } from '../../ui/sign';
 import { Text } from '../../ui/text';
+import { useEntitlement } from '../premium/use-premium';
 import { FullCopyButton } from './full-copy-button';
 import { useDeleteAccount } from './use-delete-account';
 
 const TITLE = 'Supprimer le compte';
+const IRREVERSIBLE = 'C’est définitif\u00a0: vous ne pourrez plus rien télécharger.';
 
 function Paragraph({ title, children }: { title: string; children: string }): ReactNode {
   return (
@@ -34,13 +36,15 @@ function Paragraph({ title, children }: { title: string; children: string }): Re
 function Consequences({ archive }: { archive: LegalArchive }): ReactNode {
   const deletion = useDeleteAccount();
   const numbering = describeNumbering(archive);
+  // The warning stays while the entitlement is unknown.
+  const mayBeSubscribed = useEntitlement().data?.subscription !== null;
   const footer = (
     <>
       <ProblemNotice problem={deletion.problem} />
       <ConfirmButton
         label="Supprimer mon compte"
         question={'Supprimer votre compte\u00a0?'}
-        consequence={`C’est définitif\u00a0: vous ne pourrez plus rien télécharger. ${SUBSCRIPTION_GOES_ON}`}
+        consequence={mayBeSubscribed ? `${IRREVERSIBLE} ${SUBSCRIPTION_GOES_ON}` : IRREVERSIBLE}
         confirmLabel="Supprimer définitivement"
         isPending={deletion.isPending}
         onConfirm={deletion.run}
@@ -65,12 +69,14 @@ function Consequences({ archive }: { archive: LegalArchive }): ReactNode {
         <Paragraph title="Ce qui reste">{describeRetention(archive)}</Paragraph>
         {numbering && <Paragraph title="Votre numérotation">{numbering}</Paragraph>}
       </Card>
-      <Notice
-        tone="warning"
-        action={{ label: 'Voir mon abonnement', onPress: () => navigate('Subscription') }}
-      >
-        {SUBSCRIPTION_GOES_ON}
-      </Notice>
+      {mayBeSubscribed && (
+        <Notice
+          tone="warning"
+          action={{ label: 'Voir mon abonnement', onPress: () => navigate('Subscription') }}
+        >
+          {SUBSCRIPTION_GOES_ON}
+        </Notice>
+      )}
     </Screen>
   );
 }
