@@ -1,4 +1,5 @@
 import { wallTimeAt } from '@vtc/core/calendar/time-zone';
+import { sortBy } from 'es-toolkit';
 import { expect, test } from './support/fixtures';
 
 test('a ride is repeated a hundred times offline, at the same hour in summer, and only once', async ({
@@ -36,4 +37,31 @@ test('a ride is repeated a hundred times offline, at the same hour in summer, an
       ({ scheduledAt }) => wallTimeAt(scheduledAt, 'Europe/Paris').time,
     );
   await expect.poll(pickupTimes, { timeout: 60_000 }).toEqual(Array(101).fill('06:30'));
+});
+
+test('cancelling a ride can also cancel its later repeats, without a fee on them', async ({
+  server,
+  phoneOf,
+}) => {
+  const driver = await server.aDriver();
+  const { id: clientId } = await driver.addClient();
+  for (const day of ['16', '17', '18'])
+    await driver.addOrder({ clientId, scheduledAt: `2027-03-${day}T05:30:00Z` });
+  const phone = await phoneOf(driver);
+  await phone.tap('Courses');
+  await phone.tap('À venir');
+  await phone.tap(phone.control(/06:30.*Anaïs Exemple/).first());
+
+  await phone.tap('Annuler la course');
+  await phone.fill({ 'Frais d’annulation': '20' });
+  await phone.tap(/Annuler aussi 2\scourses identiques/);
+  await phone.review('cancel-repeats');
+  await phone.tap('Confirmer l’annulation');
+
+  const readOrders = async () => sortBy(await driver.records('order'), ['scheduledAt']);
+  await expect.poll(readOrders).toMatchObject([
+    { status: 'cancelled', cancellationFee: 20_00 },
+    { status: 'cancelled', cancellationFee: null },
+    { status: 'cancelled', cancellationFee: null },
+  ]);
 });

@@ -15,7 +15,7 @@ export const Repetition = z.object({
 });
 export type Repetition = z.infer<typeof Repetition>;
 
-interface Agenda {
+export interface Agenda {
   now: Instant;
   timeZone: TimeZone;
   /** The client's orders, whatever their status. */

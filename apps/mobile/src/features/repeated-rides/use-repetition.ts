@@ -6,10 +6,8 @@ import { duplicateOf } from '@vtc/core/orders/copy-ride';
 import type { BookingOrder } from '@vtc/core/orders/order';
 import { planRepeats, Repetition } from '@vtc/core/repeated-rides/plan-repeats';
 import { countOf } from '@vtc/core/text/count-of';
-import { and, eq, gt } from 'drizzle-orm';
 import { type Control, useWatch } from 'react-hook-form';
 import type { Action } from '../../data/use-action';
-import { useLocalQuery } from '../../data/use-local-query';
 import { useNow } from '../../data/use-now';
 import { useSave } from '../../data/use-save';
 import { useCheckedForm } from '../../forms/use-draft-form';
@@ -17,9 +15,8 @@ import { openTab } from '../../navigation/navigate';
 import { usePorts } from '../../session/contexts';
 import { useToast } from '../../ui/toast';
 import { createOrderCommand } from '../orders/commands';
-import { selectRides } from '../orders/rides';
-import { orders } from '../orders/tables';
 import { useProfile } from '../profile/use-profile';
+import { useClientAgenda } from './use-client-agenda';
 
 interface RepetitionForm {
   control: Control<{ weekdays: number[]; until: string }, unknown, Repetition>;
@@ -36,19 +33,8 @@ export function useRepetition(order: BookingOrder): RepetitionForm {
     until: shiftDay(start, { months: 1 }),
   });
   const repetition = Repetition.safeParse(useWatch({ control })).data;
-
-  const { data: clientOrders } = useLocalQuery(['coming orders', order.clientId], async (db) => {
-    const rides = await selectRides(
-      db,
-      and(eq(orders.clientId, order.clientId), gt(orders.scheduledAt, now)),
-    );
-    return rides.map((ride) => ride.order);
-  });
-  return {
-    control,
-    plan:
-      repetition && clientOrders && planRepeats(order, repetition, { now, timeZone, clientOrders }),
-  };
+  const agenda = useClientAgenda(order.clientId);
+  return { control, plan: repetition && agenda && planRepeats(order, repetition, agenda) };
 }
 
 /** Books the same ride at each of the times: all of them, or none. */
