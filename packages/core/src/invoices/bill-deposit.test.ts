@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { anyCut, anyRide, aSeller, invoiceOf } from '../../test/billing-examples';
+import { anyCut, anyRide, anyRides, aRide, aSeller, invoiceOf } from '../../test/billing-examples';
 import { splitCredit } from '../credit-notes/split-credit';
 import { negated, sumByRate } from '../vat/vat-breakdown';
 import { billDeposit, leftToBill, takesDeposit } from './bill-deposit';
@@ -28,6 +28,35 @@ test('deposits, less their credits, and the final invoice equal the ride at each
       const final = left();
       expect(sumByRate([...billed, ...final.vatBreakdown])).toEqual(whole.vatBreakdown);
       expect(sumBy(final.lines, (line) => line.net)).toBe(final.net);
+    }),
+  );
+});
+
+/** The grouped invoice of `rides`, each of which has a deposit invoice for its full price. */
+function billPrepaidRides(rides) {
+  const orders = rides.map((ride, index) => ({ ...ride, id: `ride-${index}` }));
+  const deposits = orders.map((order) => {
+    const left = billOrders([order], aSeller());
+    const bill = billDeposit(order, aSeller(), { gross: left.gross, left })._unsafeUnwrap();
+    return { ...invoiceOf(bill), orderIds: [order.id] };
+  });
+  return leftToBill(orders, aSeller(), deposits)._unsafeUnwrap();
+}
+
+test.each([
+  [60_00, 'gross'],
+  [45_45, 'net'],
+  [42_64, 'net'],
+])('three prepaid rides of %i cents %s leave nothing to bill', (fare, priceBasis) => {
+  const rides = Array(3).fill(aRide({ fare, priceBasis }));
+
+  expect(billPrepaidRides(rides)).toMatchObject({ net: 0, vat: 0, gross: 0 });
+});
+
+test('any set of prepaid rides leaves nothing to bill', () => {
+  fc.assert(
+    fc.property(anyRides, (rides) => {
+      expect(billPrepaidRides(rides)).toMatchObject({ net: 0, vat: 0, gross: 0 });
     }),
   );
 });

@@ -1,6 +1,7 @@
 import { groupBy, sortBy } from 'es-toolkit';
 import { formatNumericDay } from '../calendar/format-dates';
 import { creditableByRate } from '../credit-notes/split-credit';
+import type { Id } from '../identifiers/id';
 import { sumCents } from '../money/cents';
 import { spread } from '../money/spread';
 import { priceTotals } from '../vat/price-totals';
@@ -16,14 +17,20 @@ export type Deposit = Pick<
   'number' | 'issuedOn' | 'orderIds' | 'gross' | 'credited' | 'vatBreakdown'
 >;
 
-/** VAT is computed once per rate and basis, on the sum, whose net is then shared among the lines. */
-function billCharges(charges: readonly Charge[]): Bill {
+/**
+ * VAT is computed once per rate and basis, on the sum, whose net is then shared among the lines.
+ * An order in `deposits` is rounded separately, as it was when its deposit was invoiced.
+ */
+function billCharges(charges: readonly Charge[], deposits: readonly Deposit[]): Bill {
+  const depositOrderIds = new Set<Id | null>(deposits.flatMap(({ orderIds }) => orderIds));
   const priced = charges.map(({ price, priceBasis, ...line }) => ({
     price,
     priceBasis,
     line: { ...line, net: price },
   }));
-  const groups = groupBy(priced, ({ line, priceBasis }) => `${line.vatRate} ${priceBasis}`);
+  const groups = groupBy(priced, ({ line: { vatRate, orderId }, priceBasis }) =>
+    [vatRate, priceBasis, depositOrderIds.has(orderId) ? orderId : 'shared'].join(),
+  );
   const parts = Object.values(groups).flatMap((group) => {
     const [first] = group;
     if (!first) return [];
@@ -60,7 +67,7 @@ export function billOrders(
   const charges = sortBy(orders, ['scheduledAt', 'bookedAt', 'id']).flatMap((order) =>
     orderCharges(order, profile),
   );
-  const bills = [billCharges(charges), ...deposits.map(deduction)];
+  const bills = [billCharges(charges, deposits), ...deposits.map(deduction)];
   return billOf(
     bills.flatMap((bill) => bill.lines),
     bills.flatMap((bill) => bill.vatBreakdown),
