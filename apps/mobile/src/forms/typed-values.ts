@@ -4,6 +4,7 @@ import { instantAt, type TimeZone } from '@vtc/core/calendar/time-zone';
 import type { Cents } from '@vtc/core/money/cents';
 import { formatDecimal } from '@vtc/core/money/format-money';
 import { parseAmount } from '@vtc/core/money/parse-amount';
+import { compactNumber } from '@vtc/core/text/compact-number';
 import type { Result } from 'neverthrow';
 import { z } from 'zod';
 
@@ -30,7 +31,7 @@ export const typedAmount = (rule: z.core.$ZodType<Cents, number>): z.ZodType<Cen
 export function typedWholeNumber(rule: z.ZodNumber): z.ZodType<number, string> {
   return z
     .string()
-    .transform((typed) => Number(typed.replace(/\s/g, '') || Number.NaN))
+    .transform((typed) => Number(compactNumber(typed) || Number.NaN))
     .pipe(rule);
 }
 

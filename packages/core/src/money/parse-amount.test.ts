@@ -27,7 +27,7 @@ test.each([
   ['18,250', 'Deux décimales au plus'],
   ['-5', 'négatif'],
   ['−5', 'négatif'],
-  ...['', '€', ',', 'douze', '1e3', '1,2,3', '12.34.56'].map((typed) => [
+  ...['', '€', ',', 'douze', '1e3', '1,2,3', '12.34.56', '45 50', '12 5', '1 2345'].map((typed) => [
     typed,
     'Saisissez un montant',
   ]),

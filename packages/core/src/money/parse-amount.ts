@@ -1,4 +1,5 @@
 import { err, ok, type Result } from 'neverthrow';
+import { compactNumber } from '../text/compact-number';
 import { type Cents, cents } from './cents';
 
 const PLAIN = /^(\d{0,9})(?:[.,€](\d{0,2}))?$/;
@@ -8,7 +9,7 @@ const TOO_MANY_DECIMALS = /^\d*[.,]\d{3,}$/;
 
 /** Reads euros as people type them: `47,5`, `45.50 €`, `45€50`, `1 950,00`, `1.280,50`. */
 export function parseAmount(typed: string): Result<Cents, string> {
-  const bare = typed.replace(/\s/g, '').replace(/^€|(€|eur(os?)?)$/gi, '');
+  const bare = compactNumber(typed).replace(/^€|(€|eur(os?)?)$/gi, '');
   if (/^[-−]/.test(bare)) return err('Le montant ne peut pas être négatif.');
   // `18.250` is either eighteen euros or eighteen thousand: a guess would be a wrong invoice.
   if (TOO_MANY_DECIMALS.test(bare)) {

@@ -1,10 +1,11 @@
 import { err, ok, type Result } from 'neverthrow';
+import { compactNumber } from '../text/compact-number';
 
 const KILOMETERS = /^(\d{0,5})(?:[.,](\d{0,3}))?$/;
 
 /** Reads kilometres as people type them (`18`, `18,25 km`, `18.250`) and answers in metres. */
 export function parseDistance(typed: string): Result<number, string> {
-  const bare = typed.replace(/\s/g, '').replace(/kms?$/i, '');
+  const bare = compactNumber(typed).replace(/kms?$/i, '');
   const match = KILOMETERS.exec(bare);
   if (!match || !/\d/.test(bare)) return err('Saisissez des kilomètres, par exemple 18,5.');
   const [, kilometers = '', decimals = ''] = match;

@@ -1,4 +1,5 @@
 import { err, ok, type Result } from 'neverthrow';
+import { compactNumber } from '../text/compact-number';
 
 const HOURS_AND_MINUTES = /^(\d{1,3})(?:h|:)([0-5]\d)(?:min)?$/;
 const DECIMAL_HOURS = /^(\d{1,3}(?:[.,](?:0|00|25|5|75))?)(?:h|heures?)?$/;
@@ -9,7 +10,7 @@ const MINUTES = /^(\d{1,4})(?:mn|min|minutes)$/;
  * a half hours by it, and others two hours and eighteen minutes.
  */
 export function parseDuration(typed: string): Result<number, string> {
-  const bare = typed.replace(/\s/g, '').toLowerCase();
+  const bare = compactNumber(typed).toLowerCase();
   const [, hours, minutes] = HOURS_AND_MINUTES.exec(bare) ?? DECIMAL_HOURS.exec(bare) ?? [];
   const total = hours
     ? Number(hours.replace(',', '.')) * 60 + Number(minutes ?? 0)

@@ -45,7 +45,7 @@ test.each([
   expect(parseDistance(typed).value).toBe(meters);
 });
 
-test.each(['-3', 'loin', '1,2345', ',', '1e3'])('the distance %j is refused', (typed) => {
+test.each(['-3', 'loin', '1,2345', ',', '1e3', '12 5'])('the distance %j is refused', (typed) => {
   expect(parseDistance(typed).error).toContain('kilomètres');
 });
 
@@ -60,9 +60,12 @@ test.each([
   expect(parseDuration(typed).value).toBe(minutes);
 });
 
-test.each(['2,30', '2h75', '0', '-1', 'longtemps'])('the duration %j is refused', (typed) => {
-  expect(parseDuration(typed).error).toContain('durée');
-});
+test.each(['2,30', '2h75', '1 30', '0', '-1', 'longtemps'])(
+  'the duration %j is refused',
+  (typed) => {
+    expect(parseDuration(typed).error).toContain('durée');
+  },
+);
 
 test('a distance or a duration that is shown reads back as itself', () => {
   fc.assert(
