@@ -78,6 +78,40 @@ describe('a sender who cancels a ride', () => {
     expect(await statusOf(partner, copy)).toBe('done');
     expect(await refusalOf(take(sender, ride, 'restore'))).toMatchObject({ status: 422 });
   });
+
+  test('does not take back a past ride that the partner has not yet completed', async () => {
+    const { sender, partner, acceptedRide } = await twoPartners(server);
+    const { ride, copy } = await acceptedRide({ inMinutes: 30 });
+    await server.setClock('2027-03-15T12:00:00Z');
+
+    await succeed(take(sender, ride, 'cancel'));
+    await server.runJobs();
+
+    expect(await succeed(partner.invoice([copy.params]))).toMatchObject({ gross: 55_00 });
+  });
+});
+
+describe('a partner’s cancellation also cancels the sender’s order', () => {
+  test('when it carries a fee', async () => {
+    const { sender, partner, acceptedRide } = await twoPartners(server);
+    const { ride, copy } = await acceptedRide();
+
+    await partner.must.advanceOrder({ ...copy, body: { type: 'cancel', fee: 20_00 } });
+
+    expect(await sender.pushTitles()).toContain('Course annulée');
+    expect(await statusOf(sender, ride)).toBe('cancelled');
+  });
+
+  test('when the ride’s time has passed', async () => {
+    const { sender, partner, acceptedRide } = await twoPartners(server);
+    const { ride, copy } = await acceptedRide({ inMinutes: 30 });
+    await server.setClock('2027-03-15T12:00:00Z');
+
+    await succeed(take(partner, copy, 'cancel'));
+
+    expect(await sender.pushTitles()).toContain('Course annulée');
+    expect(await statusOf(sender, ride)).toBe('cancelled');
+  });
 });
 
 test('a partner who cancels gives the ride back, and the sender is warned until they acknowledge', async () => {

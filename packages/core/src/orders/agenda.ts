@@ -1,7 +1,7 @@
 import { sortBy } from 'es-toolkit';
 import { addMinutes, type Instant, instant } from '../calendar/instant';
 import type { BookingOrder, OrderFields, OrderStatus } from './order';
-import { BOOKED } from './order-life';
+import { BOOKED, isCancelled } from './order-life';
 
 /** Rides that the driver may still have to drive: one offered to a partner can come back. */
 export const TO_DRIVE: readonly OrderStatus[] = [...BOOKED, 'handed_pending'];
@@ -34,8 +34,8 @@ export function likelyPickupTime(moment: Instant): Instant {
 }
 
 /** A client who pays in the car gets the invoice before the ride is over. */
-const mayBeInvoicedAboard = ({ status, cancellationFee, handover }: BookingOrder): boolean =>
-  status === 'invoiced' && !cancellationFee && handover?.side !== 'sender';
+const mayBeInvoicedAboard = (order: BookingOrder): boolean =>
+  order.status === 'invoiced' && !isCancelled(order) && order.handover?.side !== 'sender';
 
 /** The ride whose proof an officer would ask for now. */
 export function currentRide(

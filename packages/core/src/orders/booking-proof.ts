@@ -9,7 +9,7 @@ import { formatSiret, sirenOf } from '../identifiers/siret';
 import { legalNameOf } from '../law/seller-mentions';
 import type { Profile } from '../profile/profile';
 import type { BookingOrder } from './order';
-import { isBookedAhead, statusForbids } from './order-life';
+import { isBookedAhead, isCancelled, statusForbids } from './order-life';
 import { orderReference } from './order-reference';
 
 export const PROOF_TITLE = {
@@ -58,7 +58,7 @@ type NoProof = Refusal<'order_status_forbids' | 'not_booked_ahead'>;
 
 /** Whether this driver has a prior booking to show. A ride that a partner took is theirs to prove. */
 export function checkProvable(order: BookingOrder): Result<BookingOrder, NoProof> {
-  const status = order.cancellationFee ? 'cancelled' : order.status;
+  const status = isCancelled(order) ? 'cancelled' : order.status;
   if (status === 'draft' || status === 'cancelled' || status === 'handed_accepted') {
     return err(statusForbids({ ...order, status }));
   }

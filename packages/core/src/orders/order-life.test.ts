@@ -74,6 +74,15 @@ test('restoring a cancelled ride drops its fee', () => {
   expect(after(anOrder(), { type: 'cancel', fee: 20_00 }, { type: 'restore' })).toEqual(anOrder());
 });
 
+test.each([
+  ['partner', 'confirmed'],
+  ['sender', 'handed_accepted'],
+])('the %s of a subcontracted ride can undo its completion', (side, status) => {
+  const order = anOrder({ status, handover: { side, subcontracted: true } });
+
+  expect(after(order, { type: 'complete' }, { type: 'restore' })).toEqual(order);
+});
+
 test('whatever happens to a booked order, it keeps its booking time and stays coherent', () => {
   const types = ['complete', 'cancel', 'restore', 'acceptHandover', 'refuseHandover', 'reopen'];
   const event = fc.constantFrom(

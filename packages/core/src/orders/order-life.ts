@@ -36,6 +36,10 @@ export const statusOnceBooked = (timing: Timing): OrderStatus =>
 export const isOwnToBill = ({ status, handover }: BookingOrder): boolean =>
   status !== 'handed_accepted' || Boolean(handover?.subcontracted);
 
+/** Also true once the cancellation fee is billed, when `status` is `invoiced`. */
+export const isCancelled = ({ status, cancellationFee }: BookingOrder): boolean =>
+  status === 'cancelled' || cancellationFee !== null;
+
 const isWithNoPartner = ({ handover }: BookingOrder): boolean => handover === null;
 
 interface Transition<Event> {
@@ -64,8 +68,12 @@ const TRANSITIONS: { [Type in OrderEvent['type']]: Transition<OrderEvent & { typ
   },
   restore: {
     from: ['done', 'cancelled'],
-    only: isWithNoPartner,
-    to: (order) => ({ status: statusOnceBooked(order), cancellationFee: null }),
+    // Cancelling ends a handover, so it cannot be undone. Completing leaves the handover unchanged.
+    only: (order) => order.status === 'done' || isWithNoPartner(order),
+    to: (order) => ({
+      status: order.handover?.side === 'sender' ? 'handed_accepted' : statusOnceBooked(order),
+      cancellationFee: null,
+    }),
   },
   handOver: {
     from: BOOKED,

@@ -25,6 +25,11 @@ import { priceUnit } from './price-unit';
 
 const CancellationForm = z.object({ fee: orNull(typedAmount(PriceOrZero)) });
 
+const HANDOVER_WARNINGS = {
+  sender: 'Votre partenaire sera prévenu.',
+  partner: 'Votre partenaire sera prévenu. Vous ne pourrez pas rétablir cette course.',
+};
+
 interface CancelSheetProps {
   /** Its status must allow the `cancel` step. */
   order: BookingOrder;
@@ -59,9 +64,7 @@ export function CancelSheet({ order, title, onClose }: CancelSheetProps): ReactN
 
   return (
     <Sheet title={title} onClose={onClose}>
-      {order.handover && (
-        <Notice>Votre confrère sera prévenu. La course ne pourra pas être rétablie.</Notice>
-      )}
+      {order.handover && <Notice>{HANDOVER_WARNINGS[order.handover.side]}</Notice>}
       {isOwnToBill(order) && (
         <TextField
           control={control}

@@ -1,3 +1,4 @@
+import { takesDeposit } from '@vtc/core/invoices/bill-deposit';
 import type { BookingOrder } from '@vtc/core/orders/order';
 import { allows, BOOKED, isBookedAhead } from '@vtc/core/orders/order-life';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
@@ -55,7 +56,7 @@ export function OrderMenu({ order }: { order: BookingOrder }): ReactNode {
             onPress={() => navigate('Handover', { orderId })}
           />
         )}
-        {!hasStarted && status !== 'done' && allows(order, 'complete') && (
+        {!hasStarted && status !== 'done' && takesDeposit(order) && (
           <Row
             icon={HandCoins}
             title="Demander un acompte"

@@ -1,7 +1,7 @@
 import type { Route } from '@vtc/core/contract/route';
 import { routes } from '@vtc/core/contract/routes';
 import type { BookingOrder } from '@vtc/core/orders/order';
-import { type OrderStep, statusOnceBooked } from '@vtc/core/orders/order-life';
+import { isCancelled, type OrderStep, statusOnceBooked } from '@vtc/core/orders/order-life';
 import type { RecordKind, RecordOf } from '@vtc/core/sync/records';
 import { isEqual, pick, sortBy } from 'es-toolkit';
 import { changedFields } from '../../forms/changed-fields';
@@ -37,8 +37,7 @@ function stepsTo(mine: BookingOrder, theirs: BookingOrder | null): OrderStep[] {
   if (mine.status === 'draft' || theirs?.status === 'invoiced') return [];
   const steps: OrderStep[] =
     theirs?.status === 'draft' ? [{ type: 'confirm', bookedAt: mine.bookedAt }] : [];
-  if (mine.status === 'cancelled' || mine.cancellationFee)
-    return [...steps, { type: 'cancel', fee: mine.cancellationFee }];
+  if (isCancelled(mine)) return [...steps, { type: 'cancel', fee: mine.cancellationFee }];
 
   const isDone = mine.status === 'done' || mine.status === 'invoiced';
   if (theirs?.status === 'cancelled' || (theirs?.status === 'done' && !isDone))

@@ -1,6 +1,7 @@
 import { addMinutes } from '@vtc/core/calendar/instant';
 import { expectedEnd, TO_DRIVE } from '@vtc/core/orders/agenda';
 import type { BookingOrder } from '@vtc/core/orders/order';
+import { isCancelled } from '@vtc/core/orders/order-life';
 import { countOf } from '@vtc/core/text/count-of';
 import { eq, gte, inArray } from 'drizzle-orm';
 import { compact } from 'es-toolkit';
@@ -23,7 +24,7 @@ interface Ride {
 /** A closed ride may have been a partner's to drive, or have billed only its cancellation. */
 function isDriversOwn({ order }: Ride): boolean {
   if (TO_DRIVE.includes(order.status)) return true;
-  return order.handover?.side !== 'sender' && !order.cancellationFee;
+  return order.handover?.side !== 'sender' && !isCancelled(order);
 }
 
 /** Calendars get shared, so an event holds no price, phone number or note. */

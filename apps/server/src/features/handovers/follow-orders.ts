@@ -1,9 +1,10 @@
 import { type Handover, handoverExpiry, OfferedRide } from '@vtc/core/handovers/handover';
 import { partnerTerms } from '@vtc/core/handovers/partner-terms';
 import { billOrders } from '@vtc/core/invoices/bill-orders';
+import { expectedEnd } from '@vtc/core/orders/agenda';
 import { changeOrder } from '@vtc/core/orders/change-order';
 import type { BookingOrder, OrderFields } from '@vtc/core/orders/order';
-import { BOOKED } from '@vtc/core/orders/order-life';
+import { applyEvent, BOOKED, isCancelled } from '@vtc/core/orders/order-life';
 import { difference, intersection, isEqual, pickBy, union } from 'es-toolkit';
 import { orderRecords } from '../orders/tables';
 import {
@@ -62,21 +63,37 @@ async function passOnChanges(
   await tell(partner, await updateSide(partner, { ...offer, needsAttention: copy !== null }));
 }
 
+/** A past ride can stay `confirmed` until it is invoiced, so its status alone is not enough. */
+const isPastEnd = (copy: BookingOrder, { now }: Side): boolean => expectedEnd(copy) <= now;
+
 /** A ride that the partner has already driven stays theirs to bill, and so is not the sender's again. */
-async function passOnCancellation(
+async function relaySenderCancellation(
   sides: BothSides,
   order: BookingOrder,
   copy: BookingOrder | null,
 ): Promise<void> {
   await settle(sides, 'cancelled');
-  if (copy && !BOOKED.includes(copy.status)) return;
+  if (copy && (!BOOKED.includes(copy.status) || isPastEnd(copy, sides.partner))) return;
   if (copy) await orderRecords.update(sides.partner, copy.id, { status: 'cancelled' });
   await orderRecords.update(sides.sender, order.id, { handover: null });
 }
 
-/** A cancelled order whose fee has been billed has the status `invoiced`. */
-function isCalledOff({ status, cancellationFee }: BookingOrder): boolean {
-  return status === 'cancelled' || cancellationFee !== null;
+/**
+ * The ride returns to the sender, unless nobody has to drive it: a fee on `copy` means that the
+ * client cancelled. Returning it then would let the sender invoice a ride that did not take place.
+ */
+async function relayPartnerCancellation(
+  sides: BothSides,
+  order: BookingOrder,
+  copy: BookingOrder,
+): Promise<void> {
+  if (copy.cancellationFee === null && !isPastEnd(copy, sides.partner)) {
+    await settle(sides, 'returned');
+    return;
+  }
+  await settle(sides, 'cancelled', 'sender');
+  const cancelled = applyEvent(order, { type: 'cancel' }).unwrapOr(order);
+  await orderRecords.update(sides.sender, order.id, { ...cancelled, handover: null });
 }
 
 /** Brings a handover in line with its two orders as they now stand, so it is safe to run twice. */
@@ -86,7 +103,7 @@ export async function followOrders(sides: BothSides, senderFields: OrderField[])
   const order = await orderOf(sides.sender);
   const copy = status === 'accepted' ? await orderOf(sides.partner) : null;
 
-  if (isCalledOff(order)) await passOnCancellation(sides, order, copy);
-  else if (copy && isCalledOff(copy)) await settle(sides, 'returned');
+  if (isCancelled(order)) await relaySenderCancellation(sides, order, copy);
+  else if (copy && isCancelled(copy)) await relayPartnerCancellation(sides, order, copy);
   else await passOnChanges(sides, copy, senderFields);
 }

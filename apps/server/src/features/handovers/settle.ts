@@ -8,23 +8,27 @@ import { type BothRecords, type BothSides, orderOf, updateSide } from './both-si
 
 type Settled = Exclude<HandoverStatus, 'pending'>;
 
-/** Who is told of each outcome, and what it does to the sender's order. */
+/** For each outcome, the side that is notified by default and the event on the sender's order. */
 const OUTCOMES = {
-  accepted: { told: 'sender', event: 'acceptHandover' },
-  refused: { told: 'sender', event: 'refuseHandover' },
-  returned: { told: 'sender', event: 'refuseHandover' },
-  expired: { told: 'sender', event: 'expireHandover' },
-  withdrawn: { told: 'partner', event: 'withdrawHandover' },
-  cancelled: { told: 'partner', event: null },
+  accepted: { notifiedSide: 'sender', event: 'acceptHandover' },
+  refused: { notifiedSide: 'sender', event: 'refuseHandover' },
+  returned: { notifiedSide: 'sender', event: 'refuseHandover' },
+  expired: { notifiedSide: 'sender', event: 'expireHandover' },
+  withdrawn: { notifiedSide: 'partner', event: 'withdrawHandover' },
+  cancelled: { notifiedSide: 'partner', event: null },
 } as const;
 
 export function tell(write: DriverWrite, handover: Handover): Promise<void> {
   return notify(write, handoverNews(handover, write.driver.timeZone));
 }
 
-/** Records an outcome on both sides, and tells the driver who did not bring it about. */
-export async function settle(sides: BothSides, status: Settled): Promise<BothRecords> {
-  const { told, event } = OUTCOMES[status];
+/** Records `status` on both sides. `notifiedSide` is the driver who did not cause it. */
+export async function settle(
+  sides: BothSides,
+  status: Settled,
+  notifiedSide: Handover['side'] = OUTCOMES[status].notifiedSide,
+): Promise<BothRecords> {
+  const { event } = OUTCOMES[status];
   if (event) {
     const order = await orderOf(sides.sender);
     // An order that its driver has since cancelled, closed or billed keeps its status.
@@ -32,10 +36,10 @@ export async function settle(sides: BothSides, status: Settled): Promise<BothRec
     await orderRecords.update(sides.sender, order.id, next);
   }
 
-  const upsetsPlans = status !== 'accepted' && sides[told].handover.orderId !== null;
+  const upsetsPlans = status !== 'accepted' && sides[notifiedSide].handover.orderId !== null;
   const record = (side: Handover['side']): Promise<Handover> =>
-    updateSide(sides[side], { status, needsAttention: side === told && upsetsPlans });
+    updateSide(sides[side], { status, needsAttention: side === notifiedSide && upsetsPlans });
   const records = { sender: await record('sender'), partner: await record('partner') };
-  await tell(sides[told], records[told]);
+  await tell(sides[notifiedSide], records[notifiedSide]);
   return records;
 }
