@@ -135,8 +135,9 @@ test('a company sees only its VAT, by payment or by invoice, and shares its book
   await phone.review('declarations-vat');
 
   await driver.must.changeProfile({ body: { vatOnDebits: true } });
+  await driver.invoiceRide();
   await phone.goOnline();
-  await seesTotals(phone, { 'TVA collectée': '45,00 €' });
+  await seesTotals(phone, { 'TVA collectée': '30,00 €' });
 
   await phone.tap(/^Livre des recettes/);
   await phone.review('yearly-books');

@@ -14,29 +14,35 @@ END;
 CREATE TRIGGER payment_counted AFTER INSERT ON payments BEGIN
   INSERT INTO day_movements
   SELECT 'paid', new.paid_on, 1, value -> '$.vatBreakdown' FROM json_each(new.record, '$.allocations');
+  INSERT INTO day_movements
+  SELECT 'taxable', new.paid_on, 1, value -> '$.vatBreakdown' FROM json_each(new.record, '$.allocations')
+  WHERE NOT value ->> '$.vatOnDebits';
 END;
 --> statement-breakpoint
 CREATE TRIGGER payment_uncounted AFTER DELETE ON payments BEGIN
   INSERT INTO day_movements
   SELECT 'paid', old.paid_on, -1, value -> '$.vatBreakdown' FROM json_each(old.record, '$.allocations');
+  INSERT INTO day_movements
+  SELECT 'taxable', old.paid_on, -1, value -> '$.vatBreakdown' FROM json_each(old.record, '$.allocations')
+  WHERE NOT value ->> '$.vatOnDebits';
 END;
 --> statement-breakpoint
-CREATE TRIGGER invoice_counted AFTER INSERT ON invoices BEGIN
+CREATE TRIGGER invoice_counted AFTER INSERT ON invoices WHEN new.record ->> '$.vatOnDebits' BEGIN
   INSERT INTO day_movements
-  VALUES ('invoiced', new.record ->> '$.issuedOn', 1, new.record -> '$.vatBreakdown');
+  VALUES ('taxable', new.record ->> '$.issuedOn', 1, new.record -> '$.vatBreakdown');
 END;
 --> statement-breakpoint
-CREATE TRIGGER invoice_uncounted AFTER DELETE ON invoices BEGIN
+CREATE TRIGGER invoice_uncounted AFTER DELETE ON invoices WHEN old.record ->> '$.vatOnDebits' BEGIN
   INSERT INTO day_movements
-  VALUES ('invoiced', old.record ->> '$.issuedOn', -1, old.record -> '$.vatBreakdown');
+  VALUES ('taxable', old.record ->> '$.issuedOn', -1, old.record -> '$.vatBreakdown');
 END;
 --> statement-breakpoint
-CREATE TRIGGER credit_note_counted AFTER INSERT ON credit_notes BEGIN
+CREATE TRIGGER credit_note_counted AFTER INSERT ON credit_notes WHEN new.record ->> '$.vatOnDebits' BEGIN
   INSERT INTO day_movements
-  VALUES ('invoiced', new.record ->> '$.issuedOn', -1, new.record -> '$.vatBreakdown');
+  VALUES ('taxable', new.record ->> '$.issuedOn', -1, new.record -> '$.vatBreakdown');
 END;
 --> statement-breakpoint
-CREATE TRIGGER credit_note_uncounted AFTER DELETE ON credit_notes BEGIN
+CREATE TRIGGER credit_note_uncounted AFTER DELETE ON credit_notes WHEN old.record ->> '$.vatOnDebits' BEGIN
   INSERT INTO day_movements
-  VALUES ('invoiced', old.record ->> '$.issuedOn', 1, old.record -> '$.vatBreakdown');
+  VALUES ('taxable', old.record ->> '$.issuedOn', 1, old.record -> '$.vatBreakdown');
 END;

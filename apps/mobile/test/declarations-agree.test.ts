@@ -2,14 +2,17 @@ import { periodOf } from '@vtc/core/calendar/calendar-day';
 import { dayAt } from '@vtc/core/calendar/time-zone';
 import { periodFigures } from '@vtc/core/declarations/period-figures';
 import { centsIn, csvRows } from '@vtc/server/test/support/archives';
+import { aBillingDriver } from '@vtc/server/test/support/billing';
 import { yearlyBook } from '@vtc/server/test/support/declarations';
 import { quickRenderer } from '@vtc/server/test/support/quick-renderer';
+import { succeed } from '@vtc/server/test/support/test-driver';
 import { testServer } from '@vtc/server/test/support/test-server';
 import { sumBy } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { readDashboard } from '../src/features/dashboard/read-dashboard';
 import { readRevenue } from '../src/features/declarations/read-revenue';
 import { afterAnyHistory } from './support/after-any-history';
+import { testPhone } from './support/test-phone';
 
 const server = await testServer({ ports: { renderer: quickRenderer } });
 
@@ -18,31 +21,23 @@ const monthOf = (row) =>
 const total = (rows, column) => sumBy(rows, (row) => centsIn(row[column]));
 const vatOf = (parts) => sumBy(parts, ({ vat }) => vat);
 
-async function expectMonthsToAgree(driver, db, book) {
+async function readMonthFigures(db, day) {
+  const period = periodOf(day, 'month');
+  return periodFigures(await readRevenue(db, period), period);
+}
+
+async function expectMonthsToAgree(db, book) {
   const dashboard = await readDashboard(db, dayAt(await server.now(), 'Europe/Paris'));
-  const [invoices, creditNotes] = [
-    await driver.records('invoice'),
-    await driver.records('creditNote'),
-  ];
 
   for (const { month, collected } of dashboard.months) {
-    const period = periodOf(month, 'month');
-    const revenue = await readRevenue(db, period);
-    const onReceipts = periodFigures(revenue, period, { vatOnDebits: false });
-    const onDebits = periodFigures(revenue, period, { vatOnDebits: true });
+    const figures = await readMonthFigures(db, month);
     const rows = book.filter((row) => monthOf(row) === month);
     const invoicedRows = rows.filter((row) => row.Référence.startsWith('F-'));
-    const issued = (documents) =>
-      documents.filter(({ issuedOn }) => period.from <= issuedOn && issuedOn <= period.to);
 
     expect(total(invoicedRows, 'Montant')).toBe(collected);
-    expect(onReceipts.turnover).toBe(total(rows, 'HT'));
-    expect(onReceipts.turnover - onReceipts.outsideTurnover).toBe(total(invoicedRows, 'HT'));
-    expect(vatOf(onReceipts.vatByRate)).toBe(total(rows, 'TVA'));
-    const outsideVat = total(rows, 'TVA') - total(invoicedRows, 'TVA');
-    expect(vatOf(onDebits.vatByRate) - outsideVat).toBe(
-      vatOf(issued(invoices)) - vatOf(issued(creditNotes)),
-    );
+    expect(figures.turnover).toBe(total(rows, 'HT'));
+    expect(figures.turnover - figures.outsideTurnover).toBe(total(invoicedRows, 'HT'));
+    expect(vatOf(figures.vatByRate)).toBe(total(rows, 'TVA'));
   }
 }
 
@@ -52,8 +47,31 @@ test('the receipts book, the URSSAF and VAT figures and the dashboard agree to t
   const naturesMet = new Set();
   await afterAnyHistory(server, async ({ driver, db }) => {
     const book = csvRows(await yearlyBook(driver, 'receiptsCsv'));
-    await expectMonthsToAgree(driver, db, book);
+    await expectMonthsToAgree(db, book);
     for (const row of book) naturesMet.add(row.Nature);
   });
   expect(naturesMet).toEqual(new Set(['Transport de personnes', 'Remboursement', 'Annulation']));
 });
+
+test.each([
+  { vatOnDebits: true, expectedMarch: 5_00, expectedApril: -1_00 },
+  { vatOnDebits: false, expectedMarch: 0, expectedApril: 4_00 },
+])(
+  'an invoice issued with vatOnDebits $vatOnDebits keeps that rule after the option changes',
+  async ({ vatOnDebits, expectedMarch, expectedApril }) => {
+    const driver = await aBillingDriver(server, { profile: { vatOnDebits } });
+    const invoice = await driver.invoiceRide();
+    await server.setClock('2027-04-02T09:00:00Z');
+    await driver.must.changeProfile({ body: { vatOnDebits: !vatOnDebits } });
+    await succeed(driver.credit(invoice, 11_00));
+    await succeed(driver.pay(invoice, 44_00));
+    const phone = await testPhone(server, driver);
+    await phone.sync();
+
+    const march = await readMonthFigures(phone.device.db, '2027-03-01');
+    const april = await readMonthFigures(phone.device.db, '2027-04-01');
+
+    expect(vatOf(march.vatByRate)).toBe(expectedMarch);
+    expect(vatOf(april.vatByRate)).toBe(expectedApril);
+  },
+);

@@ -191,6 +191,52 @@ test('for a driver who has opted for debits, VAT falls due with the invoice', as
   ]);
 });
 
+/** Credits minus debits of each of `accounts` in the driver's FEC journal, in cents. */
+async function readCreditBalances(driver, accounts) {
+  const rows = fecRows((await exportOf(driver, { withFec: true }))[FEC]);
+  return accounts.map((account) =>
+    sumBy(rows, (row) =>
+      row.CompteNum === account ? centsIn(row.Credit) - centsIn(row.Debit) : 0,
+    ),
+  );
+}
+
+test.each([true, false])(
+  'VAT is collected once when vatOnDebits changes from %s between invoice and payment',
+  async (vatOnDebits) => {
+    const driver = await aBillingDriver(server, { profile: { vatOnDebits } });
+    const invoice = await driver.invoiceRide();
+    await driver.must.changeProfile({ body: { vatOnDebits: !vatOnDebits } });
+    await succeed(driver.credit(invoice, 11_00));
+    await succeed(driver.pay(invoice, 44_00));
+
+    expect(await readCreditBalances(driver, ['445710', '445740'])).toEqual([4_00, 0]);
+  },
+);
+
+test('a credit on a deposit that is already deducted reduces sales', async () => {
+  const driver = await aBillingDriver(server);
+  const order = await driver.addOrder({ fare: 100_00 });
+  const deposit = await succeed(driver.deposit(order, 33_00));
+  await succeed(driver.invoice([order]));
+
+  await succeed(driver.credit(deposit, 33_00));
+
+  expect(await readCreditBalances(driver, ['706000', '419100'])).toEqual([70_00, 0]);
+});
+
+test('cancelling a final invoice restores only the uncredited part of its deposit', async () => {
+  const driver = await aBillingDriver(server);
+  const order = await driver.addOrder({ fare: 100_00 });
+  const deposit = await succeed(driver.deposit(order, 33_00));
+  const invoice = await succeed(driver.invoice([order]));
+  await succeed(driver.credit(deposit, 11_00));
+
+  await succeed(driver.credit(invoice, 77_00));
+
+  expect(await readCreditBalances(driver, ['706000', '419100'])).toEqual([0, 20_00]);
+});
+
 test.each([[[77_00]], [[22_00, 55_00]]])(
   'credits of %j cents that cancel a final invoice make its deposit wait again',
   async (credits) => {
@@ -200,13 +246,7 @@ test.each([[[77_00]], [[22_00, 55_00]]])(
     const invoice = await succeed(driver.invoice([order]));
     for (const gross of credits) await succeed(driver.credit(invoice, gross));
 
-    const rows = fecRows((await exportOf(driver, { withFec: true }))[FEC]);
-
-    const creditOf = (account) =>
-      sumBy(rows, (row) =>
-        row.CompteNum === account ? centsIn(row.Credit) - centsIn(row.Debit) : 0,
-      );
-    expect(['706000', '419100'].map(creditOf)).toEqual([0, 30_00]);
+    expect(await readCreditBalances(driver, ['706000', '419100'])).toEqual([0, 30_00]);
   },
 );
 

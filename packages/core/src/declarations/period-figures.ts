@@ -8,8 +8,8 @@ import { type DayTotals, turnoverOf, within } from './turnover';
 export interface Revenue {
   /** By payment date, net of refunds. */
   paid: DayTotals[];
-  /** By issue date, net of credit notes. */
-  invoiced: DayTotals[];
+  /** By the date on which VAT is due: issue date if `vatOnDebits`, else payment date. */
+  taxable: DayTotals[];
   takings: OutsideTakings[];
 }
 
@@ -22,16 +22,15 @@ export interface PeriodFigures {
 
 /** What there is to declare for a month or a quarter. */
 export function periodFigures(
-  { paid, invoiced, takings }: Revenue,
+  { paid, taxable, takings }: Revenue,
   period: DayRange,
-  { vatOnDebits }: { vatOnDebits: boolean },
 ): PeriodFigures {
   const outside = takings.filter(isToDeclare).map(takingsTotals);
-  const taxable = within([...(vatOnDebits ? invoiced : paid), ...outside], period);
+  const taxableByRate = sumByRate(within([...taxable, ...outside], period));
   return {
     turnover: turnoverOf([...paid, ...outside], period),
     outsideTurnover: turnoverOf(outside, period),
-    vatByRate: sumByRate(taxable).filter(({ vatRate, net, vat }) => vatRate > 0 && (net || vat)),
+    vatByRate: taxableByRate.filter(({ vatRate, net, vat }) => vatRate > 0 && (net || vat)),
   };
 }
 

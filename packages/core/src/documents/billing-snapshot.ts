@@ -70,7 +70,11 @@ function freeze(document: IssuedDocument, profile: Profile, buyer: Buyer): Froze
   const seller = sellerOf(profile);
   // A driver who has gone back to the franchise still charges VAT on earlier rides.
   if (chargesVat(document)) seller.vatNumber ??= frenchVatNumberOf(sirenOf(seller.siret));
-  const mentions = legalMentions(profile, buyer, document);
+  const mentions = legalMentions(
+    { ...profile, vatOnDebits: document.vatOnDebits },
+    buyer,
+    document,
+  );
   return { ...pick(document, FROZEN_FIELDS), seller, buyer, mentions };
 }
 

@@ -1,4 +1,4 @@
-import { partition, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 import invariant from 'tiny-invariant';
 import type { CalendarDay } from '../calendar/calendar-day';
 import type { Instant } from '../calendar/instant';
@@ -6,7 +6,6 @@ import type { Invoice, InvoiceLine } from '../invoices/invoice';
 import { type Cents, cents, sumCents, ZERO } from '../money/cents';
 import type { Allocation, Payment } from '../payments/payment';
 import { PAYMENT_METHOD_LABELS } from '../payments/payment-method-labels';
-import type { Profile } from '../profile/profile';
 import type { VatRate } from '../vat/vat-rate';
 import { BOOKED_LABELS, type Booked, type BookedDocument, signedAmount } from './booked';
 import type { Accounts } from './export-request';
@@ -29,24 +28,30 @@ export interface AccountingEntry {
   postings: Posting[];
 }
 
-export type VatOption = Pick<Profile, 'vatOnDebits'>;
-
-/** A deposit is no sale: it waits in an account of its own until the final invoice deducts it. */
-function netPostings(document: BookedDocument, label: string): Posting[] {
-  const [deposits, sales] = partition(
-    document.lines,
+function getDepositParts(document: BookedDocument): Pick<InvoiceLine, 'vatRate' | 'net'>[] {
+  if (document.kind === 'creditNote') return document.creditedDeposits;
+  return document.lines.filter(
     ({ kind }) => kind === 'depositBilled' || kind === 'depositDeducted',
   );
-  const byRate = (account: keyof Accounts, lines: InvoiceLine[]): Posting[] =>
-    uniq(lines.map((line) => line.vatRate)).map((vatRate) => {
-      const net = sumCents(lines, (line) => (line.vatRate === vatRate ? line.net : ZERO));
-      return { account, debit: signedAmount(document, -net), label, vatRate };
-    });
-  return [...byRate('sales', sales), ...byRate('deposits', deposits)];
 }
 
-function documentEntry(document: BookedDocument, { vatOnDebits }: VatOption): AccountingEntry {
-  const vatAccount = vatOnDebits ? 'collectedVat' : 'pendingVat';
+/** A deposit is not a sale: it stays in the `deposits` account until a final invoice deducts it. */
+function buildNetPostings(document: BookedDocument, label: string): Posting[] {
+  const deposits = getDepositParts(document);
+  const sales = [
+    ...document.vatBreakdown,
+    ...deposits.map(({ vatRate, net }) => ({ vatRate, net: cents(-net) })),
+  ];
+  const postByRate = (account: keyof Accounts, parts: typeof deposits): Posting[] =>
+    uniq(parts.map((part) => part.vatRate)).map((vatRate) => {
+      const net = sumCents(parts, (part) => (part.vatRate === vatRate ? part.net : ZERO));
+      return { account, debit: signedAmount(document, -net), label, vatRate };
+    });
+  return [...postByRate('sales', sales), ...postByRate('deposits', deposits)];
+}
+
+function documentEntry(document: BookedDocument): AccountingEntry {
+  const vatAccount = document.vatOnDebits ? 'collectedVat' : 'pendingVat';
   const label = `${BOOKED_LABELS[document.kind]} ${document.number} ${document.clientName}`;
   return {
     journal: 'sales',
@@ -60,7 +65,7 @@ function documentEntry(document: BookedDocument, { vatOnDebits }: VatOption): Ac
         label,
         client: document,
       },
-      ...netPostings(document, label),
+      ...buildNetPostings(document, label),
       ...document.vatBreakdown.map(({ vat, vatRate }): Posting => {
         return { account: vatAccount, debit: signedAmount(document, -vat), label, vatRate };
       }),
@@ -68,13 +73,9 @@ function documentEntry(document: BookedDocument, { vatOnDebits }: VatOption): Ac
   };
 }
 
-/** VAT on services falls due when it is collected, unless the driver has opted for debits. */
-function settlementPostings(
-  allocation: Allocation,
-  label: string,
-  { vatOnDebits }: VatOption,
-): Posting[] {
-  const fallingDue = vatOnDebits ? [] : allocation.vatBreakdown;
+/** VAT on services falls due when it is collected, unless `allocation.vatOnDebits` is true. */
+function settlementPostings(allocation: Allocation, label: string): Posting[] {
+  const fallingDue = allocation.vatOnDebits ? [] : allocation.vatBreakdown;
   return [
     { account: 'clients', debit: cents(-allocation.amount), label, client: allocation },
     ...fallingDue.flatMap(({ vat, vatRate }): Posting[] => [
@@ -86,7 +87,7 @@ function settlementPostings(
 
 export const paymentReference = ({ sequence }: Payment): string => `P-${sequence}`;
 
-function paymentEntry(payment: Payment, option: VatOption): AccountingEntry {
+function paymentEntry(payment: Payment): AccountingEntry {
   const journal = payment.method === 'cash' ? 'cash' : 'bank';
   const kind = BOOKED_LABELS[payment.kind];
   return {
@@ -101,15 +102,14 @@ function paymentEntry(payment: Payment, option: VatOption): AccountingEntry {
         label: `${kind} (${PAYMENT_METHOD_LABELS[payment.method]})`,
       },
       ...payment.allocations.flatMap((part) =>
-        settlementPostings(part, `${kind} ${part.invoiceNumber} ${part.clientName}`, option),
+        settlementPostings(part, `${kind} ${part.invoiceNumber} ${part.clientName}`),
       ),
     ],
   };
 }
 
-export function accountingEntry(booked: Booked, option: VatOption): AccountingEntry {
-  const entry =
-    'allocations' in booked ? paymentEntry(booked, option) : documentEntry(booked, option);
+export function accountingEntry(booked: Booked): AccountingEntry {
+  const entry = 'allocations' in booked ? paymentEntry(booked) : documentEntry(booked);
   invariant(sumCents(entry.postings, ({ debit }) => debit) === 0, 'an entry balances');
   return { ...entry, postings: entry.postings.filter(({ debit }) => debit !== 0) };
 }

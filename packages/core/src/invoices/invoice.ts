@@ -52,6 +52,8 @@ export const IssuedDocument = Bill.extend({
   retainUntil: CalendarDay,
   clientId: Id,
   clientName: z.string(),
+  /** True if its VAT is due at issue, not at payment. A credit note inherits its invoice's value. */
+  vatOnDebits: z.boolean(),
 });
 export type IssuedDocument = z.infer<typeof IssuedDocument>;
 

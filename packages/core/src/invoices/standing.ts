@@ -33,3 +33,7 @@ export function standingAfterPayment(invoice: Figures, amount: Cents): Standing 
 export function isLiveDeposit({ kind, status }: Pick<Invoice, 'kind' | 'status'>): boolean {
   return kind === 'depositInvoice' && status !== 'credited_full';
 }
+
+export function isLiveFinalInvoice({ kind, status }: Pick<Invoice, 'kind' | 'status'>): boolean {
+  return kind === 'invoice' && status !== 'credited_full';
+}

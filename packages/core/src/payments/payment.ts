@@ -20,6 +20,8 @@ export const Allocation = z.object({
   amount: Cents,
   /** `amount`, split by the invoice's rates: VAT on services falls due when it is collected. */
   vatBreakdown: z.array(TotalsAtRate),
+  /** Copied from the invoice. If true, this VAT was already due when the invoice was issued. */
+  vatOnDebits: z.boolean(),
 });
 export type Allocation = z.infer<typeof Allocation>;
 

@@ -9,7 +9,7 @@ import { Stack } from '../../ui/layout';
 import { Loaded } from '../../ui/loaded';
 import { ProblemNotice } from '../../ui/notice';
 import { PeriodStepper } from '../../ui/period-stepper';
-import { useProfile, useToday } from '../profile/use-profile';
+import { useToday } from '../profile/use-profile';
 import { changeTaxSettingsCommand } from './commands';
 import { readRevenue } from './read-revenue';
 import { UrssafFigures } from './urssaf-figures';
@@ -33,11 +33,10 @@ export function PeriodToDeclare({
   showsUrssaf,
   showsVat,
 }: PeriodToDeclareProps): ReactNode {
-  const { vatOnDebits } = useProfile();
   const [day, setDay] = useState(useToday());
   const period = periodOf(day, settings.declaresBy);
-  const query = useLocalQuery(['periodFigures', period, vatOnDebits], async (db) =>
-    periodFigures(await readRevenue(db, period), period, { vatOnDebits }),
+  const query = useLocalQuery(['periodFigures', period], async (db) =>
+    periodFigures(await readRevenue(db, period), period),
   );
   const rhythm = useSave((save, declaresBy: Rhythm) =>
     save(changeTaxSettingsCommand, { params: { id: settings.id }, body: { declaresBy } }),

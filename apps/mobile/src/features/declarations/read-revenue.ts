@@ -29,7 +29,7 @@ async function readTakings(db: Db, { from, to }: DayRange): Promise<OutsideTakin
 export async function readRevenue(db: Db, period: DayRange): Promise<Revenue> {
   return {
     paid: await readDays(db, 'paid', period),
-    invoiced: await readDays(db, 'invoiced', period),
+    taxable: await readDays(db, 'taxable', period),
     takings: await readTakings(db, period),
   };
 }

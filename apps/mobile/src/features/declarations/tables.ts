@@ -28,7 +28,7 @@ export const outsideTakings = sqliteTable(
 export const dayTotals = sqliteTable(
   'day_totals',
   {
-    basis: text({ enum: ['paid', 'invoiced'] }).notNull(),
+    basis: text({ enum: ['paid', 'taxable'] }).notNull(),
     day: text().$type<CalendarDay>().notNull(),
     vatRate: integer().$type<VatRate>().notNull(),
     net: integer().$type<Cents>().notNull(),

@@ -3,7 +3,7 @@ import type { CreditNote } from '@vtc/core/credit-notes/credit-note';
 import { creditable } from '@vtc/core/credit-notes/split-credit';
 import type { Id } from '@vtc/core/identifiers/id';
 import type { Invoice } from '@vtc/core/invoices/invoice';
-import { isLiveDeposit } from '@vtc/core/invoices/standing';
+import { isLiveDeposit, isLiveFinalInvoice } from '@vtc/core/invoices/standing';
 import { err } from 'neverthrow';
 import type { DriverWrite } from '../../database/driver-scope';
 import type { Outcome } from '../../database/write-path';
@@ -17,7 +17,7 @@ async function invoiceDeducting(
 ): Promise<Invoice | undefined> {
   if (!isLiveDeposit(deposit)) return undefined;
   const ofItsOrder = await invoicesOfOrders(write, deposit.orderIds);
-  return ofItsOrder.find(({ kind, status }) => kind === 'invoice' && status !== 'credited_full');
+  return ofItsOrder.find(isLiveFinalInvoice);
 }
 
 /** Its payments stay on it, as money owed back, until its orders are invoiced again. */

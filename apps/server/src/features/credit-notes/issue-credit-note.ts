@@ -1,6 +1,7 @@
 import type { NewCreditNote } from '@vtc/core/contract/features/credit-notes';
 import { billCredit } from '@vtc/core/credit-notes/bill-credit';
 import type { CreditNote } from '@vtc/core/credit-notes/credit-note';
+import { computeCreditedDeposits } from '@vtc/core/credit-notes/credited-deposits';
 import { creditNoteSnapshot } from '@vtc/core/documents/billing-snapshot';
 import type { Invoice } from '@vtc/core/invoices/invoice';
 import { standingAfterCredit } from '@vtc/core/invoices/standing';
@@ -10,6 +11,7 @@ import type { DriverWrite } from '../../database/driver-scope';
 import type { Outcome } from '../../database/write-path';
 import { archiveDocument, archivedSnapshot } from '../documents/archive-document';
 import { getInvoice } from '../invoices/get-invoice';
+import { invoicesOfOrders } from '../invoices/invoices-of-orders';
 import { markOrders } from '../invoices/mark-orders';
 import { saveStandings } from '../invoices/save-standings';
 import { stampDocument } from '../invoices/stamp-document';
@@ -36,6 +38,7 @@ export async function issueCreditNote(
     const invoice = yield* await getInvoice(write, request.invoiceId);
     const bill = yield* billCredit(invoice, request.gross);
     const profile = yield* await getProfile(write);
+    const orderInvoices = await invoicesOfOrders(write, invoice.orderIds);
 
     const creditNote = await creditNoteRecords.insert(write, {
       ...request,
@@ -44,6 +47,8 @@ export async function issueCreditNote(
       invoiceNumber: invoice.number,
       clientId: invoice.clientId,
       clientName: invoice.clientName,
+      vatOnDebits: invoice.vatOnDebits,
+      creditedDeposits: computeCreditedDeposits(invoice, bill.gross, orderInvoices),
     });
     await appendToLedger(write, 'creditNote', creditNote);
     const credited = await archivedSnapshot(write, invoice.id);

@@ -1,6 +1,6 @@
 import { CreditNote } from '@vtc/core/credit-notes/credit-note';
 import { sql } from 'drizzle-orm';
-import { check, index, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { check, index, jsonb, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { ownedRecords } from '../../database/owned-records';
 import { issuedDocument } from '../invoices/tables';
 
@@ -12,6 +12,7 @@ export const creditNotes = pgTable(
     invoiceId: uuid().notNull(),
     invoiceNumber: text().notNull(),
     reason: text().notNull(),
+    creditedDeposits: jsonb().$type<CreditNote['creditedDeposits']>().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.ownerId, table.id] }),

@@ -1,9 +1,8 @@
 import type { DayRange } from '@vtc/core/calendar/calendar-day';
-import { type Booked, type BookedDocument, bookedCredit } from '@vtc/core/exports/booked';
+import type { Booked, BookedDocument } from '@vtc/core/exports/booked';
 import type { Id } from '@vtc/core/identifiers/id';
-import type { Invoice } from '@vtc/core/invoices/invoice';
 import type { Payment } from '@vtc/core/payments/payment';
-import { between, desc, inArray, type SQL, sql } from 'drizzle-orm';
+import { between, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { chunk, keyBy, partition, sortBy } from 'es-toolkit';
 import invariant from 'tiny-invariant';
@@ -47,37 +46,14 @@ async function list(read: DriverRead, range?: DayRange): Promise<Listed[]> {
   return rows;
 }
 
-/** The last credit note of each of these invoices that deducted a deposit and is credited in full. */
-async function creditsFreeingDeposits(read: DriverRead, candidates: Invoice[]): Promise<Id[]> {
-  const invoiceIds = candidates
-    .filter(
-      ({ status, lines }) =>
-        status === 'credited_full' && lines.some(({ kind }) => kind === 'depositDeducted'),
-    )
-    .map(({ id }) => id);
-  if (invoiceIds.length === 0) return [];
-  const { id, invoiceId, year, sequence } = creditNotes;
-  const last = await read.db
-    .selectDistinctOn([invoiceId], { id })
-    .from(creditNotes)
-    .where(owned(read, creditNotes, inArray(invoiceId, invoiceIds)))
-    .orderBy(invoiceId, desc(year), desc(sequence));
-  return idsOf(last);
-}
-
 async function loadDocuments(read: DriverRead, ids: Id[]): Promise<BookedDocument[]> {
   const notes = await creditNoteRecords.findAll(read, ids);
-  const found = await invoiceRecords.findAll(read, [
-    ...ids,
-    ...notes.map((note) => note.invoiceId),
-  ]);
-  const freeing = await creditsFreeingDeposits(read, found);
-  const invoicesById = keyBy(found, ({ id }) => id);
-  const credits = notes.map((note) =>
-    bookedCredit(note, invoicesById[note.invoiceId], freeing.includes(note.id)),
-  );
-  const creditsById = keyBy(credits, ({ id }) => id);
-  return ids.flatMap((id) => invoicesById[id] ?? creditsById[id] ?? []);
+  const documents: BookedDocument[] = [
+    ...(await invoiceRecords.findAll(read, ids)),
+    ...notes.map((note) => ({ ...note, kind: 'creditNote' as const })),
+  ];
+  const documentsById = keyBy(documents, ({ id }) => id);
+  return ids.flatMap((id) => documentsById[id] ?? []);
 }
 
 async function loadPayments(read: DriverRead, ids: Id[]): Promise<Payment[]> {

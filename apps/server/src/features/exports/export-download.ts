@@ -1,12 +1,10 @@
 import { routes } from '@vtc/core/contract/routes';
 import { ExportRequest, exportFileName } from '@vtc/core/exports/export-request';
 import { ok } from 'neverthrow';
-import invariant from 'tiny-invariant';
 import type { Context } from '../../context';
 import type { DriverRead } from '../../database/driver-scope';
 import { signedDownload } from '../../downloads/signed-download';
 import { type ZipEntry, zipFile } from '../../downloads/zip';
-import { getProfile } from '../profile/get-profile';
 import { openBooks } from './books';
 import { documentEntries } from './document-entries';
 import { fecJournal } from './fec-journal';
@@ -20,11 +18,8 @@ async function* exportEntries(
   const books = await openBooks(read, request);
   yield salesJournal(books);
   if (request.withPayments) yield paymentsJournal(books);
-  if (request.withFec) {
-    const profile = await getProfile(read);
-    invariant(profile.isOk(), 'a driver with something to export has a profile');
-    yield fecJournal(books, { ...profile.value, accounts: request.accounts });
-  }
+  if (request.withFec)
+    yield fecJournal(books, { timeZone: read.driver.timeZone, accounts: request.accounts });
   yield* documentEntries(context, books);
 }
 

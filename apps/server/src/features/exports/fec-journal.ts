@@ -5,7 +5,6 @@ import {
   type AccountingEntry,
   accountingEntry,
   type Posting,
-  type VatOption,
 } from '@vtc/core/exports/accounting-entry';
 import { ACCOUNT_LABELS, type Accounts } from '@vtc/core/exports/export-request';
 import { cents } from '@vtc/core/money/cents';
@@ -20,7 +19,7 @@ const JOURNALS = {
   cash: { code: 'CA', label: 'Caisse' },
 };
 
-interface Bookkeeping extends VatOption {
+interface Bookkeeping {
   accounts: Accounts;
   timeZone: TimeZone;
 }
@@ -77,7 +76,7 @@ async function* fecText(books: Books, bookkeeping: Bookkeeping): AsyncGenerator<
 
   yield lineOf(Object.keys(FIELDS));
   for await (const page of books.everything())
-    yield page.flatMap((booked) => linesOf(accountingEntry(booked, bookkeeping))).join('');
+    yield page.flatMap((booked) => linesOf(accountingEntry(booked))).join('');
 }
 
 /** Not named as a true FEC is, since that holds all of a year's books and this only the sales. */

@@ -46,6 +46,7 @@ export async function issueBill(
     ...bill,
     ...standingOf({ gross: bill.gross, credited: ZERO, paid: ZERO, overdue: false }),
     clientName: client.name,
+    vatOnDebits: profile.vatOnDebits,
     dueOn: shiftDay(write.today, { days: client.paymentTermsDays }),
   });
   await appendToLedger(write, 'invoice', issued);

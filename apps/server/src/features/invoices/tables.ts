@@ -30,6 +30,7 @@ export const issuedDocument = {
   retainUntil: dayColumn().notNull(),
   clientId: uuid().notNull(),
   clientName: text().notNull(),
+  vatOnDebits: boolean().notNull(),
   lines: jsonb().$type<Invoice['lines']>().notNull(),
   vatBreakdown: jsonb().$type<Invoice['vatBreakdown']>().notNull(),
   net: centsColumn().notNull(),

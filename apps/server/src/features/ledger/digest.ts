@@ -15,6 +15,7 @@ const DOCUMENT = [
   'retainUntil',
   'clientId',
   'clientName',
+  'vatOnDebits',
   'lines',
   'vatBreakdown',
   'net',
@@ -25,7 +26,7 @@ const DOCUMENT = [
 /** This is the ledger's format: changing it would make every existing chain look altered. */
 const SEALED_FIELDS: { [Kind in ChainedKind]: readonly (keyof RecordOf<Kind>)[] } = {
   invoice: [...DOCUMENT, 'kind', 'orderIds', 'dueOn'],
-  creditNote: [...DOCUMENT, 'invoiceId', 'invoiceNumber', 'reason'],
+  creditNote: [...DOCUMENT, 'invoiceId', 'invoiceNumber', 'reason', 'creditedDeposits'],
   payment: [
     'id',
     'sequence',

@@ -31,6 +31,7 @@ export function allocationOf({ invoice, amount }: Share): Allocation {
     clientName: invoice.clientName,
     amount,
     vatBreakdown: splitPayment(invoice, amount),
+    vatOnDebits: invoice.vatOnDebits,
   };
 }
 
