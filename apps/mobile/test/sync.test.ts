@@ -168,6 +168,27 @@ test('an edit to a ride invoiced elsewhere waits for the driver, while the true 
   expect(await phone.outbox()).toEqual([]);
 });
 
+test('extras added to one order on two offline phones are both kept', async () => {
+  const { driver, phone } = await aSyncedPhone();
+  const otherPhone = await testPhone(server, driver);
+  const { id } = await driver.addOrder();
+  const addExtra = (device, label) =>
+    device.save(routes.addOrderExtra, {
+      params: { id },
+      body: { id: randomUUID(), label, quantity: 1, unitPrice: 5_00 },
+    });
+  await Promise.all([phone.sync(), otherPhone.sync()]);
+
+  await addExtra(phone, 'Péage');
+  await addExtra(otherPhone, 'Parking');
+  await phone.sync();
+  await otherPhone.sync();
+
+  expect(await otherPhone.records('order')).toMatchObject([
+    { extras: [{ label: 'Péage' }, { label: 'Parking' }] },
+  ]);
+});
+
 test('an invoice bills the fare just typed, and is issued once despite a lost reply and a restart', async () => {
   const { driver, phone } = await aSyncedPhone();
   const order = await driver.addOrder();

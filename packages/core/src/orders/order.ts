@@ -33,6 +33,8 @@ export type Coordinates = z.infer<typeof Coordinates>;
 
 /** Priced on the order's basis, and at the ride's rate unless it has its own. */
 export const Extra = z.object({
+  /** Set by `addExtra`, which ignores an id that the order already has. */
+  id: Id.optional(),
   label: line(LIMITS.name, 'Nommez ce supplément.'),
   quantity: z
     .number()

@@ -102,7 +102,7 @@ export function OfferCard({ offer }: { offer: Handover }): ReactNode {
       </Text>
       {message && <Text>{`« ${message} »`}</Text>}
       <AmountRow
-        label={`À facturer ${subcontracted ? 'au confrère' : 'au client'} (TTC)`}
+        label={`À facturer ${subcontracted ? 'au partenaire' : 'au client'} (TTC)`}
         amount={price}
         isTotal
       />

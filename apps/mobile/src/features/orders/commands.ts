@@ -1,4 +1,5 @@
 import { routes } from '@vtc/core/contract/routes';
+import { addExtra } from '@vtc/core/orders/add-extra';
 import { changeOrder } from '@vtc/core/orders/change-order';
 import { newOrder } from '@vtc/core/orders/new-order';
 import { applyEvent } from '@vtc/core/orders/order-life';
@@ -17,6 +18,13 @@ export const changeOrderCommand: Command<typeof routes.changeOrder, 'order'> = {
   kind: 'order',
   label: 'Modification d’une course',
   apply: (order, { body }) => order && changeOrder(order, body).unwrapOr(order),
+};
+
+export const addExtraCommand: Command<typeof routes.addOrderExtra, 'order'> = {
+  route: routes.addOrderExtra,
+  kind: 'order',
+  label: 'Ajout d’un supplément',
+  apply: (order, { body }) => order && addExtra(order, body).unwrapOr(order),
 };
 
 export const advanceOrderCommand: Command<typeof routes.advanceOrder, 'order'> = {

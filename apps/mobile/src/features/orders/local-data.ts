@@ -1,5 +1,6 @@
 import type { LocalData } from '../../sync/command';
 import {
+  addExtraCommand,
   advanceOrderCommand,
   changeOrderCommand,
   createOrderCommand,
@@ -9,5 +10,11 @@ import { orderCollection } from './tables';
 
 export const orderData: LocalData = {
   collections: [orderCollection],
-  commands: [createOrderCommand, changeOrderCommand, advanceOrderCommand, deleteDraftCommand],
+  commands: [
+    createOrderCommand,
+    changeOrderCommand,
+    addExtraCommand,
+    advanceOrderCommand,
+    deleteDraftCommand,
+  ],
 };

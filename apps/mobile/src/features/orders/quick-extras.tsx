@@ -10,6 +10,7 @@ import { useSave } from '../../data/use-save';
 import { TextField } from '../../forms/text-field';
 import { typedAmount } from '../../forms/typed-values';
 import { useCheckedForm } from '../../forms/use-draft-form';
+import { usePorts } from '../../session/contexts';
 import { Amount } from '../../ui/amount';
 import { Button } from '../../ui/button';
 import { Rows } from '../../ui/card';
@@ -19,8 +20,8 @@ import { ProblemNotice } from '../../ui/notice';
 import { Row } from '../../ui/row';
 import { Sheet } from '../../ui/sheet';
 import { useProfile } from '../profile/use-profile';
+import { addExtraCommand } from './commands';
 import { priceUnit } from './price-unit';
-import { saveChanges } from './save-changes';
 
 const WAITING = 'Attente';
 const LABELS = [WAITING, 'Péage', 'Parking'];
@@ -37,9 +38,11 @@ interface ExtraSheetProps {
 
 function ExtraSheet({ order, label, onClose }: ExtraSheetProps): ReactNode {
   const profile = useProfile();
+  const { newId } = usePorts();
   const { control, handleSubmit } = useCheckedForm(AmountForm, { unitPrice: '' });
   const add = useSave(
-    (save, extra: Extra) => saveChanges(save, order, { extras: [...order.extras, extra] }),
+    (save, extra: Extra) =>
+      save(addExtraCommand, { params: { id: order.id }, body: { ...extra, id: newId() } }),
     { onDone: onClose },
   );
   const vatRate = rideVatRate(order, profile);

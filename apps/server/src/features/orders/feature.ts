@@ -1,6 +1,7 @@
 import { routes } from '@vtc/core/contract/routes';
 import { onRead, onWrite } from '../../http/handlers';
 import type { Feature } from '../feature';
+import { addOrderExtra } from './add-order-extra';
 import { advanceOrder } from './advance-order';
 import { createOrder } from './create-order';
 import { deleteDraftOrder } from './delete-draft-order';
@@ -13,6 +14,9 @@ export const orderFeature: Feature = {
     onWrite(routes.createOrder, (write, { body }) => createOrder(write, body)),
     onRead(routes.getOrder, (read, { params }) => getOrder(read, params.id)),
     onWrite(routes.changeOrder, (write, { params, body }) => editOrder(write, params.id, body)),
+    onWrite(routes.addOrderExtra, (write, { params, body }) =>
+      addOrderExtra(write, params.id, body),
+    ),
     onWrite(routes.advanceOrder, (write, { params, body }) => advanceOrder(write, params.id, body)),
     onWrite(routes.deleteDraftOrder, (write, { params }) => deleteDraftOrder(write, params.id)),
   ],

@@ -1,3 +1,4 @@
+import { NewExtra } from '../../orders/add-extra';
 import { OrderChanges } from '../../orders/change-order';
 import { NewOrder } from '../../orders/new-order';
 import { BookingOrder, type OrderStatus } from '../../orders/order';
@@ -26,6 +27,13 @@ export const orderRoutes = {
     body: OrderChanges,
     answer: BookingOrder,
   },
+  addOrderExtra: {
+    method: 'POST',
+    path: '/v1/orders/:id/extras',
+    summary: 'Append one extra, such as a toll, to an order.',
+    body: NewExtra,
+    answer: BookingOrder,
+  },
   advanceOrder: {
     method: 'POST',
     path: '/v1/orders/:id/steps',
@@ -44,9 +52,9 @@ export const orderRoutes = {
 const WHY_NOT: Record<OrderStatus, string> = {
   draft: 'Cette course est un brouillon : confirmez-la d’abord.',
   confirmed: 'Cette course est déjà confirmée.',
-  handed_pending: 'Cette course attend la réponse d’un confrère.',
-  handed_accepted: 'Cette course a été confiée à un confrère.',
-  handed_refused: 'Le confrère a refusé cette course : elle reste la vôtre.',
+  handed_pending: 'Cette course attend la réponse d’un partenaire.',
+  handed_accepted: 'Cette course a été confiée à un partenaire.',
+  handed_refused: 'Votre partenaire a refusé cette course : elle reste la vôtre.',
   done: 'Cette course est déjà terminée.',
   invoiced: 'Cette course est déjà facturée. Pour la corriger, émettez un avoir.',
   cancelled: 'Cette course a été annulée.',
@@ -69,7 +77,7 @@ export const orderProblems = {
   ),
   client_fixed_by_handover: problemKind(
     422,
-    'Le client d’une course partagée avec un confrère ne peut plus changer.',
+    'Le client d’une course partagée avec un partenaire ne peut plus changer.',
   ),
   client_fixed_by_deposit: problemKind(
     422,
