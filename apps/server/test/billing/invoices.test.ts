@@ -160,3 +160,16 @@ test('a company is invoiced only once its SIRET is known, and the wait costs no 
 
   expect(await succeed(driver.invoice([order]))).toMatchObject({ number: 'F-2027-0001' });
 });
+
+test('an invoice whose total differs from expectedGross is refused', async () => {
+  const driver = await server.aDriver();
+  const order = await driver.addOrder({ fare: 80_00 });
+
+  expect(await refusalOf(driver.invoice([order], { expectedGross: 55_00 }))).toMatchObject({
+    code: 'invoice_total_changed',
+    detail: expect.stringContaining('88,00'),
+  });
+  expect(await succeed(driver.invoice([order], { expectedGross: 88_00 }))).toMatchObject({
+    number: 'F-2027-0001',
+  });
+});

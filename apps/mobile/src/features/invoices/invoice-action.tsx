@@ -17,10 +17,11 @@ interface InvoiceOrdersProps {
 
 export function InvoiceOrders({ orders, isBrief, onIssued }: InvoiceOrdersProps): ReactNode {
   const bill = useLeftToBill(orders);
+  const expectedGross = bill?.unwrapOr(undefined)?.gross;
   const issue = useServerAction(
     invoiceRoutes.issueInvoice,
     (paidWith: PaidWith, id) => ({
-      body: { id, orderIds: orders.map((order) => order.id), paidWith },
+      body: { id, orderIds: orders.map((order) => order.id), paidWith, expectedGross },
     }),
     { onDone: onIssued },
   );

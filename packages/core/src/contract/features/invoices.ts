@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { BuyerMention } from '../../clients/missing-mention';
 import { Id } from '../../identifiers/id';
 import { Invoice } from '../../invoices/invoice';
-import type { Cents } from '../../money/cents';
+import { Cents } from '../../money/cents';
 import { formatMoney } from '../../money/format-money';
 import { Price } from '../../money/price';
 import { PaymentMethod } from '../../payments/payment';
@@ -21,10 +21,12 @@ export const NewInvoice = z.object({
     .refine((ids) => uniq(ids).length === ids.length, 'Une course figure deux fois.'),
   /** Issues the invoice as already paid, today, by this method. */
   paidWith: PaymentMethod.nullish(),
+  /** The total shown to the driver. If set, the request is refused when the server's differs. */
+  expectedGross: Cents.optional(),
 });
 export type NewInvoice = z.infer<typeof NewInvoice>;
 
-export const NewDepositInvoice = NewInvoice.omit({ orderIds: true }).extend({
+export const NewDepositInvoice = NewInvoice.omit({ orderIds: true, expectedGross: true }).extend({
   orderId: Id,
   gross: Price,
 });
@@ -64,6 +66,9 @@ export const invoiceProblems = {
     402,
     `Vous avez émis vos ${FREE_INVOICES_PER_MONTH} factures gratuites ce mois-ci. Passez à Premium pour facturer sans limite.`,
   ),
+  invoice_total_changed: problemKind(422, ({ gross }: { gross: Cents }) => {
+    return `Le montant vient de changer\u00a0: il est de ${formatMoney(gross)}. Vérifiez-le, puis facturez de nouveau.`;
+  }),
   orders_of_several_clients: problemKind(422, 'Une facture regroupe les courses d’un seul client.'),
   deposit_exceeds_price: problemKind(422, ({ limit }: { limit: Cents }) => {
     return `L’acompte ne peut pas dépasser ce qui reste à facturer, soit ${formatMoney(limit)} TTC.`;
