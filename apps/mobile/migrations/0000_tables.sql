@@ -167,7 +167,8 @@ CREATE INDEX `mailings_by_client` ON `mailings` (`client_id`,`status_at`);--> st
 CREATE TABLE `attempts` (
 	`intent` text PRIMARY KEY NOT NULL,
 	`id` text NOT NULL,
-	`tried_at` text NOT NULL
+	`tried_at` text NOT NULL,
+	`mirrored_at` text
 );
 --> statement-breakpoint
 CREATE TABLE `notes` (

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { addMinutes } from '@vtc/core/calendar/instant';
 import { toProblem } from '@vtc/core/contract/problems';
 import { routes } from '@vtc/core/contract/routes';
+import { bookingProof } from '@vtc/core/orders/booking-proof';
 import { A_HOTEL, A_MONDAY_MORNING, A_PASSENGER } from '@vtc/server/test/support/examples';
 import { refusalOf, succeed } from '@vtc/server/test/support/test-driver';
 import { testServer } from '@vtc/server/test/support/test-server';
@@ -69,7 +70,7 @@ test('a client and their order, saved offline, outlast two restarts and sync in 
   expect(await driver.records('order')).toMatchObject([order]);
 });
 
-test('rides are still there after a failed refresh and a restart offline two days later', async () => {
+test('a ride’s proof is still there after a failed refresh and a restart offline two days later', async () => {
   const { phone } = await aSyncedPhone();
   const order = await book(phone);
   await phone.sync();
@@ -81,7 +82,13 @@ test('rides are still there after a failed refresh and a restart offline two day
   await phone.restart();
 
   expect(phone.status.hasSynced).toBe(true);
-  expect(await phone.records('order')).toMatchObject([order]);
+  const [[localOrder], [client], [profile]] = await Promise.all(
+    ['order', 'client', 'profile'].map((kind) => phone.records(kind)),
+  );
+  expect(localOrder).toMatchObject(order);
+  expect(bookingProof({ order: localOrder, client, profile }).value).toMatchObject({
+    reference: 'BC-2027-0001',
+  });
 });
 
 test('a refused client holds back only their own order, and correcting them sends both', async () => {
@@ -205,6 +212,30 @@ test('an invoice bills the fare just typed, and is issued once despite a lost re
   expect(await succeed(invoice())).toMatchObject({ number: 'F-2027-0001', net: 80_00 });
   expect(await phone.records('invoice')).toHaveLength(1);
 });
+
+test.each([
+  ['opened before the sync is a retry', -1, 1],
+  ['opened after the sync is a second payment', 1, 2],
+])(
+  'after a lost reply, the same payment from a screen %s',
+  async (_, offsetMinutes, expectedCount) => {
+    const { driver, phone } = await aSyncedPhone();
+    const invoice = await driver.invoiceRide();
+    const allocations = [{ invoiceId: invoice.id, amount: 10_00 }];
+    const buildRequest = (id) => ({
+      body: { id, paidOn: invoice.issuedOn, method: 'card', allocations },
+    });
+    phone.fetch = losingReplies;
+    await refusalOf(phone.device.perform(routes.recordPayment, buildRequest));
+    phone.fetch = fetch;
+    await phone.sync();
+
+    const screenOpenedAt = addMinutes(phone.clock.now(), offsetMinutes);
+    await succeed(phone.device.perform(routes.recordPayment, buildRequest, screenOpenedAt));
+
+    expect(await driver.records('payment')).toHaveLength(expectedCount);
+  },
+);
 
 test('a payment that the server recorded is not shown as failed by a phone that is full', async () => {
   const { driver, phone } = await aSyncedPhone();

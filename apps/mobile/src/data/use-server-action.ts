@@ -1,9 +1,10 @@
 import type { AnswerOf, RequestOf, Route } from '@vtc/core/contract/route';
 import type { Id } from '@vtc/core/identifiers/id';
 import { useAtomValue } from 'jotai';
+import { useState } from 'react';
 import { navigate } from '../navigation/navigate';
 import { isOfflineAtom } from '../session/atoms';
-import { useWorkspace } from '../session/contexts';
+import { usePorts, useWorkspace } from '../session/contexts';
 import { SERVER_QUERIES } from './query-client';
 import { type Action, type ActionOptions, useAction } from './use-action';
 
@@ -24,17 +25,21 @@ export function useServerAction<R extends Route, Input = void>(
   { onDone, onProblem }: ActionOptions<AnswerOf<R>, Input> = {},
 ): ServerAction<Input> {
   const { device, queryClient } = useWorkspace();
-  const action = useAction((input: Input) => device.perform(route, (id) => requestFor(input, id)), {
-    onDone(answer, input) {
-      void queryClient.invalidateQueries({ queryKey: [SERVER_QUERIES] });
-      return onDone?.(answer, input);
+  const [screenOpenedAt] = useState(usePorts().clock.now);
+  const action = useAction(
+    (input: Input) => device.perform(route, (id) => requestFor(input, id), screenOpenedAt),
+    {
+      onDone(answer, input) {
+        void queryClient.invalidateQueries({ queryKey: [SERVER_QUERIES] });
+        return onDone?.(answer, input);
+      },
+      onProblem(problem) {
+        if (problem.status === PAYMENT_REQUIRED) navigate('Paywall', { reason: problem.detail });
+        if (problem.code === 'numbering_unconfirmed') navigate('ConfirmNumbering');
+        onProblem?.(problem);
+      },
     },
-    onProblem(problem) {
-      if (problem.status === PAYMENT_REQUIRED) navigate('Paywall', { reason: problem.detail });
-      if (problem.code === 'numbering_unconfirmed') navigate('ConfirmNumbering');
-      onProblem?.(problem);
-    },
-  });
+  );
   const hasOwnScreen =
     action.problem?.status === PAYMENT_REQUIRED || action.problem?.code === 'numbering_unconfirmed';
   const problem = hasOwnScreen ? null : action.problem;

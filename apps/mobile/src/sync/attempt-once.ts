@@ -1,12 +1,14 @@
-import { addMinutes } from '@vtc/core/calendar/instant';
+import { addMinutes, type Instant } from '@vtc/core/calendar/instant';
 import { isPassing, type Problem, toProblem } from '@vtc/core/contract/problems';
 import type { AnswerOf, RequestOf, Route } from '@vtc/core/contract/route';
 import type { Id } from '@vtc/core/identifiers/id';
-import { and, eq, inArray, lt, ne } from 'drizzle-orm';
+import type { Change } from '@vtc/core/sync/records';
+import { and, eq, inArray, isNull, lt, ne } from 'drizzle-orm';
 import { noop } from 'es-toolkit';
 import { err, type Result } from 'neverthrow';
 import invariant from 'tiny-invariant';
 import { idsIn } from './command';
+import type { Db } from './local-database';
 import type { SyncContext } from './sync-context';
 import { attempts, outbox } from './tables';
 
@@ -18,11 +20,13 @@ export type Intent<R extends Route> = (id: Id) => RequestOf<R>;
 /**
  * Sends a request that needs the server's word. Its id, which is also its idempotency key, is saved
  * first: asking again for the same thing, even after a lost reply and a restart, does it once.
+ * If the earlier result was already in the mirror at `screenOpenedAt`, this is a new request.
  */
 export async function attemptOnce<R extends Route>(
   { db, call, clock, newId }: SyncContext,
   route: R,
   requestWith: Intent<R>,
+  screenOpenedAt?: Instant,
 ): Promise<Result<AnswerOf<R>, Problem>> {
   const anonymous = requestWith('');
   // An invoice made now would bill the server's version of a ride, not the one that the driver typed.
@@ -30,6 +34,11 @@ export async function attemptOnce<R extends Route>(
   if (await db.$count(outbox, isUnsent)) return err(toProblem({ code: 'unsent_changes' }));
 
   const intent = JSON.stringify([route.method, route.path, anonymous]);
+  if (screenOpenedAt) {
+    await db
+      .delete(attempts)
+      .where(and(eq(attempts.intent, intent), lt(attempts.mirroredAt, screenOpenedAt)));
+  }
   const triedAt = clock.now();
   const [attempt] = await db
     .insert(attempts)
@@ -43,6 +52,16 @@ export async function attemptOnce<R extends Route>(
   if (result.isOk() || !isPassing(result.error))
     await db.delete(attempts).where(eq(attempts.intent, intent)).catch(noop);
   return result;
+}
+
+/** Sets `mirroredAt` on each pending attempt whose record is among `changes`. */
+export async function markMirroredAttempts(db: Db, changes: Change[], now: Instant): Promise<void> {
+  if (changes.length === 0) return;
+  const pending = await db.select().from(attempts).where(isNull(attempts.mirroredAt));
+  for (const attempt of pending) {
+    if (changes.some(({ id }) => id === attempt.id))
+      await db.update(attempts).set({ mirroredAt: now }).where(eq(attempts.id, attempt.id));
+  }
 }
 
 /**

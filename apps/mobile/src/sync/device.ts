@@ -1,3 +1,4 @@
+import type { Instant } from '@vtc/core/calendar/instant';
 import { type Problem, toProblem } from '@vtc/core/contract/problems';
 import type { AnswerOf, RequestOf, Route } from '@vtc/core/contract/route';
 import { eq } from 'drizzle-orm';
@@ -47,7 +48,11 @@ export interface Device {
   /** Sends the outbox and brings the mirror up to date. */
   sync(): Promise<Result<void, Problem>>;
   /** Asks the server for something that cannot be done offline, then mirrors its effects. */
-  perform<R extends Route>(route: R, intent: Intent<R>): Promise<Result<AnswerOf<R>, Problem>>;
+  perform<R extends Route>(
+    route: R,
+    intent: Intent<R>,
+    screenOpenedAt?: Instant,
+  ): Promise<Result<AnswerOf<R>, Problem>>;
   erase(): Promise<void>;
 }
 
@@ -125,12 +130,12 @@ export async function openDevice(
       await listener.onChange();
       return decided;
     },
-    async perform(route, intent) {
+    async perform(route, intent, screenOpenedAt) {
       if (await hasOutbox()) {
         const flushed = await sync();
         if (flushed.isErr()) return err(flushed.error);
       }
-      const result = await attemptOnce(context, route, intent);
+      const result = await attemptOnce(context, route, intent, screenOpenedAt);
       // A refusal is synced too: its cause is often something that another device did.
       // A phone too full to mirror a payment must still say that it was made, or it is made again.
       if (result.isOk() || result.error.code !== 'unreachable') await sync().catch(noop);

@@ -4,6 +4,7 @@ import { routes } from '@vtc/core/contract/routes';
 import { eq } from 'drizzle-orm';
 import { differenceBy, uniq } from 'es-toolkit';
 import { err, ok, type Result } from 'neverthrow';
+import { markMirroredAttempts } from './attempt-once';
 import type { LocalData } from './command';
 import type { Db } from './local-database';
 import { receiveChanges, replayAndRelease } from './mirror';
@@ -58,7 +59,7 @@ export async function pullChanges(
   context: SyncContext,
   onPage: (progress: PullProgress) => void,
 ): Promise<Result<void, Problem>> {
-  const { db, transaction, data } = context;
+  const { db, transaction, data, clock } = context;
   let asked = askPage(context, await readNote<string>(db, CURSOR));
   let received = 0;
 
@@ -78,6 +79,7 @@ export async function pullChanges(
 
     await transaction(async (open) => {
       await receiveChanges(open, data, changes);
+      await markMirroredAttempts(open, changes, clock.now());
       await writeNote(open, CURSOR, cursor);
       if (!hasMore) await dropAccepted(open, data);
     });

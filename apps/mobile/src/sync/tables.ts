@@ -39,6 +39,8 @@ export const attempts = sqliteTable('attempts', {
   intent: text().primaryKey(),
   id: text().notNull(),
   triedAt: text().$type<Instant>().notNull(),
+  /** When the change feed delivered the record with this `id`. */
+  mirroredAt: text().$type<Instant>(),
 });
 
 /** Small values that stay on this phone: the sync cursor, form drafts, remembered choices. */
