@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { aRide, aSeller } from '../../test/billing-examples';
 import { formatDistance, parseDistance } from './distance';
 import { formatDuration, parseDuration } from './duration';
-import { suggestedFare, waitingExtra } from './suggested-fare';
+import { convertToRideBasis, suggestedFare, waitingExtra } from './suggested-fare';
 
 const RATES = { perKmRate: 2_00, minFare: 25_00, hourlyRate: 65_00 };
 const transfer = (distanceMeters) => ({ kind: 'transfer', distanceMeters, durationMinutes: null });
@@ -26,6 +27,19 @@ test('no fare is suggested without a measure or a rate', () => {
   expect(suggestedFare(hire(150), { ...RATES, hourlyRate: null })).toBeNull();
   expect(suggestedFare(transfer(8_000), { perKmRate: 0, minFare: 0 })).toBeNull();
 });
+
+test.each([
+  ['net', 'gross', 44_00],
+  ['gross', 'net', 36_36],
+  ['gross', 'gross', 40_00],
+])(
+  '40.00 from rates in %s, on an order in %s at 10 %%, is %i',
+  (profileBasis, rideBasis, expected) => {
+    const profile = { ...aSeller(), priceBasis: profileBasis };
+
+    expect(convertToRideBasis(40_00, aRide({ priceBasis: rideBasis }), profile)).toBe(expected);
+  },
+);
 
 test('waiting is charged by the minute', () => {
   expect(waitingExtra(20, 40_00)).toEqual({

@@ -1,6 +1,8 @@
 import { type Cents, cents } from '../money/cents';
 import { prorate } from '../money/prorate';
 import type { Profile } from '../profile/profile';
+import { priceTotals } from '../vat/price-totals';
+import { rideVatRate, type VatProfile } from '../vat/ride-vat-rate';
 import { formatDuration } from './duration';
 import type { Extra, OrderFields } from './order';
 
@@ -22,6 +24,15 @@ function meteredFare(ride: Measures, { perKmRate, hourlyRate }: Rates): Cents | 
 export function suggestedFare(ride: Measures, rates: Rates): Cents | null {
   const metered = meteredFare(ride, rates);
   return metered === null ? null : cents(Math.max(metered, rates.minFare)) || null;
+}
+
+/** Converts `amount` from the profile's price basis (HT or TTC) to the ride's. */
+export function convertToRideBasis(
+  amount: Cents,
+  ride: Pick<OrderFields, 'kind' | 'scheduledAt' | 'vatRate' | 'priceBasis'>,
+  profile: VatProfile & Pick<Profile, 'priceBasis'>,
+): Cents {
+  return priceTotals(amount, profile.priceBasis, rideVatRate(ride, profile))[ride.priceBasis];
 }
 
 export function waitingExtra(minutes: number, waitingRate: Cents): Extra {

@@ -1,8 +1,7 @@
 import { Price } from '@vtc/core/money/price';
 import { formatDuration } from '@vtc/core/orders/duration';
 import type { BookingOrder, Extra } from '@vtc/core/orders/order';
-import { waitingExtra } from '@vtc/core/orders/suggested-fare';
-import { priceTotals } from '@vtc/core/vat/price-totals';
+import { convertToRideBasis, waitingExtra } from '@vtc/core/orders/suggested-fare';
 import { rideVatRate } from '@vtc/core/vat/ride-vat-rate';
 import { type ReactNode, useState } from 'react';
 import { z } from 'zod';
@@ -46,10 +45,8 @@ function ExtraSheet({ order, label, onClose }: ExtraSheetProps): ReactNode {
     { onDone: onClose },
   );
   const vatRate = rideVatRate(order, profile);
-  // The profile's rate may be HT and this order TTC, or the reverse.
   const waitingRate =
-    profile.waitingRate &&
-    priceTotals(profile.waitingRate, profile.priceBasis, vatRate)[order.priceBasis];
+    profile.waitingRate && convertToRideBasis(profile.waitingRate, order, profile);
   const waits =
     label === WAITING && waitingRate
       ? WAITING_MINUTES.map((minutes) => ({ minutes, extra: waitingExtra(minutes, waitingRate) }))
