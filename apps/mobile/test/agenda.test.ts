@@ -74,6 +74,15 @@ test('rides that are over leave the day’s list, and one invoiced on the way st
   });
 });
 
+test('a ride invoiced at 23:40 is still the current ride at 00:05', async () => {
+  const ride = { inMinutes: 0, scheduledAt: '2027-03-15T22:40:00Z', status: 'invoiced' };
+  const { db, held } = await phoneHolding([ride]);
+
+  const agenda = await readAgenda(db, '2027-03-15T23:05:00.000Z', 'Europe/Paris');
+
+  expect(agenda.current.order).toEqual(held[0]);
+});
+
 test('Accueil finds its rides through indexes, and never reads through the past', async () => {
   const { phone, db } = await phoneHolding([{ inMinutes: 60 }]);
   const statements = [];

@@ -1,7 +1,7 @@
-import type { Instant } from '@vtc/core/calendar/instant';
+import { addMinutes, type Instant } from '@vtc/core/calendar/instant';
 import { dayAt, startOfDay, type TimeZone } from '@vtc/core/calendar/time-zone';
 import { currentRide, expectedEnd } from '@vtc/core/orders/agenda';
-import { and, desc, gte, notInArray } from 'drizzle-orm';
+import { and, between, desc, eq, gte, notInArray, or } from 'drizzle-orm';
 import { compact, differenceBy, partition } from 'es-toolkit';
 import type { Db } from '../../sync/local-database';
 import { leftToInvoice, mayRunOn, type Ride, selectRides } from '../orders/rides';
@@ -10,6 +10,7 @@ import { orders } from '../orders/tables';
 const MOST_READ = 60;
 const MOST_LATER = 5;
 const MOST_TO_INVOICE = 3;
+const MINUTES_PER_DAY = 24 * 60;
 
 export interface Agenda {
   hasOrders: boolean;
@@ -27,9 +28,14 @@ export async function readAgenda(db: Db, now: Instant, zone: TimeZone): Promise<
     gte(orders.scheduledAt, startOfDay(day, zone)),
     notInArray(orders.status, ['draft', 'cancelled']),
   );
+  // A ride invoiced in the car can still be under way after midnight.
+  const isRecentlyInvoiced = and(
+    eq(orders.status, 'invoiced'),
+    between(orders.scheduledAt, addMinutes(now, -MINUTES_PER_DAY), now),
+  );
   const [[anyRide], open, planned, latest, count] = await Promise.all([
     selectRides(db, undefined).limit(1),
-    selectRides(db, mayRunOn(day, zone)),
+    selectRides(db, or(mayRunOn(day, zone), isRecentlyInvoiced)),
     selectRides(db, isPlanned).limit(MOST_READ),
     selectRides(db, leftToInvoice(now), desc(orders.scheduledAt)).limit(MOST_TO_INVOICE),
     db.$count(orders, leftToInvoice(now)),
