@@ -239,3 +239,55 @@ test('the list keeps invoices and credit notes in number order, with filters and
   await phone.fill({ 'Rechercher une facture': "l'ETOILE" });
   await lists('F-2027-10002');
 });
+
+test('a ride cancelled without a fee points to the credit note for its deposit', async ({
+  server,
+  phoneOf,
+}) => {
+  const driver = await aBillingDriver(server);
+  await driver.deposit(await driver.addOrder({ inMinutes: 90 }), 22_00);
+  const phone = await phoneOf(driver);
+  await openRide(phone);
+
+  await phone.tap('Annuler la course');
+  await phone.tap('Confirmer l’annulation');
+
+  await phone.sees('La facture d’acompte F-2027-0001 reste valable.');
+  await phone.review('cancelled-with-deposit');
+  await phone.tap('Émettre un avoir');
+  await phone.sees('Nouvel avoir');
+});
+
+test('an invoice issued just before the connection drops is shown as issued', async ({
+  server,
+  phoneOf,
+}) => {
+  const driver = await server.aDriver();
+  await driver.addOrder();
+  const phone = await phoneOf(driver);
+  await openRide(phone);
+  await phone.page.route('**/v1/changes*', (route) => route.abort());
+
+  await phone.tap('Facturer');
+
+  await phone.sees('Facture émise');
+  await phone.review('invoice-unsynced');
+});
+
+test('11 rides at 65.00 TTC show ten lines of 59.09 and one of 59.10', async ({
+  server,
+  phoneOf,
+}) => {
+  const driver = await aBillingDriver(server);
+  const { id: clientId } = await driver.addClient();
+  await driver.invoice(await driver.addOrders(11, { clientId, fare: 65_00, priceBasis: 'gross' }));
+  const phone = await phoneOf(driver);
+
+  await phone.tap('Factures');
+  await phone.tap(/F-2027-0001/);
+  await phone.tap(/Détail des 11/);
+
+  await expect(phone.text(/^59,09/)).toHaveCount(10);
+  await expect(phone.text(/^59,10/)).toHaveCount(1);
+  await seesTotals(phone, { 'Total HT': '650,00 €', 'Total TTC': '715,00 €' });
+});

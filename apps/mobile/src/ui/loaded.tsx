@@ -27,13 +27,18 @@ interface LoadedProps<Value> {
   query: { data: Value | null | undefined; error: unknown; refetch(): unknown };
   /** When the children are a whole screen: the title to show until they can be drawn. */
   screenTitle?: string;
+  /** Replaces the default state for `query.data === null`. */
+  notFound?: ReactNode;
   children(value: Value): ReactNode;
 }
 
-function Unloaded({ query }: Pick<LoadedProps<unknown>, 'query'>): ReactNode {
+function Unloaded({
+  query,
+  notFound,
+}: Pick<LoadedProps<unknown>, 'query' | 'notFound'>): ReactNode {
   if (query.data === null) {
     const hint = 'Cet élément a été supprimé, ou n’est pas encore arrivé sur ce téléphone.';
-    return <EmptyState icon={SearchX} title="Introuvable" hint={hint} />;
+    return notFound ?? <EmptyState icon={SearchX} title="Introuvable" hint={hint} />;
   }
   if (!query.error) return <Spinner />;
   return (
@@ -44,9 +49,14 @@ function Unloaded({ query }: Pick<LoadedProps<unknown>, 'query'>): ReactNode {
 }
 
 /** Draws a query's value, or else its loading, missing or failed state. */
-export function Loaded<Value>({ query, screenTitle, children }: LoadedProps<Value>): ReactNode {
+export function Loaded<Value>({
+  query,
+  screenTitle,
+  notFound,
+  children,
+}: LoadedProps<Value>): ReactNode {
   if (query.data != null) return children(query.data);
-  const unloaded = <Unloaded query={query} />;
+  const unloaded = <Unloaded query={query} notFound={notFound} />;
   return screenTitle ? <Screen title={screenTitle}>{unloaded}</Screen> : unloaded;
 }
 

@@ -13,6 +13,7 @@ import { Section } from '../../ui/section';
 import { Sign } from '../../ui/sign';
 import { Text } from '../../ui/text';
 import { ShareDocumentButton } from '../documents/share-document-button';
+import { UnsyncedDocument } from '../documents/unsynced-document';
 import { BillCard } from '../invoices/bill-card';
 import { InvoiceRow } from '../invoices/invoice-row';
 import { invoiceCollection } from '../invoices/tables';
@@ -54,7 +55,11 @@ function CreditNoteDetail({ creditNote }: { creditNote: CreditNote }): ReactNode
 
 export function CreditNoteScreen({ creditNoteId }: { creditNoteId: Id }): ReactNode {
   return (
-    <Loaded query={useRecord(creditNoteCollection, creditNoteId)} screenTitle="Avoir">
+    <Loaded
+      query={useRecord(creditNoteCollection, creditNoteId)}
+      screenTitle="Avoir"
+      notFound={<UnsyncedDocument title="Avoir émis" />}
+    >
       {(creditNote) => <CreditNoteDetail creditNote={creditNote} />}
     </Loaded>
   );

@@ -15,6 +15,7 @@ import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { ShareDocumentButton } from '../documents/share-document-button';
+import { UnsyncedDocument } from '../documents/unsynced-document';
 import { TransmissionStatus } from '../platform/transmission-status';
 import { SendingRows } from '../sending/sending-rows';
 import { BillCard } from './bill-card';
@@ -79,7 +80,11 @@ function InvoiceDetail({ invoice }: { invoice: Invoice }): ReactNode {
 
 export function InvoiceScreen({ invoiceId }: { invoiceId: Id }): ReactNode {
   return (
-    <Loaded query={useRecord(invoiceCollection, invoiceId)} screenTitle="Facture">
+    <Loaded
+      query={useRecord(invoiceCollection, invoiceId)}
+      screenTitle="Facture"
+      notFound={<UnsyncedDocument title="Facture émise" />}
+    >
       {(invoice) => <InvoiceDetail invoice={invoice} />}
     </Loaded>
   );

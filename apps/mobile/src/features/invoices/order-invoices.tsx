@@ -1,12 +1,28 @@
+import { isLiveDeposit } from '@vtc/core/invoices/standing';
 import type { BookingOrder } from '@vtc/core/orders/order';
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useRecord } from '../../data/use-local-query';
+import { navigate } from '../../navigation/navigate';
 import { Rows } from '../../ui/card';
+import { Notice } from '../../ui/notice';
 import { Section } from '../../ui/section';
+import { hasPrice } from '../orders/rides';
 import { InvoiceRow } from './invoice-row';
 import { invoiceCollection } from './tables';
 import { useDeposits } from './use-left-to-bill';
+
+/** A deposit on a ride cancelled without a fee stays due, or owed back, until it is credited. */
+export function CancelledDepositNotice({ order }: { order: BookingOrder }): ReactNode {
+  const deposit = useDeposits([order.id])?.find(isLiveDeposit);
+  if (!deposit || hasPrice(order)) return null;
+  const openCreditNoteEditor = (): void => navigate('CreditNoteEditor', { invoiceId: deposit.id });
+  return (
+    <Notice tone="warning" action={{ label: 'Émettre un avoir', onPress: openCreditNoteEditor }}>
+      {`La facture d’acompte ${deposit.number} reste valable. Annulez-la par un avoir, ou indiquez des frais d’annulation pour garder l’acompte.`}
+    </Notice>
+  );
+}
 
 /** A ride's deposits and final invoice, if it has any. */
 export function OrderInvoices({ order }: { order: BookingOrder }): ReactNode {

@@ -9,7 +9,7 @@ import { Loaded } from '../../ui/loaded';
 import { Screen } from '../../ui/screen';
 import { Sign } from '../../ui/sign';
 import { HandoverNotice } from '../handovers/handover-notice';
-import { OrderInvoices } from '../invoices/order-invoices';
+import { CancelledDepositNotice, OrderInvoices } from '../invoices/order-invoices';
 import { PickupAlertPrompt } from '../pickup-alerts/pickup-alert-prompt';
 import { hasNextStep, NextStep } from './next-step';
 import { orderBadge } from './order-badge';
@@ -45,6 +45,7 @@ export function OrderScreen({ orderId }: { orderId: string }): ReactNode {
             <RideTiles ride={ride} />
           </Sign>
           <HandoverNotice order={ride.order} />
+          <CancelledDepositNotice order={ride.order} />
           <PickupAlertPrompt order={ride.order} />
           {hasPrice(ride.order) && <OrderPrice order={ride.order} />}
           <OrderInvoices order={ride.order} />
