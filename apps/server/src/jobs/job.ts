@@ -1,3 +1,4 @@
+import type { Id } from '@vtc/core/identifiers/id';
 import { sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Db } from '../database/database';
@@ -18,17 +19,20 @@ export interface Sweep {
 
 const addJob = preparedWrite(sql`
   select from graphile_worker.add_job(
-    ${placeholder('name')}, ${placeholder('payload')}::json, job_key => ${placeholder('key')})`);
+    ${placeholder('name')}, ${placeholder('payload')}::json, job_key => ${placeholder('key')},
+    flags => ${placeholder('flags')}::text[])`);
 
 /**
  * Inside a transaction, the job exists only if it commits. A payload holds ids, never client data.
- * Jobs that wait under one `key` are merged into one.
+ * Jobs that wait under one `key` are merged into one. A job queued in a driver's write has the
+ * driver's id as its flag, which account deletion uses to find it.
  */
 export async function queueJob<Payload>(
-  { db }: { db: Db },
+  { db, driver }: { db: Db; driver?: { id: Id } },
   job: Job<Payload>,
   payload: NoInfer<Payload>,
   key: string | null = null,
 ): Promise<void> {
-  await addJob(db, { name: job.name, payload: JSON.stringify(payload), key });
+  const flags = driver ? [driver.id] : null;
+  await addJob(db, { name: job.name, payload: JSON.stringify(payload), key, flags });
 }

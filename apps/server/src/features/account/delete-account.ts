@@ -14,6 +14,7 @@ import { compact } from 'es-toolkit';
 import { err, ok } from 'neverthrow';
 import type { Context } from '../../context';
 import type { DriverWrite } from '../../database/driver-scope';
+import { owned } from '../../database/owned-records';
 import { drivers } from '../../database/tables';
 import { type Outcome, writeAs } from '../../database/write-path';
 import type { Mail } from '../../ports/mailer';
@@ -21,6 +22,7 @@ import { forgetAllowances } from '../../security/rate-limits';
 import { storeDocumentFiles } from '../documents/document-files';
 import { hasOpenOffer, leavePartners } from '../handovers/part-ways';
 import { leavePlatform, unsentTransmissions } from '../platform/leave-platform';
+import { getRefreshJobKey } from '../premium/refresh-subscription';
 import { subscriptions } from '../premium/tables';
 import { signInCodes } from '../sign-in/tables';
 import { getLegalArchive } from './get-legal-archive';
@@ -41,15 +43,20 @@ function farewellMail(to: string, archive: LegalArchive, unsent: Transmission[])
 }
 
 /** Files that are still to be rendered belong to the archive, so their jobs stay. */
-async function dropQueuedJobs({ db, driver }: DriverWrite): Promise<void> {
-  // The queue's public view leaves payloads out.
+async function dropQueuedJobs(write: DriverWrite, context: Context): Promise<void> {
+  const { db, driver } = write;
   await db.execute(sql`
     select from graphile_worker.complete_jobs(array(
-      select id from graphile_worker.jobs join graphile_worker._private_jobs using (id)
-      where task_identifier <> ${storeDocumentFiles.name} and (
-        strpos(payload::text, ${driver.id}) > 0
-        or payload ->> 'reference' in (select reference from ${subscriptions} where owner_id = ${driver.id})
-      )))`);
+      select id from graphile_worker.jobs
+      where task_identifier <> ${storeDocumentFiles.name} and flags ? ${driver.id}))`);
+  const driverSubscriptions = await db
+    .select()
+    .from(subscriptions)
+    .where(owned(write, subscriptions));
+  for (const subscription of driverSubscriptions)
+    await db.execute(
+      sql`select from graphile_worker.remove_job(${getRefreshJobKey(context, subscription)})`,
+    );
 }
 
 async function erase(write: DriverWrite, context: Context): Outcome<Mail> {
@@ -61,7 +68,7 @@ async function erase(write: DriverWrite, context: Context): Outcome<Mail> {
     await getLegalArchive(write),
     await unsentTransmissions(write),
   );
-  await dropQueuedJobs(write);
+  await dropQueuedJobs(write, context);
   await forgetAllowances({ ...context, db }, [driver.id, driver.email]);
   await db.delete(signInCodes).where(eq(signInCodes.email, driver.email));
   // Every table but the archive's follows, by its foreign key.

@@ -56,9 +56,15 @@ export const refreshSubscription: Job<SubscriptionKey> = {
   },
 };
 
+export function getRefreshJobKey(
+  { signer }: Context,
+  { store, reference }: SubscriptionKey,
+): string {
+  return signer.digest(`subscription:${store}:${reference}`);
+}
+
 export function queueRefresh(context: Context, key: SubscriptionKey): Promise<void> {
-  const jobKey = context.signer.digest(`subscription:${key.store}:${key.reference}`);
-  return queueJob(context, refreshSubscription, key, jobKey);
+  return queueJob(context, refreshSubscription, key, getRefreshJobKey(context, key));
 }
 
 export const refreshDueSubscriptions: Sweep = {
