@@ -27,6 +27,9 @@ export function browserPorts(serverUrl: string): Ports {
     contacts: browserContacts,
     filePicker: browserFilePicker,
     imagePicker: browserImagePicker,
+    // The default `card` sets `display: none` on covered screens. Their lists would then measure
+    // rows of height 0 and render every item.
+    stackOptions: { presentation: 'transparentModal' },
     DatePicker: BrowserDatePicker,
     PdfView: BrowserPdfView,
   };

@@ -9,19 +9,15 @@ import House from 'lucide-react-native/icons/house';
 import Menu from 'lucide-react-native/icons/menu';
 import Users from 'lucide-react-native/icons/users';
 import { type ComponentType, createElement, type ReactNode, useState } from 'react';
-import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { screens, tabScreens } from '../features/screens';
+import { usePorts } from '../session/contexts';
 import { useColors } from '../ui/theme';
 import { size, space, typography } from '../ui/tokens';
 import { navigation, TABS } from './navigate';
 
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
-
-// In a browser, a card gives the screens beneath it no size. Their lists would then find that any
-// number of rows fit, and draw them all.
-const presentation = Platform.OS === 'web' ? 'transparentModal' : 'card';
 
 const TAB_BAR: { name: keyof typeof tabScreens; title: string; icon: LucideIcon }[] = [
   { name: 'Home', title: 'Accueil', icon: House },
@@ -75,6 +71,7 @@ function Tabs(): ReactNode {
 /** The five tabs, with every other screen stacked above. `children` mount once it can navigate. */
 export function Navigator({ children }: { children: ReactNode }): ReactNode {
   const { accent, ground, surface, ink, rule, danger } = useColors();
+  const { stackOptions } = usePorts();
   const [isReady, setReady] = useState(false);
   const colors = {
     primary: accent,
@@ -91,7 +88,7 @@ export function Navigator({ children }: { children: ReactNode }): ReactNode {
       documentTitle={{ enabled: false }}
       onReady={() => setReady(true)}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, presentation }}>
+      <Stack.Navigator screenOptions={{ headerShown: false, ...stackOptions }}>
         <Stack.Screen name={TABS} component={Tabs} />
         {STACK_ROUTES.map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />

@@ -1,3 +1,4 @@
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { Clock } from '@vtc/core/calendar/clock';
 import type { Fetch } from '@vtc/core/contract/api-client';
 import type { Id } from '@vtc/core/identifiers/id';
@@ -30,6 +31,8 @@ export interface Ports {
   contacts: Contacts;
   filePicker: FilePicker;
   imagePicker: ImagePicker;
+  /** Overrides for the stack navigator. Unset on a phone. */
+  stackOptions?: NativeStackNavigationOptions;
   DatePicker: ComponentType<DatePickerProps>;
   /** Fills its parent with the PDF at `url`. */
   PdfView: ComponentType<{ url: string; title: string }>;
