@@ -1,4 +1,6 @@
+import { type Problem, toProblem } from '@vtc/core/contract/problems';
 import { atom } from 'jotai';
+import { err, ok, type Result } from 'neverthrow';
 import type { Ports } from '../ports/ports';
 import type { SyncStatus } from '../sync/device';
 import { resumeSession, type Session, type SignIn, startSession } from './session';
@@ -26,10 +28,15 @@ export const signOutAtom = atom(null, async (get, set, ports: Ports) => {
   if (workspace) await eraseWorkspace(ports, workspace);
 });
 
-/** A driver whose sign-in had expired keeps their workspace, and with it their outbox. */
-export const signInAtom = atom(null, async (get, set, ports: Ports, signIn: SignIn) => {
-  const current = get(workspaceAtom)?.session;
-  if (current?.driverId === signIn.driverId) return current.renew(signIn);
-  await set(signOutAtom, ports);
-  await set(enterAtom, ports, await startSession(ports, signIn));
-});
+/** The same `driverId` keeps its workspace. Another replaces it, unless that would erase an outbox. */
+export const signInAtom = atom(
+  null,
+  async (get, set, ports: Ports, signIn: SignIn): Promise<Result<void, Problem>> => {
+    const current = get(workspaceAtom);
+    if (current?.session.driverId === signIn.driverId)
+      return ok(await current.session.renew(signIn));
+    if (await current?.device.hasOutbox()) return err(toProblem({ code: 'account_replaced' }));
+    await set(signOutAtom, ports);
+    return ok(await set(enterAtom, ports, await startSession(ports, signIn)));
+  },
+);

@@ -44,6 +44,7 @@ export interface Device {
     command: Command<R>,
     ...requests: RequestOf<R>[]
   ): Promise<Result<void, Problem>>;
+  hasOutbox(): Promise<boolean>;
   decide(position: number, decision: Decision): Promise<Result<void, Problem>>;
   /** Sends the outbox and brings the mirror up to date. */
   sync(): Promise<Result<void, Problem>>;
@@ -119,6 +120,7 @@ export async function openDevice(
     db,
     notes,
     sync,
+    hasOutbox,
     erase: database.erase,
     async save(command, ...requests) {
       const saved = await enqueue(context, command, requests);

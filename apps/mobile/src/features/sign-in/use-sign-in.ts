@@ -1,6 +1,7 @@
 import { createApiClient } from '@vtc/core/contract/api-client';
 import { routes } from '@vtc/core/contract/routes';
 import { useSetAtom } from 'jotai';
+import { err } from 'neverthrow';
 import { type Action, useAction } from '../../data/use-action';
 import { signInAtom } from '../../session/atoms';
 import { usePorts } from '../../session/contexts';
@@ -21,7 +22,8 @@ export function useEnterCode(onDone?: () => void): Action<{ email: string; code:
   return useAction(
     async (body: { email: string; code: string }) => {
       const answer = await createApiClient(ports.serverUrl, ports.fetch)(routes.signIn, { body });
-      return answer.asyncMap((tokens) => signIn(ports, { ...tokens, email: body.email }));
+      if (answer.isErr()) return err(answer.error);
+      return signIn(ports, { ...answer.value, email: body.email });
     },
     { onDone },
   );

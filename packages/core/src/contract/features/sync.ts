@@ -33,6 +33,10 @@ export const syncProblems = {
     422,
     'Une course ou un forfait porte sur ce client. Corrigez sa fiche, ou donnez-leur un autre client.',
   ),
+  account_replaced: problemKind(
+    422,
+    'Cette adresse ouvre désormais un autre compte, et des modifications n’existent que sur ce téléphone. Notez-les, puis déconnectez-vous dans Plus › Réglages.',
+  ),
   unsent_changes: problemKind(
     422,
     'Une modification n’a pas encore été acceptée. Ouvrez Plus, puis Synchronisation.',
