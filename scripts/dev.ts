@@ -2,7 +2,8 @@ import { parseArgs } from 'node:util';
 import { DEV_PORT, startFromEnvironment } from '@vtc/server/dev/start-from-environment';
 import { execa } from 'execa';
 import getPort from 'get-port';
-import { lanNetwork } from 'lan-network';
+import { internalIpV4 } from 'internal-ip';
+import invariant from 'tiny-invariant';
 import { folderOf, QUIET_EXPO } from './expo';
 
 const { live, phone } = parseArgs({
@@ -10,7 +11,8 @@ const { live, phone } = parseArgs({
 }).values;
 
 // A real phone reaches this machine over the local network. Otherwise nothing leaves loopback.
-const host = phone ? (await lanNetwork()).address : '127.0.0.1';
+const host = phone ? await internalIpV4() : '127.0.0.1';
+invariant(host, '--phone needs an IPv4 address on a local network');
 const server = await startFromEnvironment({ live, host, port: await getPort({ port: DEV_PORT }) });
 
 const appPort = String(await getPort({ port: Number(process.env.APP_PORT || 8081) }));
