@@ -291,3 +291,38 @@ test('11 rides at 65.00 TTC show ten lines of 59.09 and one of 59.10', async ({
   await expect(phone.text(/^59,10/)).toHaveCount(1);
   await seesTotals(phone, { 'Total HT': '650,00 €', 'Total TTC': '715,00 €' });
 });
+
+test('a past ride invoiced as paid by card is paid on the day of the ride', async ({
+  server,
+  phoneOf,
+}) => {
+  const driver = await server.aDriver();
+  await driver.addOrder({ scheduledAt: '2027-02-28T10:00:00.000Z' });
+  const phone = await phoneOf(driver);
+  await openRide(phone);
+
+  await phone.tap('Payée par carte');
+  await expect(phone.control('Le dim. 28 févr.')).toBeChecked();
+  await phone.review('invoice-paid-on-ride-day');
+  await phone.tap('Facturer');
+
+  await seesTitle(phone, 'F-2027-0001');
+  expect(await driver.records('payment')).toMatchObject([{ paidOn: '2027-02-28' }]);
+});
+
+test('a corrected ride shows the amount already received and the refund due', async ({
+  server,
+  phoneOf,
+}) => {
+  const driver = await aBillingDriver(server);
+  const order = await driver.addOrder();
+  await driver.correct((await driver.invoice([order], { paidWith: 'card' })).value);
+  await driver.must.changeOrder({ params: { id: order.id }, body: { fare: 40_00 } });
+  const phone = await phoneOf(driver);
+
+  await openRide(phone);
+
+  await phone.sees('55,00 € déjà reçus : il restera 11,00 € à rembourser.');
+  await expect(phone.control('Payée par carte')).toBeHidden();
+  await phone.review('invoice-carried-amount');
+});

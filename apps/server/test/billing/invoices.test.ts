@@ -173,3 +173,22 @@ test('an invoice whose total differs from expectedGross is refused', async () =>
     number: 'F-2027-0001',
   });
 });
+
+test('an invoice issued as paid records its payment on paidOn', async () => {
+  const driver = await server.aDriver();
+
+  await succeed(
+    driver.invoice([await driver.addOrder()], { paidWith: 'card', paidOn: '2027-02-28' }),
+  );
+
+  expect(await driver.records('payment')).toMatchObject([{ paidOn: '2027-02-28', amount: 55_00 }]);
+});
+
+test('an invoice cannot be issued as paid on a future date', async () => {
+  const driver = await server.aDriver();
+  const payment = { paidWith: 'card', paidOn: '2027-03-16' };
+
+  expect(await refusalOf(driver.invoice([await driver.addOrder()], payment))).toMatchObject({
+    code: 'payment_in_future',
+  });
+});

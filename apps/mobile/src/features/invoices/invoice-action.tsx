@@ -1,11 +1,14 @@
-import { invoiceRoutes } from '@vtc/core/contract/features/invoices';
+import { invoiceRoutes, type PaymentAtIssue } from '@vtc/core/contract/features/invoices';
 import type { Invoice } from '@vtc/core/invoices/invoice';
+import { type Cents, cents } from '@vtc/core/money/cents';
+import { formatMoney } from '@vtc/core/money/format-money';
 import type { BookingOrder } from '@vtc/core/orders/order';
 import type { ReactNode } from 'react';
 import { useServerAction } from '../../data/use-server-action';
 import { navigate } from '../../navigation/navigate';
-import { ProblemNotice } from '../../ui/notice';
-import { IssueControls, type PaidWith } from './issue-controls';
+import { Notice, ProblemNotice } from '../../ui/notice';
+import { IssueControls } from './issue-controls';
+import { useCarriedAmount } from './use-carried-amount';
 import { useLeftToBill } from './use-left-to-bill';
 
 interface InvoiceOrdersProps {
@@ -15,27 +18,39 @@ interface InvoiceOrdersProps {
   onIssued(invoice: Invoice): void;
 }
 
+function describeCarriedAmount(carriedAmount: Cents, gross: Cents): string {
+  const received = `${formatMoney(carriedAmount)} déjà reçus`;
+  if (carriedAmount <= gross) return `${received} passent sur cette facture.`;
+  return `${received}\u00a0: il restera ${formatMoney(cents(carriedAmount - gross))} à rembourser.`;
+}
+
 export function InvoiceOrders({ orders, isBrief, onIssued }: InvoiceOrdersProps): ReactNode {
   const bill = useLeftToBill(orders);
+  const carriedAmount = useCarriedAmount(orders);
   const expectedGross = bill?.unwrapOr(undefined)?.gross;
   const issue = useServerAction(
     invoiceRoutes.issueInvoice,
-    (paidWith: PaidWith, id) => ({
-      body: { id, orderIds: orders.map((order) => order.id), paidWith, expectedGross },
+    (payment: PaymentAtIssue, id) => ({
+      body: { id, orderIds: orders.map((order) => order.id), ...payment, expectedGross },
     }),
     { onDone: onIssued },
   );
 
   if (!bill) return null;
   if (bill.isErr()) return <ProblemNotice problem={bill.error} />;
+  const { gross, lines } = bill.value;
   return (
-    <IssueControls
-      label="Facturer"
-      bill={bill.value}
-      clientId={orders[0]?.clientId}
-      action={issue}
-      isBrief={isBrief}
-    />
+    <>
+      {carriedAmount > 0 && <Notice>{describeCarriedAmount(carriedAmount, gross)}</Notice>}
+      <IssueControls
+        label="Facturer"
+        bill={bill.value}
+        clientId={orders[0]?.clientId}
+        action={issue}
+        rideDay={orders.length === 1 ? lines[0]?.servedOn : undefined}
+        hidesPaymentChoice={isBrief || carriedAmount >= gross}
+      />
+    </>
   );
 }
 

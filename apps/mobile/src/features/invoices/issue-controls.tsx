@@ -1,17 +1,17 @@
+import type { CalendarDay } from '@vtc/core/calendar/calendar-day';
 import { missingMention } from '@vtc/core/clients/missing-mention';
+import type { PaymentAtIssue } from '@vtc/core/contract/features/invoices';
 import { toProblem } from '@vtc/core/contract/problems';
 import { chargesVat } from '@vtc/core/documents/legal-mentions';
 import type { Id } from '@vtc/core/identifiers/id';
 import type { Bill } from '@vtc/core/invoices/invoice';
 import { formatMoney } from '@vtc/core/money/format-money';
-import type { PaymentMethod } from '@vtc/core/payments/payment';
 import { compact } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { useRecord } from '../../data/use-local-query';
 import type { ServerAction } from '../../data/use-server-action';
 import { navigate } from '../../navigation/navigate';
 import { Button } from '../../ui/button';
-import { Choice, type Option } from '../../ui/choice';
 import { ConnectionRequired } from '../../ui/connection-required';
 import { Stack } from '../../ui/layout';
 import { Notice, ProblemNotice } from '../../ui/notice';
@@ -19,16 +19,7 @@ import { Text } from '../../ui/text';
 import { clientCollection } from '../clients/tables';
 import { useProfile } from '../profile/use-profile';
 import { FreeInvoicesLeft } from './free-invoices-left';
-
-export type PaidWith = PaymentMethod | null;
-
-const PAID_WITH: Option<PaidWith>[] = [
-  { value: null, label: 'À régler' },
-  { value: 'card', label: 'Payée par carte' },
-  { value: 'cash', label: 'En espèces' },
-  { value: 'transfer', label: 'Par virement' },
-  { value: 'cheque', label: 'Par chèque' },
-];
+import { PaymentChoice } from './payment-choice';
 
 /** « 60,00 € TTC » */
 function amountInWords(bill: Bill): string {
@@ -45,9 +36,9 @@ interface IssueControlsProps {
   /** Undefined while a form does not give one yet. */
   bill: Bill | undefined;
   clientId: Id | undefined;
-  action: ServerAction<PaidWith>;
-  /** Leaves out the choice to issue the invoice as already paid. */
-  isBrief?: boolean;
+  action: ServerAction<PaymentAtIssue>;
+  rideDay?: CalendarDay;
+  hidesPaymentChoice?: boolean;
 }
 
 /** The last step of every way to an invoice. It says all that a second dialog would. */
@@ -56,16 +47,17 @@ export function IssueControls({
   bill,
   clientId,
   action,
-  isBrief,
+  rideDay,
+  hidesPaymentChoice,
 }: IssueControlsProps): ReactNode {
   const { insurance } = useProfile();
   const client = useRecord(clientCollection, clientId).data;
-  const [paidWith, setPaidWith] = useState<PaidWith>(null);
+  const [payment, setPayment] = useState<PaymentAtIssue>({ paidWith: null });
   const missing = client && missingMention(client);
 
   function issue(): void {
     if (missing) navigate('ClientEditor', { clientId });
-    else if (insurance) action.run(paidWith);
+    else if (insurance) action.run(payment);
     else navigate('Insurance');
   }
 
@@ -76,14 +68,8 @@ export function IssueControls({
       {missing && (
         <Notice tone="warning">{toProblem({ code: 'client_incomplete', missing }).detail}</Notice>
       )}
-      {!isBrief && (
-        <Choice
-          label="Règlement"
-          options={PAID_WITH}
-          value={paidWith}
-          onChange={setPaidWith}
-          scrolls
-        />
+      {!hidesPaymentChoice && (
+        <PaymentChoice value={payment} onChange={setPayment} rideDay={rideDay} />
       )}
       <Stack gap="none">
         <Text variant="label" align="center" numberOfLines={2}>

@@ -20,6 +20,9 @@ export const INVOICE_FILTERS = {
 };
 export type InvoiceFilter = keyof typeof INVOICE_FILTERS;
 
+/** Only a credit makes a balance negative. Stating it lets SQLite use the partial index. */
+export const IS_OVERPAID = sql`${invoices.credited} > 0 and ${invoices.balance} < 0`;
+
 export interface DocumentCriteria {
   filter?: InvoiceFilter;
   search?: string;

@@ -1,4 +1,4 @@
-import { invoiceRoutes } from '@vtc/core/contract/features/invoices';
+import { invoiceRoutes, type PaymentAtIssue } from '@vtc/core/contract/features/invoices';
 import { billDeposit } from '@vtc/core/invoices/bill-deposit';
 import type { Bill } from '@vtc/core/invoices/invoice';
 import type { Cents } from '@vtc/core/money/cents';
@@ -8,14 +8,13 @@ import { type ServerAction, useServerAction } from '../../data/use-server-action
 import { type DraftForm, useDraftForm } from '../../forms/use-draft-form';
 import { replaceScreen } from '../../navigation/navigate';
 import { useProfile } from '../profile/use-profile';
-import type { PaidWith } from './issue-controls';
 import { typedBill } from './typed-bill';
 
 interface DepositForm {
   form: DraftForm<{ deposit: string }, { deposit: Bill }>;
   /** The invoice that the amount typed so far would give. */
   preview: Bill | undefined;
-  issue: ServerAction<PaidWith>;
+  issue: ServerAction<PaymentAtIssue>;
 }
 
 export function useDepositForm(order: BookingOrder, left: Bill): DepositForm {
@@ -24,7 +23,7 @@ export function useDepositForm(order: BookingOrder, left: Bill): DepositForm {
   const form = useDraftForm(`deposit.${order.id}`, z.object({ deposit }), { deposit: '' });
   const issue = useServerAction(
     invoiceRoutes.issueDepositInvoice,
-    (fields: { gross: Cents; paidWith: PaidWith }, id) => ({
+    (fields: PaymentAtIssue & { gross: Cents }, id) => ({
       body: { ...fields, id, orderId: order.id },
     }),
     {
@@ -35,8 +34,8 @@ export function useDepositForm(order: BookingOrder, left: Bill): DepositForm {
     },
   );
 
-  function run(paidWith: PaidWith): void {
-    void form.handleSubmit((checked) => issue.run({ gross: checked.deposit.gross, paidWith }))();
+  function run(payment: PaymentAtIssue): void {
+    void form.handleSubmit((checked) => issue.run({ gross: checked.deposit.gross, ...payment }))();
   }
   return { form, preview: deposit.safeParse(form.watch('deposit')).data, issue: { ...issue, run } };
 }

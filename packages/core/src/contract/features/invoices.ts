@@ -1,5 +1,6 @@
 import { uniq } from 'es-toolkit';
 import { z } from 'zod';
+import { CalendarDay } from '../../calendar/calendar-day';
 import type { BuyerMention } from '../../clients/missing-mention';
 import { Id } from '../../identifiers/id';
 import { Invoice } from '../../invoices/invoice';
@@ -19,12 +20,16 @@ export const NewInvoice = z.object({
     .min(1, 'Choisissez au moins une course.')
     .max(LIMITS.ordersPerInvoice, `Une facture compte ${LIMITS.ordersPerInvoice} courses au plus.`)
     .refine((ids) => uniq(ids).length === ids.length, 'Une course figure deux fois.'),
-  /** Issues the invoice as already paid, today, by this method. */
+  /** Issues the invoice as already paid, by this method. */
   paidWith: PaymentMethod.nullish(),
+  /** The date of the `paidWith` payment. Defaults to today. */
+  paidOn: CalendarDay.optional(),
   /** The total shown to the driver. If set, the request is refused when the server's differs. */
   expectedGross: Cents.optional(),
 });
 export type NewInvoice = z.infer<typeof NewInvoice>;
+
+export type PaymentAtIssue = Pick<NewInvoice, 'paidWith' | 'paidOn'>;
 
 export const NewDepositInvoice = NewInvoice.omit({ orderIds: true, expectedGross: true }).extend({
   orderId: Id,
