@@ -89,3 +89,18 @@ test('a credit on a paid invoice is refunded, and comes off the money collected'
   await phone.tap('Accueil');
   await expect(phone.control(/Encaissé ce mois-ci/)).toContainText('33,00 €');
 });
+
+test('an invoice paid after it was issued can be shared as a paid copy', async ({
+  server,
+  phoneOf,
+}) => {
+  const driver = await aBillingDriver(server);
+  await driver.pay(await driver.invoiceRide(), 55_00);
+  const phone = await phoneOf(driver);
+  await openInvoice(phone, 'F-2027-0001');
+
+  const copy = await phone.sharedFile(() => phone.tap('Facture acquittée'));
+
+  expect(copy.name).toBe('F-2027-0001-acquittee.pdf');
+  await phone.review('invoice-paid-later');
+});

@@ -12,6 +12,8 @@ export interface FacturXFiles {
 /** Makes PDFs. The same content always gives the same bytes. A logo is a PNG. */
 export interface Renderer {
   facturX(snapshot: BillingSnapshot, logo: Uint8Array | null): Promise<FacturXFiles>;
+  /** A PDF marked as a duplicate. It has no XML, so it cannot be imported as a second invoice. */
+  paidCopy(snapshot: BillingSnapshot, logo: Uint8Array | null): Promise<Buffer>;
   bookingProof(proof: ProofSnapshot, logo: Uint8Array | null): Promise<Buffer>;
   quote(quote: QuoteSnapshot, logo: Uint8Array | null): Promise<Buffer>;
   report(report: Report): Promise<Buffer>;

@@ -17,6 +17,7 @@ export const render: Renderer = {
       pdf: await writePdf(layout, (pdf) => attachFacturX(pdf, xml, snapshot.issuedAt)),
     };
   },
+  paidCopy: (snapshot, logo) => writePdf(billingLayout(snapshot, logo, { isPaidCopy: true })),
   bookingProof: (proof, logo) => writePdf(proofLayout(proof, logo)),
   quote: (quote, logo) => writePdf(quoteLayout(quote, logo)),
   report: (report) => writePdf(reportLayout(report)),

@@ -4,10 +4,12 @@ import { billOrders } from '@vtc/core/invoices/bill-orders';
 import { range } from 'es-toolkit';
 import decodeQrCode from 'jsqr';
 import { expect, test } from 'vitest';
+import { aBillingDriver } from '../support/billing';
 import { downloadFiles } from '../support/documents';
 import { readPdf } from '../support/read-documents';
 import { readSample } from '../support/read-sample';
 import { issueSample, SAMPLES } from '../support/sample-documents';
+import { succeed } from '../support/test-driver';
 import { testServer } from '../support/test-server';
 
 const server = await testServer();
@@ -44,7 +46,7 @@ test.each([
       'SIRET : 111 222 337 00011',
       'Date d’émission : 15/03/2027',
       'Date d’échéance : 14/04/2027',
-      'Votre commande : CH-412',
+      'Votre référence : CH-412',
       'Transport de personnes du 15/03/2027 : 8 avenue Fictive, Paris – Aéroport',
       'IBAN : FR76 9999 9000 0112 3456 7890 152',
       'Catégorie de l’opération : prestations de services',
@@ -288,4 +290,15 @@ test('a report repeats its header on every page', async () => {
 
   const { pages, text } = await readPdf(report);
   expect([countOf('Origine', text), countOf('Course', text)]).toEqual([pages.length, 100]);
+});
+
+test('the invoice that follows a correction names the invoice that it replaces', async () => {
+  const driver = await aBillingDriver(server);
+  const order = await driver.addOrder();
+  await succeed(driver.correct(await succeed(driver.invoice([order]))));
+
+  const replacement = await succeed(driver.invoice([order]));
+
+  const { pages } = await readPdf((await downloadFiles(driver, replacement)).pdf);
+  expect(pages[0].text).toContain('Remplace F-2027-0001 (annulation par avoir)');
 });

@@ -42,6 +42,8 @@ export interface BillingSnapshot extends FrozenDocument {
   payment: Pick<Payment, 'paidOn' | 'method'> | null;
   /** The deposit invoices that it deducts. */
   deposits: DocumentReference[];
+  /** The fully credited invoices of the same orders and client. */
+  replacedInvoices: DocumentReference[];
   /** The invoice that a credit note corrects. */
   credited: (DocumentReference & { reason: string }) | null;
 }
@@ -52,6 +54,7 @@ interface InvoiceFacts {
   invoice: IssuedDocument & Pick<Invoice, 'kind' | 'dueOn' | 'paid'>;
   payment?: BillingSnapshot['payment'];
   deposits?: readonly DocumentReference[];
+  replacedInvoices?: readonly DocumentReference[];
 }
 
 interface CreditNoteFacts {
@@ -79,7 +82,7 @@ function freeze(document: IssuedDocument, profile: Profile, buyer: Buyer): Froze
 }
 
 export function invoiceSnapshot(facts: InvoiceFacts): BillingSnapshot {
-  const { profile, client, invoice, payment, deposits = [] } = facts;
+  const { profile, client, invoice, payment, deposits = [], replacedInvoices = [] } = facts;
   return {
     ...freeze(invoice, profile, buyerOf(client)),
     kind: invoice.kind,
@@ -87,6 +90,7 @@ export function invoiceSnapshot(facts: InvoiceFacts): BillingSnapshot {
     prepaid: payment ? invoice.gross : invoice.paid,
     payment: payment ? pick(payment, ['paidOn', 'method']) : null,
     deposits: deposits.map(referenceTo),
+    replacedInvoices: replacedInvoices.map(referenceTo),
     credited: null,
   };
 }
@@ -103,6 +107,7 @@ export function creditNoteSnapshot({
     prepaid: ZERO,
     payment: null,
     deposits: [],
+    replacedInvoices: [],
     credited: { ...referenceTo(credited), reason: creditNote.reason },
   };
 }

@@ -51,3 +51,13 @@ export function summaryOf(snapshot: BillingSnapshot): Wording | null {
       : `du ${formatNumericDay(from)} au ${formatNumericDay(to)}`;
   return { fr: `Facture récapitulative – ${period}`, en: 'Summary invoice' };
 }
+
+/** Null if `replacedInvoices` is empty. */
+export function describeReplacement({ replacedInvoices }: BillingSnapshot): Wording | null {
+  if (replacedInvoices.length === 0) return null;
+  const numbers = replacedInvoices.map(({ number }) => number).join(', ');
+  return {
+    fr: `Remplace ${numbers} (annulation par avoir)`,
+    en: `Replaces ${numbers} (cancelled by credit note)`,
+  };
+}

@@ -68,7 +68,7 @@ export function proofSnapshot(
     ),
     entry({ fr: 'Vol ou train', en: 'Flight or train' }, order.travelNumber),
     entry({ fr: 'Nombre de passagers', en: 'Passengers' }, String(order.passengers)),
-    entry({ fr: 'Votre commande', en: 'Your order' }, order.clientReference),
+    entry({ fr: 'Votre référence', en: 'Your reference' }, order.clientReference),
     fareEntry(facts),
   ]);
   return {

@@ -12,14 +12,17 @@ export interface SharedDocument {
 }
 
 /** Opens the share sheet on a document's PDF. */
-export function useShareDocument({ documentId, name }: SharedDocument): Action {
+export function useShareDocument(
+  { documentId, name }: SharedDocument,
+  linkRoute: 'getDocumentLinks' | 'getPaidCopyLink' = 'getDocumentLinks',
+): Action {
   const { session, device } = useWorkspace();
   const { shareFile } = useSharing();
   return useAction(async () => {
     // The server draws a proof from its own copy of the order, which must be up to date.
     await device.sync();
     const params = { id: documentId };
-    const links = await session.call(documentRoutes.getDocumentLinks, { params });
+    const links = await session.call(documentRoutes[linkRoute], { params });
     return links.asyncAndThen(({ pdf }) =>
       shareFile({ url: pdf, fileName: `${name}.pdf`, mimeType: 'application/pdf' }),
     );

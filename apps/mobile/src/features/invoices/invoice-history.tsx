@@ -7,17 +7,15 @@ import { Section } from '../../ui/section';
 import { CreditNoteRow } from '../credit-notes/credit-note-row';
 import { creditNotes } from '../credit-notes/tables';
 import { InvoicePaymentRow } from '../payments/payment-row';
-import { paymentsOfInvoice } from '../payments/queries';
+import { useInvoicePayments } from '../payments/use-invoice-payments';
 
 export function InvoicePayments({ invoiceId }: { invoiceId: Id }): ReactNode {
-  const { data: rows = [] } = useLocalQuery(['invoice-payments', invoiceId], (db) =>
-    paymentsOfInvoice(db, invoiceId),
-  );
-  if (rows.length === 0) return null;
+  const payments = useInvoicePayments(invoiceId);
+  if (payments.length === 0) return null;
   return (
     <Section title="Paiements">
       <Rows>
-        {rows.map(({ payment }) => (
+        {payments.map((payment) => (
           <InvoicePaymentRow key={payment.id} payment={payment} invoiceId={invoiceId} />
         ))}
       </Rows>

@@ -3,6 +3,7 @@ import type { Invoice } from '@vtc/core/invoices/invoice';
 import { formatMoney } from '@vtc/core/money/format-money';
 import { refundable } from '@vtc/core/payments/payment-limits';
 import type { ReactNode } from 'react';
+import { useRecord } from '../../data/use-local-query';
 import { navigate } from '../../navigation/navigate';
 import { Amount } from '../../ui/amount';
 import { Badge } from '../../ui/badge';
@@ -10,28 +11,31 @@ import { Button } from '../../ui/button';
 import { Inline, Stack } from '../../ui/layout';
 import { Sign } from '../../ui/sign';
 import { Text } from '../../ui/text';
+import { PaidCopyButton } from '../documents/paid-copy-button';
+import { orderCollection } from '../orders/tables';
 import { invoiceBadge } from './invoice-badge';
 
-function standingInWords(invoice: Invoice): string | null {
-  const { balance, gross, dueOn, overdue, status } = invoice;
+function describeBalance(invoice: Invoice, canInvoiceAgain: boolean): string | null {
+  const { balance, gross, dueOn, overdue } = invoice;
   if (balance === 0) return null;
   if (balance < 0) {
-    const carried = status === 'credited_full' ? ', ou à reporter en refacturant la course' : '';
+    const carried = canInvoiceAgain ? ', ou à reporter en refacturant la course' : '';
     return `${formatMoney(refundable(invoice))} à rembourser${carried}`;
   }
   const deadline = `${overdue ? 'Échue depuis le' : 'Échéance le'} ${formatDay(dueOn)}`;
-  return balance === gross ? deadline : `Reste dû\u00a0: ${formatMoney(balance)}\n${deadline}`;
+  return balance === gross ? deadline : `Reste dû sur ${formatMoney(gross)}\n${deadline}`;
 }
 
 export function InvoiceSign({ invoice }: { invoice: Invoice }): ReactNode {
-  const { id: invoiceId, clientName, gross, balance } = invoice;
-  const standing = standingInWords(invoice);
+  const { id: invoiceId, clientName, gross, balance, status, orderIds } = invoice;
+  const order = useRecord(orderCollection, status === 'credited_full' ? orderIds[0] : null).data;
+  const standing = describeBalance(invoice, order?.invoiceId === null);
   return (
     <Sign>
       <Stack gap="xs">
         <Text variant="strong">{clientName}</Text>
         <Inline spread wrap>
-          <Amount amount={gross} variant="display" />
+          <Amount amount={balance > 0 ? balance : gross} variant="display" />
           <Badge {...invoiceBadge(invoice)} />
         </Inline>
         {standing && (
@@ -52,6 +56,7 @@ export function InvoiceSign({ invoice }: { invoice: Invoice }): ReactNode {
           onPress={() => navigate('PaymentEditor', { invoiceId, kind: 'refund' })}
         />
       )}
+      {status === 'paid' && <PaidCopyButton invoice={invoice} />}
     </Sign>
   );
 }

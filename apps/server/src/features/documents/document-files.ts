@@ -32,15 +32,23 @@ const selectFrozen = prepared((db) =>
     .where(isGivenDocument),
 );
 
-/** With `changes`, the files are a copy, which is never stored. */
-export async function renderFromSnapshot(
-  { db, renderer }: Context,
+export async function loadSnapshotAndLogo(
+  { db }: Context,
   { ownerId, id }: DocumentKey,
-  changes?: Pick<BillingSnapshot, 'buyer'>,
-): Promise<FacturXFiles> {
+): Promise<{ snapshot: BillingSnapshot; logo: Buffer | null }> {
   const [frozen] = await selectFrozen(db).execute({ ownerId, id });
   invariant(frozen, 'a document is found before it is rendered');
-  return renderer.facturX({ ...frozen.snapshot, ...changes }, frozen.logo);
+  return frozen;
+}
+
+/** With `changes`, the files are a copy, which is never stored. */
+export async function renderFromSnapshot(
+  context: Context,
+  key: DocumentKey,
+  changes?: Pick<BillingSnapshot, 'buyer'>,
+): Promise<FacturXFiles> {
+  const { snapshot, logo } = await loadSnapshotAndLogo(context, key);
+  return context.renderer.facturX({ ...snapshot, ...changes }, logo);
 }
 
 const workKeyOf = ({ ownerId, id }: DocumentKey): string => `files:${ownerId}:${id}`;

@@ -4,6 +4,7 @@ import type { Feature } from '../feature';
 import { documentDownload } from './document-download';
 import { storeDocumentFiles } from './document-files';
 import { getDocumentLinks } from './document-links';
+import { getPaidCopyLink, paidCopyDownload } from './paid-copy';
 import { purgeDocuments } from './purge-documents';
 
 export const documentFeature: Feature = {
@@ -12,6 +13,10 @@ export const documentFeature: Feature = {
       getDocumentLinks(read, params.id, context),
     ),
     documentDownload.handler,
+    onRead(routes.getPaidCopyLink, (read, { params }, context) =>
+      getPaidCopyLink(read, params.id, context),
+    ),
+    paidCopyDownload.handler,
   ],
   jobs: [storeDocumentFiles],
   sweeps: [purgeDocuments],

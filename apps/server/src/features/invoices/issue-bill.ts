@@ -57,6 +57,13 @@ export async function issueBill(
 
   const { invoice, payment } = await payAtIssue(write, issued, { earlier, paidWith, paidOn });
   const deposits = invoice.kind === 'invoice' ? earlier.filter(isLiveDeposit) : [];
-  await archiveDocument(write, invoiceSnapshot({ profile, client, invoice, payment, deposits }));
+  const replacedInvoices = earlier.filter(
+    ({ kind, status, clientId }) =>
+      kind === invoice.kind && status === 'credited_full' && clientId === client.id,
+  );
+  await archiveDocument(
+    write,
+    invoiceSnapshot({ profile, client, invoice, payment, deposits, replacedInvoices }),
+  );
   return ok(invoice);
 }

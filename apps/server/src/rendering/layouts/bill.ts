@@ -35,7 +35,7 @@ function formatUnitPrice(line: InvoiceLine): string {
 export function sharedReferences(bill: Bill, say: Say): string[] {
   return [
     labelled(say('Bon de commande', 'Booking'), sharedReference(bill, 'orderNumber')),
-    labelled(say('Votre commande', 'Your order'), sharedReference(bill, 'clientReference')),
+    labelled(say('Votre référence', 'Your reference'), sharedReference(bill, 'clientReference')),
   ];
 }
 

@@ -1,6 +1,11 @@
 import { formatNumericDay } from '@vtc/core/calendar/format-dates';
 import { awaitsPayment, type BillingSnapshot } from '@vtc/core/documents/billing-snapshot';
-import { DOCUMENT_TITLES, settlementOf, summaryOf } from '@vtc/core/documents/billing-wording';
+import {
+  DOCUMENT_TITLES,
+  describeReplacement,
+  settlementOf,
+  summaryOf,
+} from '@vtc/core/documents/billing-wording';
 import { sepaTransferOf } from '@vtc/core/documents/sepa-transfer';
 import { formatIban } from '@vtc/core/identifiers/iban';
 import { panel, row, stack, text } from '../page/blocks';
@@ -17,13 +22,15 @@ import { labelled, type Say, sayIn } from './words';
 const QR_CODE_SIDE = 72;
 
 /** What the document is about, when its title does not say it all. */
-function subject(snapshot: BillingSnapshot, say: Say): Block | null {
+function buildSubject(snapshot: BillingSnapshot, say: Say): Block | null {
   const { credited } = snapshot;
   const wording = credited ? settlementOf(snapshot) : summaryOf(snapshot);
-  if (!wording) return null;
+  const replacement = describeReplacement(snapshot);
+  if (!wording && !replacement) return null;
   return stack([
-    text(say(wording.fr, wording.en, credited ? '\n' : undefined), TYPE.lead),
+    wording && text(say(wording.fr, wording.en, credited ? '\n' : undefined), TYPE.lead),
     credited && text(labelled(say('Motif', 'Reason'), credited.reason), TYPE.body),
+    replacement && text(say(replacement.fr, replacement.en, '\n'), TYPE.body),
   ]);
 }
 
@@ -57,12 +64,17 @@ function paymentPanel(snapshot: BillingSnapshot, say: Say): Block {
   return panel(row(columns, GAP.cell, 'middle'), COLORS.tint, GAP.panel);
 }
 
-export function billingLayout(snapshot: BillingSnapshot, logo: Uint8Array | null): Layout {
+export function billingLayout(
+  snapshot: BillingSnapshot,
+  logo: Uint8Array | null,
+  { isPaidCopy = false }: { isPaidCopy?: boolean } = {},
+): Layout {
   const { seller, buyer, mentions, number } = snapshot;
   const say = sayIn(buyer.language);
   const title = DOCUMENT_TITLES[snapshot.kind];
-  const about = subject(snapshot, say);
+  const about = buildSubject(snapshot, say);
   const facts = [
+    isPaidCopy && say('Duplicata acquitté', 'Copy, paid in full'),
     labelled(say('Date d’émission', 'Issue date'), formatNumericDay(snapshot.issuedOn)),
     awaitsPayment(snapshot) &&
       labelled(say('Date d’échéance', 'Due date'), formatNumericDay(snapshot.dueOn)),

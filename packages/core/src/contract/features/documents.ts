@@ -20,8 +20,22 @@ export const documentRoutes = {
     access: 'public',
     answer: Download,
   },
+  getPaidCopyLink: {
+    method: 'GET',
+    path: '/v1/invoices/:id/paid-copy',
+    summary: 'A short-lived link to a duplicate of a paid invoice that states its last payment.',
+    answer: DocumentLinks,
+  },
+  downloadPaidCopy: {
+    method: 'GET',
+    path: '/v1/paid-copies/:token',
+    summary: 'The PDF of a paid copy behind a signed link.',
+    access: 'public',
+    answer: Download,
+  },
 } as const satisfies Routes;
 
 export const documentProblems = {
   document_not_found: problemKind(404, 'Ce document est introuvable.'),
+  invoice_not_paid: problemKind(422, 'Seule une facture payée en totalité peut être acquittée.'),
 };

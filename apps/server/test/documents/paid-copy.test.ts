@@ -1,0 +1,41 @@
+import { expect, test } from 'vitest';
+import { aBillingDriver } from '../support/billing';
+import { readPdf } from '../support/read-documents';
+import { refusalOf, succeed } from '../support/test-driver';
+import { testServer } from '../support/test-server';
+
+const server = await testServer();
+
+async function payNewInvoice(amount) {
+  const driver = await aBillingDriver(server);
+  const invoice = await driver.invoiceRide();
+  const payment = await succeed(driver.pay(invoice, amount));
+  const link = driver.api.getPaidCopyLink({ params: { id: invoice.id } });
+  return { driver, payment, link };
+}
+
+test('a paid copy is marked as a duplicate and states the payment', async () => {
+  const { link } = await payNewInvoice(55_00);
+
+  const response = await fetch((await succeed(link)).pdf);
+
+  const [{ text }] = (await readPdf(Buffer.from(await response.arrayBuffer()))).pages;
+  expect(text).toContain('Duplicata acquitté');
+  expect(text).toContain('Payée le 15/03/2027 par virement');
+  expect(text).not.toContain('À régler');
+});
+
+test('a partly paid invoice has no paid copy', async () => {
+  const { link } = await payNewInvoice(54_99);
+
+  expect(await refusalOf(link)).toMatchObject({ code: 'invoice_not_paid' });
+});
+
+test('the link to a paid copy stops working when the payment is reversed', async () => {
+  const { driver, payment, link } = await payNewInvoice(55_00);
+  const { pdf: url } = await succeed(link);
+
+  await succeed(driver.reverse(payment));
+
+  expect((await fetch(url)).status).toBe(422);
+});
