@@ -1,5 +1,7 @@
 import { formatNumericDay } from '@vtc/core/calendar/format-dates';
 import type { Invoice } from '@vtc/core/invoices/invoice';
+import { type Cents, cents } from '@vtc/core/money/cents';
+import { formatMoney } from '@vtc/core/money/format-money';
 import { compact } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { ChoiceField } from '../../forms/choice-field';
@@ -8,6 +10,7 @@ import { Field } from '../../forms/field';
 import { FormScreen } from '../../forms/form-screen';
 import { TextField } from '../../forms/text-field';
 import { Amount } from '../../ui/amount';
+import { Badge } from '../../ui/badge';
 import { Rows } from '../../ui/card';
 import { ConnectionRequired } from '../../ui/connection-required';
 import { Row } from '../../ui/row';
@@ -29,6 +32,12 @@ const WORDING = {
   },
 };
 
+function AllocationBadge({ allocated, balance }: { allocated?: Cents; balance: Cents }): ReactNode {
+  if (!allocated) return <Badge tone="muted" label="Non réglée" />;
+  if (allocated === balance) return <Badge tone="positive" label="Soldée" />;
+  return <Badge tone="warning" label={`Reste ${formatMoney(cents(balance - allocated))}`} />;
+}
+
 interface PaymentEditorProps {
   kind: EntryKind;
   /** Of one client, oldest first. */
@@ -38,7 +47,7 @@ interface PaymentEditorProps {
 export function PaymentEditor({ kind, invoices: current }: PaymentEditorProps): ReactNode {
   // As they were on opening: a second try after a lost reply must send the very same shares.
   const [invoices] = useState(current);
-  const { form, record, toggle } = usePaymentForm(kind, invoices);
+  const { form, record, allocations, toggle } = usePaymentForm(kind, invoices);
   const { control, formState, watch } = form;
   const { title, noun, amount, hint } = WORDING[kind];
   const isGrouped = invoices.length > 1;
@@ -57,15 +66,8 @@ export function PaymentEditor({ kind, invoices: current }: PaymentEditorProps): 
         name="amount"
         kind="money"
         label={amount}
-        hint={isGrouped ? 'Les factures anciennes sont réglées en premier.' : hint}
+        hint={isGrouped ? 'Vérifiez sa répartition entre les factures.' : hint}
       />
-      <ChoiceField
-        control={control}
-        name="method"
-        label="Moyen de paiement"
-        options={METHOD_OPTIONS}
-      />
-      <DayField control={control} name="paidOn" label={`Date du ${noun}`} />
       {isGrouped && (
         <Field label="Factures réglées" error={formState.errors.invoiceIds?.message}>
           <Rows>
@@ -74,7 +76,15 @@ export function PaymentEditor({ kind, invoices: current }: PaymentEditorProps): 
                 key={id}
                 title={number}
                 detail={`Échéance ${formatNumericDay(dueOn)}`}
-                trailing={<Amount amount={balance} />}
+                trailing={
+                  <>
+                    <Amount amount={balance} />
+                    <AllocationBadge
+                      allocated={allocations.find(({ invoiceId }) => invoiceId === id)?.amount}
+                      balance={balance}
+                    />
+                  </>
+                }
                 checked={watch('invoiceIds').includes(id)}
                 onPress={() => toggle(id)}
               />
@@ -82,6 +92,13 @@ export function PaymentEditor({ kind, invoices: current }: PaymentEditorProps): 
           </Rows>
         </Field>
       )}
+      <ChoiceField
+        control={control}
+        name="method"
+        label="Moyen de paiement"
+        options={METHOD_OPTIONS}
+      />
+      <DayField control={control} name="paidOn" label={`Date du ${noun}`} />
     </FormScreen>
   );
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { calendarDay } from '@vtc/core/calendar/calendar-day';
 import { cents } from '@vtc/core/money/cents';
 import { expect, test } from 'vitest';
-import { typedPayment } from './typed-payment';
+import { allocatePayment, typedPayment } from './typed-payment';
 
 const [oldest, middle, latest] = [randomUUID(), randomUUID(), randomUUID()];
 const form = typedPayment(
@@ -33,4 +33,13 @@ test('a cent too much and a day too late are refused with their limit', () => {
   expect(messagesFor({ amount: '110', paidOn: '2027-03-16' })).toEqual([
     'La date ne peut pas dépasser aujourd’hui, le 15 mars 2027.',
   ]);
+});
+
+test('an amount equal to one invoice’s balance pays that invoice, not the oldest', () => {
+  const dues = [
+    { invoiceId: oldest, amount: 55_00 },
+    { invoiceId: latest, amount: 88_00 },
+  ];
+
+  expect(allocatePayment(88_00, dues)).toEqual([{ invoiceId: latest, amount: 88_00 }]);
 });

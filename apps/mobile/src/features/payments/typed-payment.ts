@@ -26,8 +26,13 @@ export const totalOf = (shares: Shares): Cents => sumCents(shares, ({ amount }) 
 export const amongInvoices = (shares: Shares, invoiceIds: Id[]): Shares =>
   shares.filter(({ invoiceId }) => invoiceIds.includes(invoiceId));
 
-/** Money that does not cover every debt goes to the oldest first (Code civil, article 1342-10). */
-function allocate(received: Cents, dues: Shares): Shares {
+/**
+ * An amount equal to one of `dues` pays that invoice. Any other goes to the oldest first (Code
+ * civil, article 1342-10).
+ */
+export function allocatePayment(received: Cents, dues: Shares): Shares {
+  const exactMatch = dues.find(({ amount }) => amount === received);
+  if (exactMatch) return [exactMatch];
   let left: number = received;
   return dues.flatMap((due) => {
     const amount = cents(Math.min(due.amount, left));
@@ -55,6 +60,6 @@ export function typedPayment(
         const message = `Le montant ne peut pas dépasser ${formatMoney(totalOf(chosen))}.`;
         check.addIssue({ code: 'custom', path: ['amount'], message });
       }
-      return { ...entry, allocations: allocate(amount, chosen) };
+      return { ...entry, allocations: allocatePayment(amount, chosen) };
     });
 }

@@ -1,6 +1,8 @@
 import { paymentRoutes } from '@vtc/core/contract/features/payments';
 import type { Id } from '@vtc/core/identifiers/id';
 import type { Invoice } from '@vtc/core/invoices/invoice';
+import { ZERO } from '@vtc/core/money/cents';
+import { parseAmount } from '@vtc/core/money/parse-amount';
 import { payable, refundable } from '@vtc/core/payments/payment-limits';
 import { xor } from 'es-toolkit';
 import { type ServerAction, useServerAction } from '../../data/use-server-action';
@@ -10,8 +12,10 @@ import { goBack } from '../../navigation/navigate';
 import { useToast } from '../../ui/toast';
 import { useToday } from '../profile/use-profile';
 import {
+  allocatePayment,
   amongInvoices,
   type CheckedPayment,
+  type Shares,
   type TypedPayment,
   totalOf,
   typedPayment,
@@ -30,6 +34,8 @@ export type EntryKind = keyof typeof KINDS;
 interface PaymentForm {
   form: DraftForm<TypedPayment, CheckedPayment>;
   record: ServerAction<CheckedPayment>;
+  /** How the amount typed so far would be split. */
+  allocations: Shares;
   /** Ticks or unticks an invoice, and proposes the new total. */
   toggle(invoiceId: Id): void;
 }
@@ -65,5 +71,8 @@ export function usePaymentForm(kind: EntryKind, invoices: Invoice[]): PaymentFor
     form.setValue('invoiceIds', tickedIds, options);
     form.setValue('amount', amountAsTyped(totalOf(amongInvoices(dues, tickedIds))), options);
   }
-  return { form, record, toggle };
+
+  const amount = parseAmount(form.watch('amount')).unwrapOr(ZERO);
+  const allocations = allocatePayment(amount, amongInvoices(dues, form.watch('invoiceIds')));
+  return { form, record, allocations, toggle };
 }
