@@ -40,6 +40,9 @@ export function RowFrame({
       onPress={onPress}
       style={style}
     >
+      {checked !== undefined && (
+        <Icon glyph={checked ? SquareCheck : Square} color={checked ? 'accent' : 'outline'} />
+      )}
       {children}
     </Touchable>
   );
@@ -60,9 +63,6 @@ export function Row({
   const lines = onPress && !isCheckbox && !isTextLarge ? 2 : undefined;
   return (
     <RowFrame checked={checked} onPress={onPress}>
-      {isCheckbox && (
-        <Icon glyph={checked ? SquareCheck : Square} color={checked ? 'accent' : 'outline'} />
-      )}
       {icon && !isTextLarge && <Icon glyph={icon} />}
       {leading && <View>{leading}</View>}
       <Stack gap="none" grow>
@@ -82,6 +82,27 @@ export function Row({
   );
 }
 
+/** A row with a separate icon button on its right. */
+export function RowWithAction({
+  action,
+  children,
+}: {
+  action: ReactNode;
+  children: ReactNode;
+}): ReactNode {
+  const { surface, rule } = useColors();
+  return (
+    <Inline gap="none" align="stretch">
+      <Stack grow>{children}</Stack>
+      {action && (
+        <View style={[styles.action, { backgroundColor: surface, borderColor: rule }]}>
+          {action}
+        </View>
+      )}
+    </Inline>
+  );
+}
+
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
@@ -92,5 +113,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
     borderTopWidth: 1,
   },
+  action: { justifyContent: 'center', borderTopWidth: 1, borderLeftWidth: 1 },
   trailing: { alignItems: 'flex-end', gap: space.xs, maxWidth: '50%' },
 });

@@ -1,46 +1,24 @@
 import { type CalendarDay, periodOf } from '@vtc/core/calendar/calendar-day';
-import { formatDay, formatInstant } from '@vtc/core/calendar/format-dates';
+import { formatDay } from '@vtc/core/calendar/format-dates';
 import type { Id } from '@vtc/core/identifiers/id';
-import { billOrders } from '@vtc/core/invoices/bill-orders';
-import type { BookingOrder } from '@vtc/core/orders/order';
 import { countOf } from '@vtc/core/text/count-of';
-import { compact, xor } from 'es-toolkit';
+import { xor } from 'es-toolkit';
+import UserPen from 'lucide-react-native/icons/user-pen';
 import { type ReactNode, useState } from 'react';
-import { replaceScreen } from '../../navigation/navigate';
-import { Amount } from '../../ui/amount';
-import { Button } from '../../ui/button';
+import { navigate, replaceScreen } from '../../navigation/navigate';
+import { Button, IconButton } from '../../ui/button';
 import { Inline, Stack } from '../../ui/layout';
 import { List } from '../../ui/list';
 import { Loaded } from '../../ui/loaded';
 import { MonthStepper } from '../../ui/month-stepper';
 import { Notice } from '../../ui/notice';
-import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
-import { routeInWords } from '../orders/rides';
-import { useProfile, useToday } from '../profile/use-profile';
+import { useToday } from '../profile/use-profile';
 import { InvoiceOrders } from './invoice-action';
+import { MonthlyRideRow } from './monthly-ride-row';
 import { NoRidesToInvoice } from './no-rides-to-invoice';
-import { useRidesToInvoice } from './use-rides-to-invoice';
-
-interface RideToTickProps {
-  order: BookingOrder;
-  checked: boolean;
-  onPress(): void;
-}
-
-function RideToTick({ order, ...checkbox }: RideToTickProps): ReactNode {
-  const profile = useProfile();
-  const booking = compact([order.passengerName, order.clientReference]).join(' · ');
-  return (
-    <Row
-      {...checkbox}
-      title={formatInstant(order.scheduledAt, profile.timeZone)}
-      detail={compact([routeInWords(order), booking]).join('\n')}
-      trailing={<Amount amount={billOrders([order], profile).gross} />}
-    />
-  );
-}
+import { useRidesToInvoice, useUpcomingRideCount } from './use-rides-to-invoice';
 
 /** A summary invoice is due by the end of the month that it covers (CGI 289 I-3). */
 function LateWarning({ month }: { month: CalendarDay }): ReactNode {
@@ -62,6 +40,7 @@ export function MonthlyRides({ clientId, initialMonth }: MonthlyRidesProps): Rea
   const [month, setMonth] = useState(initialMonth);
   const [untickedIds, setUntickedIds] = useState<Id[]>([]);
   const rides = useRidesToInvoice(month, clientId);
+  const upcomingCount = useUpcomingRideCount(month, clientId);
   const orders = rides.data?.map(({ order }) => order) ?? [];
   const ticked = orders.filter(({ id }) => !untickedIds.includes(id));
   const isAllTicked = ticked.length === orders.length;
@@ -69,6 +48,9 @@ export function MonthlyRides({ clientId, initialMonth }: MonthlyRidesProps): Rea
   const header = (
     <Stack gap="xs">
       <LateWarning month={month} />
+      {upcomingCount > 0 && (
+        <Notice>{`Ce client a encore ${countOf(upcomingCount, 'course prévue', 'courses prévues')} ce mois-ci.`}</Notice>
+      )}
       <Inline spread>
         <Text variant="label">{`${countOf(ticked.length, 'course')} sur ${orders.length}`}</Text>
         <Button
@@ -90,6 +72,13 @@ export function MonthlyRides({ clientId, initialMonth }: MonthlyRidesProps): Rea
     <Screen
       title="Facture mensuelle"
       subtitle={rides.data?.[0]?.client.name}
+      actions={
+        <IconButton
+          label="Modifier le client"
+          icon={UserPen}
+          onPress={() => navigate('ClientEditor', { clientId })}
+        />
+      }
       scrolls={false}
       footer={footer}
     >
@@ -102,7 +91,7 @@ export function MonthlyRides({ clientId, initialMonth }: MonthlyRidesProps): Rea
             header={orders.length > 0 ? header : undefined}
             empty={<NoRidesToInvoice />}
             renderItem={(order) => (
-              <RideToTick
+              <MonthlyRideRow
                 order={order}
                 checked={!untickedIds.includes(order.id)}
                 onPress={() => setUntickedIds(xor(untickedIds, [order.id]))}

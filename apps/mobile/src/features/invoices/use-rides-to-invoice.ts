@@ -6,7 +6,7 @@ import type { Id } from '@vtc/core/identifiers/id';
 import { and, desc, eq, gte, lt, type SQL } from 'drizzle-orm';
 import { useLocalQuery } from '../../data/use-local-query';
 import { useNow } from '../../data/use-now';
-import { leftToInvoice, type Ride, selectRides } from '../orders/rides';
+import { isUpcoming, leftToInvoice, type Ride, selectRides } from '../orders/rides';
 import { orders } from '../orders/tables';
 import { useProfile } from '../profile/use-profile';
 
@@ -49,4 +49,17 @@ export function useRidesToInvoice(month: CalendarDay, clientId?: Id): UseQueryRe
   return useLocalQuery(['rides-to-invoice', month, clientId, now], (db) =>
     selectRides(db, and(isLeftFor(clientId, now), isInMonth(month, timeZone))),
   );
+}
+
+/** The number of the client's rides in `month` that are booked but have not started. */
+export function useUpcomingRideCount(month: CalendarDay, clientId: Id): number {
+  const now = useNow();
+  const { timeZone } = useProfile();
+  const { data: count = 0 } = useLocalQuery(['upcoming-ride-count', month, clientId, now], (db) =>
+    db.$count(
+      orders,
+      and(eq(orders.clientId, clientId), isUpcoming(now), isInMonth(month, timeZone)),
+    ),
+  );
+  return count;
 }

@@ -6,7 +6,7 @@ import { LIMITS } from '@vtc/core/contract/limits';
 import { TO_DRIVE } from '@vtc/core/orders/agenda';
 import type { BookingOrder } from '@vtc/core/orders/order';
 import { BOOKED } from '@vtc/core/orders/order-life';
-import { and, eq, gte, inArray, lt, lte, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gt, gte, inArray, lt, lte, or, type SQL, sql } from 'drizzle-orm';
 import { compact } from 'es-toolkit';
 import type { Db } from '../../sync/local-database';
 import { clients } from '../clients/tables';
@@ -46,6 +46,10 @@ export function leftToInvoice(now: Instant): SQL | undefined {
       sql`${orders.record} ->> '$.handover.subcontracted'`,
     ),
   );
+}
+
+export function isUpcoming(now: Instant): SQL | undefined {
+  return and(inArray(orders.status, [...TO_DRIVE, 'handed_accepted']), gt(orders.scheduledAt, now));
 }
 
 /** Open rides that start by the end of `day`, as far back as the longest hire could have begun. */

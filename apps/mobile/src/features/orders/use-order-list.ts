@@ -1,14 +1,13 @@
 import type { Instant } from '@vtc/core/calendar/instant';
-import { TO_DRIVE } from '@vtc/core/orders/agenda';
 import type { OrderStatus } from '@vtc/core/orders/order';
-import { and, asc, desc, gt, inArray, or, type SQL } from 'drizzle-orm';
+import { and, asc, desc, inArray, or, type SQL } from 'drizzle-orm';
 import { type LocalList, useLocalList } from '../../data/use-local-list';
 import { useLocalQuery } from '../../data/use-local-query';
 import { useNow } from '../../data/use-now';
 import type { Db } from '../../sync/local-database';
 import { forEachWord, holdsWord } from '../../sync/search';
 import { clients } from '../clients/tables';
-import { leftToInvoice, type Ride, selectRides } from './rides';
+import { isUpcoming, leftToInvoice, type Ride, selectRides } from './rides';
 import { orders } from './tables';
 
 export const ORDER_FILTERS = [
@@ -26,7 +25,7 @@ const hasStatus = (...statuses: OrderStatus[]): SQL => inArray(orders.status, st
 
 const CONDITIONS: Record<OrderFilter, (now: Instant) => SQL | undefined> = {
   all: () => undefined,
-  upcoming: (now) => and(hasStatus(...TO_DRIVE, 'handed_accepted'), gt(orders.scheduledAt, now)),
+  upcoming: isUpcoming,
   toInvoice: leftToInvoice,
   invoiced: () => hasStatus('invoiced'),
   handedOver: () => hasStatus('handed_pending', 'handed_accepted'),

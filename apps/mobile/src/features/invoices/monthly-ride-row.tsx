@@ -1,0 +1,47 @@
+import { formatNumericDay } from '@vtc/core/calendar/format-dates';
+import { wallTimeAt } from '@vtc/core/calendar/time-zone';
+import { billOrders } from '@vtc/core/invoices/bill-orders';
+import type { BookingOrder } from '@vtc/core/orders/order';
+import { compact } from 'es-toolkit';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactNode } from 'react';
+import { navigate } from '../../navigation/navigate';
+import { Amount } from '../../ui/amount';
+import { IconButton } from '../../ui/button';
+import { Inline, Stack } from '../../ui/layout';
+import { RowFrame, RowWithAction } from '../../ui/row';
+import { Text } from '../../ui/text';
+import { routeInWords } from '../orders/rides';
+import { useProfile } from '../profile/use-profile';
+
+interface MonthlyRideRowProps {
+  order: BookingOrder;
+  checked: boolean;
+  onPress(): void;
+}
+
+export function MonthlyRideRow({ order, ...checkbox }: MonthlyRideRowProps): ReactNode {
+  const profile = useProfile();
+  const { day, time } = wallTimeAt(order.scheduledAt, profile.timeZone);
+  const booking = compact([order.passengerName, order.clientReference]).join(' · ');
+  const openEditor = (): void => navigate('OrderEditor', { orderId: order.id });
+  return (
+    <RowWithAction
+      action={<IconButton label="Modifier la course" icon={Pencil} onPress={openEditor} />}
+    >
+      <RowFrame {...checkbox}>
+        <Stack gap="none" grow>
+          <Inline gap="none" spread wrap>
+            <Text variant="strong" tabular>{`${formatNumericDay(day).slice(0, 5)} ${time}`}</Text>
+            <Amount amount={billOrders([order], profile).gross} />
+          </Inline>
+          {compact([booking, routeInWords(order)]).map((detail) => (
+            <Text key={detail} variant="caption" color="muted" numberOfLines={1}>
+              {detail}
+            </Text>
+          ))}
+        </Stack>
+      </RowFrame>
+    </RowWithAction>
+  );
+}
