@@ -65,3 +65,21 @@ test('cancelling a ride can also cancel its later repeats, without a fee on them
     { status: 'cancelled', cancellationFee: null },
   ]);
 });
+
+test('Courses collapses a long series of future rides, so that today’s come first', async ({
+  server,
+  phoneOf,
+}) => {
+  const driver = await server.aDriver();
+  await driver.addOrder({ inMinutes: 90 });
+  for (const day of ['16', '17', '18', '19'])
+    await driver.addOrder({ scheduledAt: `2027-03-${day}T05:30:00Z` });
+  const phone = await phoneOf(driver);
+
+  await phone.tap('Courses');
+  await expect(phone.control(/Anaïs Exemple/)).toHaveCount(1);
+  await phone.review('orders-collapsed');
+  await phone.tap(/4\scourses à partir de demain/);
+
+  await expect(phone.control(/Anaïs Exemple/)).toHaveCount(5);
+});

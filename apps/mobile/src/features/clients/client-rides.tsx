@@ -1,13 +1,17 @@
 import { formatMonth } from '@vtc/core/calendar/format-dates';
+import type { Instant } from '@vtc/core/calendar/instant';
 import { dayAt } from '@vtc/core/calendar/time-zone';
 import type { Client } from '@vtc/core/clients/client';
+import type { Id } from '@vtc/core/identifiers/id';
 import type { BookingOrder } from '@vtc/core/orders/order';
-import { desc, eq } from 'drizzle-orm';
+import { and, desc, eq, gt, lte } from 'drizzle-orm';
 import type { ReactNode } from 'react';
 import type { LocalList } from '../../data/use-local-list';
 import { useLocalList } from '../../data/use-local-list';
-import { useRecord } from '../../data/use-local-query';
+import { useLocalQuery, useRecord } from '../../data/use-local-query';
+import { useNow } from '../../data/use-now';
 import { navigate } from '../../navigation/navigate';
+import type { Db } from '../../sync/local-database';
 import { Rows } from '../../ui/card';
 import { Loaded } from '../../ui/loaded';
 import { PagedList } from '../../ui/paged-list';
@@ -15,11 +19,13 @@ import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { OrderRow } from '../orders/order-row';
+import { type Ride, selectRides } from '../orders/rides';
 import { orders } from '../orders/tables';
 import { useProfile } from '../profile/use-profile';
 import { clientCollection } from './tables';
 
-const RIDES_ON_PAGE = 4;
+const PREVIEW_COUNT = 4;
+const FUTURE_PREVIEW_COUNT = 2;
 
 function useRidesOf({ id }: Client): LocalList<{ order: BookingOrder }> {
   return useLocalList(['client-rides', id], (db) =>
@@ -35,16 +41,40 @@ function RideRow({ order, client }: { order: BookingOrder; client: Client }): Re
   return <OrderRow order={order} name={order.passengerName ?? client.name} showsDay />;
 }
 
-export function LatestRides({ client }: { client: Client }): ReactNode {
-  const { data: rides = [] } = useRidesOf(client);
-  if (rides.length === 0) return null;
+/** The client's rides nearest to `now`, latest first. */
+async function readNearestRides(
+  db: Db,
+  clientId: Id,
+  now: Instant,
+): Promise<{ rides: Ride[]; hasMore: boolean }> {
+  const { scheduledAt } = orders;
+  const isOfClient = eq(orders.clientId, clientId);
+  const [future, past] = await Promise.all([
+    selectRides(db, and(isOfClient, gt(scheduledAt, now))).limit(FUTURE_PREVIEW_COUNT + 1),
+    selectRides(db, and(isOfClient, lte(scheduledAt, now)), desc(scheduledAt)).limit(
+      PREVIEW_COUNT + 1,
+    ),
+  ]);
+  const rides = [...future.slice(0, FUTURE_PREVIEW_COUNT).reverse(), ...past].slice(
+    0,
+    PREVIEW_COUNT,
+  );
+  return { rides, hasMore: future.length + past.length > rides.length };
+}
+
+export function NearestRides({ client }: { client: Client }): ReactNode {
+  const now = useNow();
+  const { data } = useLocalQuery(['nearest-rides', client.id, now], (db) =>
+    readNearestRides(db, client.id, now),
+  );
+  if (!data?.rides.length) return null;
   return (
     <Section title="Courses">
       <Rows>
-        {rides.slice(0, RIDES_ON_PAGE).map(({ order }) => (
+        {data.rides.map(({ order }) => (
           <RideRow key={order.id} order={order} client={client} />
         ))}
-        {rides.length > RIDES_ON_PAGE && (
+        {data.hasMore && (
           <Row
             title="Toutes ses courses"
             onPress={() => navigate('ClientRides', { clientId: client.id })}

@@ -21,7 +21,7 @@ import { useToast } from '../../ui/toast';
 import { ClientBalance } from '../invoices/client-balance';
 import { ClientDocuments } from '../invoices/client-documents';
 import { ClientDetails } from './client-details';
-import { LatestRides } from './client-rides';
+import { NearestRides } from './client-rides';
 import { CATEGORY_LABELS } from './client-wording';
 import { deleteClientCommand } from './commands';
 import { clientCollection } from './tables';
@@ -114,7 +114,7 @@ function ClientPage({ client }: { client: Client }): ReactNode {
       )}
       <ClientBalance clientId={clientId} />
       <ContactTiles client={client} />
-      <LatestRides client={client} />
+      <NearestRides client={client} />
       <ClientDocuments clientId={clientId} />
       <ClientDetails client={client} />
       {!deletedAt && <DeleteButton client={client} />}

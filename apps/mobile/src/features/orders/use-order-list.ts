@@ -1,12 +1,15 @@
+import { shiftDay } from '@vtc/core/calendar/calendar-day';
 import type { Instant } from '@vtc/core/calendar/instant';
+import { startOfDay } from '@vtc/core/calendar/time-zone';
 import type { OrderStatus } from '@vtc/core/orders/order';
-import { and, asc, desc, inArray, or, type SQL } from 'drizzle-orm';
+import { and, asc, desc, gte, inArray, or, type SQL, sql } from 'drizzle-orm';
 import { type LocalList, useLocalList } from '../../data/use-local-list';
 import { useLocalQuery } from '../../data/use-local-query';
 import { useNow } from '../../data/use-now';
 import type { Db } from '../../sync/local-database';
 import { forEachWord, holdsWord } from '../../sync/search';
 import { clients } from '../clients/tables';
+import { useProfile, useToday } from '../profile/use-profile';
 import { isUpcoming, leftToInvoice, type Ride, selectRides } from './rides';
 import { orders } from './tables';
 
@@ -20,6 +23,9 @@ export const ORDER_FILTERS = [
   { value: 'cancelled', label: 'Annulées' },
 ] as const;
 export type OrderFilter = (typeof ORDER_FILTERS)[number]['value'];
+
+/** Above this count, rides after today are collapsed so that today's stay on the first screen. */
+const MAX_LATER_RIDES = 3;
 
 const hasStatus = (...statuses: OrderStatus[]): SQL => inArray(orders.status, statuses);
 
@@ -44,19 +50,32 @@ function matchesRide(db: Db, search: string): SQL | undefined {
   });
 }
 
-export function useOrderList(filter: OrderFilter, search: string): LocalList<Ride> {
+interface OrderList {
+  list: LocalList<Ride>;
+  /** The number of upcoming rides after today that `list` omits. */
+  collapsedCount: number;
+}
+
+export function useOrderList(filter: OrderFilter, search: string): OrderList {
   const now = useNow();
-  // Keyed on the time itself, the list would lose its place each minute. Only a ride's start moves it.
-  const upcoming = useLocalQuery(['upcoming rides', now], (db) =>
-    db.$count(orders, CONDITIONS.upcoming(now)),
-  );
+  const today = useToday();
+  const tomorrow = startOfDay(shiftDay(today, { days: 1 }), useProfile().timeZone);
+  const isUnfiltered = filter === 'all' && search === '';
+  const isLater = and(isUpcoming(now), gte(orders.scheduledAt, tomorrow));
+  const { data: counts } = useLocalQuery(['upcoming rides', now], async (db) => ({
+    upcoming: await db.$count(orders, isUpcoming(now)),
+    later: await db.$count(orders, isLater),
+  }));
+
+  // A key that included `now` would reset the scroll position every minute.
+  const timeKey = filter === 'upcoming' || filter === 'toInvoice' ? counts?.upcoming : today;
   const direction = filter === 'upcoming' ? asc : desc;
-  const movesWithTime = filter === 'upcoming' || filter === 'toInvoice';
-  return useLocalList(['orders', filter, search, movesWithTime && upcoming.data], (db) =>
-    selectRides(
-      db,
-      and(CONDITIONS[filter](now), matchesRide(db, search)),
-      direction(orders.scheduledAt),
-    ),
-  );
+  const list = useLocalList(['orders', filter, search, timeKey], (db) => {
+    const condition = isUnfiltered
+      ? sql`not ${isLater} or ${db.$count(orders, isLater)} <= ${MAX_LATER_RIDES}`
+      : and(CONDITIONS[filter](now), matchesRide(db, search));
+    return selectRides(db, condition, direction(orders.scheduledAt));
+  });
+  const laterCount = counts?.later ?? 0;
+  return { list, collapsedCount: isUnfiltered && laterCount > MAX_LATER_RIDES ? laterCount : 0 };
 }
