@@ -43,6 +43,31 @@ describe('a sender who moves a ride', () => {
   });
 });
 
+describe('a partner who edits an accepted ride', () => {
+  test('notifies the sender of the new time and price', async () => {
+    const { sender, partner, acceptedRide } = await twoPartners(server);
+    const { copy } = await acceptedRide();
+    await sender.pushes();
+
+    await partner.must.changeOrder({ ...copy, body: { scheduledAt: NOON, fare: 90_00 } });
+
+    expect(await sender.pushes()).toMatchObject([
+      { title: 'Course modifiée', body: expect.stringMatching(/12:00, 90,00\s€ TTC/) },
+    ]);
+    expect(await sender.records('handover')).toMatchObject([{ needsAttention: true }]);
+  });
+
+  test('does not notify the sender of a private note', async () => {
+    const { sender, partner, acceptedRide } = await twoPartners(server);
+    const { copy } = await acceptedRide();
+    await sender.pushes();
+
+    await partner.must.changeOrder({ ...copy, body: { notes: 'Siège enfant' } });
+
+    expect(await sender.pushes()).toEqual([]);
+  });
+});
+
 describe('a sender who cancels a ride', () => {
   test('closes the offer at once', async () => {
     const { sender, partner, offerRide } = await twoPartners(server);

@@ -5,16 +5,27 @@ import type { Handover, HandoverStatus } from './handover';
 
 const YOURS_AGAIN = 'Elle est de nouveau à votre charge.';
 
+type Message = [title: string, body: string];
+
+/** On an accepted handover, `needsAttention` means that the other driver edited the ride. */
+function describeAccepted({ side, needsAttention, partnerName }: Handover, when: string): Message {
+  if (side === 'partner')
+    return ['Course modifiée', `${partnerName} a modifié la course. Prise en charge le ${when}.`];
+  if (needsAttention)
+    return [
+      'Course modifiée',
+      `${partnerName} a changé l’heure, le trajet ou le prix de la course du ${when}.`,
+    ];
+  return ['Course acceptée', `${partnerName} assure votre course du ${when}.`];
+}
+
 /** What the other driver, or the clock, last did to a handover. */
 export function handoverNews(handover: Handover, zone: TimeZone): Notification {
-  const { side, status, orderId, partnerName: name } = handover;
+  const { status, orderId, partnerName: name } = handover;
   const when = formatInstant(handover.ride.scheduledAt, zone);
-  const news: Record<HandoverStatus, [title: string, body: string]> = {
+  const news: Record<HandoverStatus, Message> = {
     pending: ['Course proposée', `${name} vous propose une course le ${when}.`],
-    accepted:
-      side === 'sender'
-        ? ['Course acceptée', `${name} assure votre course du ${when}.`]
-        : ['Course modifiée', `${name} a modifié une course. Prise en charge le ${when}.`],
+    accepted: describeAccepted(handover, when),
     refused: ['Course refusée', `${name} a refusé la course du ${when}. ${YOURS_AGAIN}`],
     withdrawn: ['Proposition retirée', `${name} a repris sa course du ${when}.`],
     expired: [

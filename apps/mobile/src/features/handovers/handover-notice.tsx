@@ -20,7 +20,7 @@ function whoBillsWhom({ side, subcontracted, partnerName, price }: Handover): st
       : `Course confiée par ${partnerName} : c’est vous qui facturez le client.`;
   }
   return subcontracted
-    ? `${partnerName} a accepté cette course et vous facturera ${formatMoney(price)} TTC. Vous facturez votre client.`
+    ? `${partnerName} a accepté cette course pour ${formatMoney(price)} TTC, hors suppléments. Vous facturez votre client.`
     : `${partnerName} a accepté cette course et la facturera. Pensez à prévenir votre client.`;
 }
 

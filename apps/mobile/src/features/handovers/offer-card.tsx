@@ -18,6 +18,7 @@ import { Notice, ProblemNotice } from '../../ui/notice';
 import { RouteLine } from '../../ui/route-line';
 import { Text } from '../../ui/text';
 import { useToast } from '../../ui/toast';
+import { FreeInvoicesLeft } from '../invoices/free-invoices-left';
 import { ClashNotice } from '../orders/clash-notice';
 import { placesOf } from '../orders/rides';
 import { useProfile } from '../profile/use-profile';
@@ -107,6 +108,7 @@ export function OfferCard({ offer }: { offer: Handover }): ReactNode {
         isTotal
       />
       <ClashNotice slot={ride} />
+      <FreeInvoicesLeft />
       <Answer offer={offer} />
       <Text variant="caption" color="muted" align="center">
         {`Répondez avant le ${formatInstant(expiresAt, timeZone)}.\nUn refus est définitif.`}

@@ -27,7 +27,8 @@ const CancellationForm = z.object({ fee: orNull(typedAmount(PriceOrZero)) });
 
 const HANDOVER_WARNINGS = {
   sender: 'Votre partenaire sera prévenu.',
-  partner: 'Votre partenaire sera prévenu. Vous ne pourrez pas rétablir cette course.',
+  partner:
+    'Sans frais, une course à venir est rendue à votre partenaire. Avec des frais, elle est annulée chez lui aussi. Vous ne pourrez pas la rétablir.',
 };
 
 interface CancelSheetProps {

@@ -8,6 +8,7 @@ import type { DriverWrite } from '../../database/driver-scope';
 import { type Job, queueJob } from '../../jobs/job';
 import { withBothSides } from './both-sides';
 import { followOrders, type OrderField } from './follow-orders';
+import { reportPartnerChanges } from './report-partner-changes';
 import { handoverRecords, handovers, isLive } from './tables';
 
 interface OrderChange extends Pick<Handover, 'id' | 'side'> {
@@ -18,9 +19,10 @@ interface OrderChange extends Pick<Handover, 'id' | 'side'> {
 export const relayJob: Job<OrderChange> = {
   name: 'relay-order-change',
   async run(context, { driverId, fields, ...handover }) {
-    const relayed = await withBothSides(context, { driverId }, handover, async (sides) =>
-      ok(await followOrders(sides, handover.side === 'sender' ? fields : [])),
-    );
+    const relayed = await withBothSides(context, { driverId }, handover, async (sides) => {
+      if (handover.side === 'partner') await reportPartnerChanges(sides, fields);
+      return ok(await followOrders(sides, handover.side === 'sender' ? fields : []));
+    });
     if (relayed.isErr() && relayed.error.code === 'busy') throw new Error('the drivers are busy');
   },
 };

@@ -1,0 +1,38 @@
+import { formatInstant } from '@vtc/core/calendar/format-dates';
+import { handoverNews } from '@vtc/core/handovers/handover-news';
+import { billOrders } from '@vtc/core/invoices/bill-orders';
+import { formatMoney } from '@vtc/core/money/format-money';
+import { intersection } from 'es-toolkit';
+import { notify } from '../notifications/notify';
+import { type BothSides, recordsOf, updateSide } from './both-sides';
+import type { OrderField } from './follow-orders';
+
+const AGREED_FIELDS: OrderField[] = [
+  'scheduledAt',
+  'pickup',
+  'stops',
+  'dropoff',
+  'fare',
+  'priceBasis',
+];
+
+/** Notifies the sender when `fields`, changed by the partner, depart from the accepted offer. */
+export async function reportPartnerChanges(
+  { sender, partner }: BothSides,
+  fields: OrderField[],
+): Promise<void> {
+  const { status, subcontracted } = sender.handover;
+  // Extras concern the sender only when the sender is billed for them.
+  const reportedFields = subcontracted ? [...AGREED_FIELDS, 'extras'] : AGREED_FIELDS;
+  if (status !== 'accepted' || intersection(fields, reportedFields).length === 0) return;
+
+  const { timeZone } = sender.driver;
+  const { order, profile } = await recordsOf(partner);
+  const pickupTime = formatInstant(order.scheduledAt, timeZone);
+  const price = formatMoney(billOrders([order], profile).gross);
+  const notification = handoverNews(await updateSide(sender, { needsAttention: true }), timeZone);
+  await notify(sender, {
+    ...notification,
+    body: `${notification.body} Prise en charge le ${pickupTime}, ${price} TTC.`,
+  });
+}
