@@ -56,14 +56,16 @@ export function Button({
   );
 }
 
-export function IconButton({
-  label,
-  icon,
-  onPress,
-}: Required<Pick<ButtonProps, 'label' | 'icon' | 'onPress'>>): ReactNode {
+interface IconButtonProps extends Required<Pick<ButtonProps, 'label' | 'icon' | 'onPress'>> {
+  /** A smaller icon under `icon`, such as a padlock. */
+  badgeIcon?: LucideIcon;
+}
+
+export function IconButton({ label, icon, badgeIcon, onPress }: IconButtonProps): ReactNode {
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.button}>
       <Icon glyph={icon} />
+      {badgeIcon && <Icon glyph={badgeIcon} color="muted" small />}
     </Touchable>
   );
 }

@@ -96,7 +96,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     gap: space.xs,
-    minHeight: size.target + 2 * space.sm,
+    minHeight: size.header,
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },

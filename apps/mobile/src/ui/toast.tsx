@@ -4,7 +4,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from './text';
 import { useColors } from './theme';
-import { radius, space } from './tokens';
+import { radius, size, space } from './tokens';
 
 const SHOWN_MS = 3_500;
 
@@ -15,7 +15,7 @@ export const useToast = (): ((message: string) => void) => useSetAtom(messageAto
 
 export function ToastHost(): ReactNode {
   const [message, setMessage] = useAtom(messageAtom);
-  const place = { top: useSafeAreaInsets().top + space.sm, backgroundColor: useColors().ink };
+  const style = { top: useSafeAreaInsets().top + size.header, backgroundColor: useColors().ink };
 
   useEffect(() => {
     if (message === null) return;
@@ -26,7 +26,7 @@ export function ToastHost(): ReactNode {
 
   if (message === null) return null;
   return (
-    <View role="status" style={[styles.toast, place]}>
+    <View role="status" style={[styles.toast, style]}>
       <Text variant="label" color="ground" align="center">
         {message}
       </Text>

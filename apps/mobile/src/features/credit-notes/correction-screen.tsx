@@ -6,7 +6,7 @@ import { formatMoney } from '@vtc/core/money/format-money';
 import CarFront from 'lucide-react-native/icons/car-front';
 import FileMinus from 'lucide-react-native/icons/file-minus';
 import Wallet from 'lucide-react-native/icons/wallet';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useRecord } from '../../data/use-local-query';
 import { useServerAction } from '../../data/use-server-action';
 import { FormScreen } from '../../forms/form-screen';
@@ -61,7 +61,9 @@ function Consequences({ invoice }: { invoice: Invoice }): ReactNode {
   );
 }
 
-function CorrectionEditor({ invoice }: { invoice: Invoice }): ReactNode {
+function CorrectionEditor({ initialInvoice }: { initialInvoice: Invoice }): ReactNode {
+  // Not updated: the sync that follows the correction would briefly show a credit of 0.
+  const [invoice] = useState(initialInvoice);
   const toast = useToast();
   const freeInvoicesLeft = useFreeInvoicesLeft();
   const form = useDraftForm(`correction.${invoice.id}`, Reason, { reason: '' });
@@ -104,7 +106,7 @@ function CorrectionEditor({ invoice }: { invoice: Invoice }): ReactNode {
 export function CorrectionScreen({ invoiceId }: { invoiceId: Id }): ReactNode {
   return (
     <Loaded query={useRecord(invoiceCollection, invoiceId)} screenTitle={TITLE}>
-      {(invoice) => <CorrectionEditor invoice={invoice} />}
+      {(invoice) => <CorrectionEditor initialInvoice={invoice} />}
     </Loaded>
   );
 }

@@ -13,13 +13,14 @@ import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
 import { InvoiceRow } from '../invoices/invoice-row';
-import { useToday } from '../profile/use-profile';
+import { useProfile, useToday } from '../profile/use-profile';
 import { type DashboardFigures, readDashboard } from './read-dashboard';
 import { RevenueChart } from './revenue-chart';
 
 function Revenue({ collectedThisMonth, months, toBePaid }: DashboardFigures): ReactNode {
+  const { vatRate } = useProfile();
   return (
-    <Section title="Chiffre d’affaires">
+    <Section title={vatRate > 0 ? 'Chiffre d’affaires TTC' : 'Chiffre d’affaires'}>
       <Card>
         <Touchable onPress={() => navigate('Payments')}>
           <Inline>

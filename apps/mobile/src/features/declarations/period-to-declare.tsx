@@ -1,14 +1,16 @@
-import { periodOf } from '@vtc/core/calendar/calendar-day';
-import { periodFigures } from '@vtc/core/declarations/period-figures';
+import { type CalendarDay, periodOf, shiftDay } from '@vtc/core/calendar/calendar-day';
+import { type PeriodFigures, periodFigures } from '@vtc/core/declarations/period-figures';
 import type { TaxSettings } from '@vtc/core/declarations/tax-settings';
 import { type ReactNode, useState } from 'react';
 import { useLocalQuery } from '../../data/use-local-query';
 import { useSave } from '../../data/use-save';
+import type { Db } from '../../sync/local-database';
 import { Choice, type Option } from '../../ui/choice';
 import { Stack } from '../../ui/layout';
 import { Loaded } from '../../ui/loaded';
 import { ProblemNotice } from '../../ui/notice';
 import { PeriodStepper } from '../../ui/period-stepper';
+import { Text } from '../../ui/text';
 import { useToday } from '../profile/use-profile';
 import { changeTaxSettingsCommand } from './commands';
 import { readRevenue } from './read-revenue';
@@ -22,6 +24,28 @@ const RHYTHMS: Option<Rhythm>[] = [
   { value: 'quarter', label: 'Par trimestre' },
 ];
 
+interface DeclaredPeriod {
+  /** Any day of the period. */
+  day: CalendarDay;
+  figures: PeriodFigures;
+}
+
+async function readPeriod(db: Db, day: CalendarDay, rhythm: Rhythm): Promise<DeclaredPeriod> {
+  const period = periodOf(day, rhythm);
+  return { day, figures: periodFigures(await readRevenue(db, period), period) };
+}
+
+/** The last closed period, which is the one due, or the current one if that has nothing to declare. */
+async function readDefaultPeriod(
+  db: Db,
+  today: CalendarDay,
+  rhythm: Rhythm,
+): Promise<DeclaredPeriod> {
+  const closed = await readPeriod(db, shiftDay(periodOf(today, rhythm).from, { days: -1 }), rhythm);
+  const { turnover, vatByRate } = closed.figures;
+  return turnover !== 0 || vatByRate.length > 0 ? closed : readPeriod(db, today, rhythm);
+}
+
 interface PeriodToDeclareProps {
   settings: TaxSettings;
   showsUrssaf: boolean;
@@ -33,10 +57,12 @@ export function PeriodToDeclare({
   showsUrssaf,
   showsVat,
 }: PeriodToDeclareProps): ReactNode {
-  const [day, setDay] = useState(useToday());
-  const period = periodOf(day, settings.declaresBy);
-  const query = useLocalQuery(['periodFigures', period], async (db) =>
-    periodFigures(await readRevenue(db, period), period),
+  const today = useToday();
+  const [selectedDay, setSelectedDay] = useState<CalendarDay>();
+  const query = useLocalQuery(['periodFigures', selectedDay, today, settings.declaresBy], (db) =>
+    selectedDay
+      ? readPeriod(db, selectedDay, settings.declaresBy)
+      : readDefaultPeriod(db, today, settings.declaresBy),
   );
   const rhythm = useSave((save, declaresBy: Rhythm) =>
     save(changeTaxSettingsCommand, { params: { id: settings.id }, body: { declaresBy } }),
@@ -52,11 +78,22 @@ export function PeriodToDeclare({
           onChange={rhythm.run}
         />
         <ProblemNotice problem={rhythm.problem} />
-        <PeriodStepper unit={settings.declaresBy} day={day} onChange={setDay} />
+        {query.data && (
+          <PeriodStepper
+            unit={settings.declaresBy}
+            day={selectedDay ?? query.data.day}
+            onChange={setSelectedDay}
+          />
+        )}
       </Stack>
       <Loaded query={query}>
-        {(figures) => (
+        {({ day, figures }) => (
           <>
+            {periodOf(day, settings.declaresBy).to >= today && (
+              <Text variant="caption" color="muted" align="center">
+                Cette période n’est pas terminée.
+              </Text>
+            )}
             {showsUrssaf && <UrssafFigures figures={figures} settings={settings} day={day} />}
             {showsVat && <VatFigures byRate={figures.vatByRate} leads={!showsUrssaf} />}
           </>

@@ -26,14 +26,14 @@ export function UrssafFigures({ figures, settings, day }: UrssafFiguresProps): R
   const contributions = estimateContributions(turnover, { settings, postcode, day });
   const total = sumCents(contributions, ({ amount }) => amount);
   const outside = outsideTurnover
-    ? `dont ${formatMoney(outsideTurnover)} hors application`
-    : 'sans recettes de plateforme saisies';
+    ? `, dont ${formatMoney(outsideTurnover)} hors application`
+    : '. Aucune recette de plateforme saisie.';
   return (
     <>
       <FigureSign
         label="À déclarer à l’URSSAF"
         amount={turnover}
-        caption={`Chiffre d’affaires encaissé HT, ${outside}`}
+        caption={`Chiffre d’affaires encaissé HT${outside}`}
       />
       <Section title="Estimation des cotisations">
         <Card>

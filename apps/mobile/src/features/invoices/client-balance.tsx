@@ -19,9 +19,9 @@ export function ClientBalance({ clientId }: { clientId: Id }): ReactNode {
   );
   return (
     <Loaded query={query}>
-      {({ toBePaid, overdue, overpaid }) => (
+      {({ toBePaid, overdue, overpaid, oldestOverpaidId }) => (
         <Sign>
-          <Stack gap="none">
+          <Stack gap="xs">
             <Text variant="label" color="muted">
               {toBePaid.count > 0
                 ? `Reste dû sur ${countOf(toBePaid.count, 'facture')}`
@@ -39,6 +39,15 @@ export function ClientBalance({ clientId }: { clientId: Id }): ReactNode {
           </Stack>
           {toBePaid.count > 0 && (
             <Button label="Encaisser" onPress={() => navigate('GroupedPayment', { clientId })} />
+          )}
+          {oldestOverpaidId && (
+            <Button
+              label="Rembourser"
+              variant="secondary"
+              onPress={() =>
+                navigate('PaymentEditor', { invoiceId: oldestOverpaidId, kind: 'refund' })
+              }
+            />
           )}
         </Sign>
       )}

@@ -1,23 +1,32 @@
 import type { Id } from '@vtc/core/identifiers/id';
-import { type Cents, cents, ZERO } from '@vtc/core/money/cents';
-import { lt } from 'drizzle-orm';
+import { type Cents, sumCents } from '@vtc/core/money/cents';
+import { refundable } from '@vtc/core/payments/payment-limits';
+import { and } from 'drizzle-orm';
 import type { Db } from '../../sync/local-database';
-import { INVOICE_FILTERS, isOfClient, type Owed, owedOn } from './queries';
-import { invoices } from './tables';
+import {
+  INVOICE_FILTERS,
+  IS_OVERPAID,
+  isOfClient,
+  type Owed,
+  oldestInvoices,
+  owedOn,
+} from './queries';
 
 interface ClientBalanceFigures {
   toBePaid: Owed;
   overdue: Owed;
   /** What the driver owes back. */
   overpaid: Cents;
+  oldestOverpaidId: Id | undefined;
 }
 
 export async function readClientBalance(db: Db, clientId: Id): Promise<ClientBalanceFigures> {
   const ofClient = isOfClient(clientId);
-  const { balance } = await owedOn(db, ofClient, lt(invoices.balance, ZERO));
+  const overpaidInvoices = await oldestInvoices(db, and(ofClient, IS_OVERPAID));
   return {
     toBePaid: await owedOn(db, ofClient, INVOICE_FILTERS.toBePaid),
     overdue: await owedOn(db, ofClient, INVOICE_FILTERS.overdue),
-    overpaid: cents(-balance),
+    overpaid: sumCents(overpaidInvoices, refundable),
+    oldestOverpaidId: overpaidInvoices[0]?.id,
   };
 }

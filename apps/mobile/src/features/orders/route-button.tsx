@@ -75,15 +75,25 @@ export function RouteButton({
 }): ReactNode {
   const { isPremium, ifPremium } = usePremium();
   const [isOpen, setOpen] = useState(false);
-  const button = {
-    label: 'Itinéraire',
-    // With no label beside it, a padlock would not say what is locked.
-    icon: isPremium || iconOnly ? Navigation : Lock,
-    onPress: () => ifPremium('L’itinéraire fait partie de Premium.', () => setOpen(true)),
-  };
+  const openSheet = (): void =>
+    ifPremium('L’itinéraire fait partie de Premium.', () => setOpen(true));
   return (
     <>
-      {iconOnly ? <IconButton {...button} /> : <Button variant="tile" {...button} />}
+      {iconOnly ? (
+        <IconButton
+          label="Itinéraire"
+          icon={Navigation}
+          badgeIcon={isPremium ? undefined : Lock}
+          onPress={openSheet}
+        />
+      ) : (
+        <Button
+          variant="tile"
+          label="Itinéraire"
+          icon={isPremium ? Navigation : Lock}
+          onPress={openSheet}
+        />
+      )}
       {isOpen && <RouteSheet order={order} onClose={() => setOpen(false)} />}
     </>
   );

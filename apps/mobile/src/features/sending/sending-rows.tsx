@@ -12,7 +12,7 @@ import { Rows } from '../../ui/card';
 import { Notice } from '../../ui/notice';
 import { Row } from '../../ui/row';
 import { PreviewRow } from '../documents/preview-row';
-import { useProfile } from '../profile/use-profile';
+import { useProfile, useToday } from '../profile/use-profile';
 import { useMailings, useNextReminderDay } from './use-mailings';
 
 function lastSending(mailings: Mailing[], purpose: MailingPurpose, zone: TimeZone): string | null {
@@ -58,6 +58,7 @@ function FailureNotice({ documentId, purpose, recipient, status }: Mailing): Rea
 export function SendingRows({ document }: { document: BillingDocument }): ReactNode {
   const { id: documentId, number } = document;
   const { timeZone } = useProfile();
+  const today = useToday();
   const mailings = useMailings(documentId);
   const latest = mailings.find(({ purpose }) => purpose === 'document' || isUnpaid(document));
   return (
@@ -71,7 +72,7 @@ export function SendingRows({ document }: { document: BillingDocument }): ReactN
           detail={lastSending(mailings, 'document', timeZone) ?? 'E-mail, WhatsApp ou SMS'}
           onPress={() => navigate('Sending', { documentId, purpose: 'document' })}
         />
-        {isUnpaid(document) && (
+        {isUnpaid(document) && document.issuedOn < today && (
           <ReminderRow invoice={document} last={lastSending(mailings, 'reminder', timeZone)} />
         )}
       </Rows>
