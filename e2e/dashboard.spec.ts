@@ -23,7 +23,8 @@ test('after the daily job, an unpaid invoice is overdue on the dashboard for wha
   await phone.tap(/1\sfacture en retard/);
   await expect(phone.control('En retard')).toBeChecked();
   await phone.tap(/F-2027-0001\sÉchéance/);
-  await phone.sees('Reste dû : 130,00 €');
+  await phone.sees(/^130,00/);
+  await phone.sees('Reste dû sur');
   await phone.review('invoice-overdue');
 });
 

@@ -65,6 +65,8 @@ test('a micro-entrepreneur works out the URSSAF figure offline, platform takings
   await succeed(driver.pay(invoice, 100_00, { paidOn: '2027-02-20' }));
   const phone = await phoneOf(driver);
   await openDeclarations(phone);
+  await seesTotals(phone, { [TO_DECLARE]: '100,00 €' });
+  await phone.tap('Mois suivant');
   await seesTotals(phone, { [TO_DECLARE]: '200,00 €', 'Total estimé': '43,96 €' });
   await expect(phone.text('TVA par taux')).toHaveCount(0);
   await phone.goOffline();
@@ -146,5 +148,5 @@ test('a company sees only its VAT, by payment or by invoice, and shares its book
   const archive = await phone.sharedFile(() => phone.tap('Partager l’archive'));
   expect(pdf.name).toBe('livre-des-recettes-2027.pdf');
   expect(csvRows(csv.bytes).map((row) => row.Montant)).toEqual(['55,00', '120,00']);
-  expect(csvRows(unzipped(archive.bytes)['registre.csv'])).toHaveLength(4);
+  expect(csvRows(unzipped(archive.bytes)['registre.csv'])).toHaveLength(5);
 });

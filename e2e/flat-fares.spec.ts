@@ -79,8 +79,11 @@ test('a flat fare is offered once the client is picked, and prices a typed route
   await expect(phone.control('TTC')).toBeChecked();
 
   await phone.fill({ Destination: '3 rue de Paris, 78000 Versailles' });
+  await expect(phone.field('Prix')).toHaveValue('44,00');
+  await expect(phone.control('TTC')).toBeChecked();
+
+  await phone.tap('HT');
   await expect(phone.field('Prix')).toHaveValue('40,00');
-  await expect(phone.control('HT')).toBeChecked();
 
   await phone.fill({ Prix: '47', Destination: 'Paris' });
   await phone.sees(/Forfait Paris – Aéroport d’Orly/);

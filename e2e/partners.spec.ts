@@ -124,5 +124,5 @@ test('a driver keeps the client, and the partner sees only the price set for the
   await partnerPhone.tap('Justificatif');
   await partnerPhone.sees('EVTC075270002');
   await partnerPhone.sees('Anaïs Exemple');
-  await senderPhone.sees(/vous facturera 85,50.€ TTC/);
+  await senderPhone.sees(/cette course pour 85,50.€ TTC/);
 });

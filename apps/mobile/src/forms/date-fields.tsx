@@ -62,6 +62,7 @@ export function MomentField<Typed extends FieldValues, Checked>({
   const { field, fieldState } = useController({ control, name });
   const { day, time }: WallTime = field.value;
   const isInvalid = fieldState.invalid;
+  const currentYear = new Date(usePorts().clock.now()).getUTCFullYear();
   return (
     <Field label={label} hint={hint} error={fieldState.error?.message}>
       <Inline wrap>
@@ -73,7 +74,7 @@ export function MomentField<Typed extends FieldValues, Checked>({
             isInvalid={isInvalid}
             onChange={(picked) => field.onChange({ day: picked, time })}
           >
-            {dayInWords(day)}
+            {yearOf(day) === currentYear ? formatShortDay(day) : dayInWords(day)}
           </Picked>
         </Stack>
         <Stack grow minWidth={100}>

@@ -96,7 +96,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     gap: space.xs,
-    minHeight: size.header,
+    minHeight: size.target + 2 * space.sm,
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },

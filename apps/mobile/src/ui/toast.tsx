@@ -15,7 +15,7 @@ export const useToast = (): ((message: string) => void) => useSetAtom(messageAto
 
 export function ToastHost(): ReactNode {
   const [message, setMessage] = useAtom(messageAtom);
-  const style = { top: useSafeAreaInsets().top + size.header, backgroundColor: useColors().ink };
+  const style = { top: useSafeAreaInsets().top + space.sm, backgroundColor: useColors().ink };
 
   useEffect(() => {
     if (message === null) return;
@@ -37,8 +37,9 @@ export function ToastHost(): ReactNode {
 const styles = StyleSheet.create({
   toast: {
     position: 'absolute',
-    left: space.lg,
-    right: space.lg,
+    // Leaves the header's back and action buttons visible.
+    left: size.control,
+    right: size.control,
     padding: space.md,
     borderRadius: radius.control,
     pointerEvents: 'none',

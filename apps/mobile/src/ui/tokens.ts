@@ -65,7 +65,7 @@ export const space = { none: 0, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } 
 
 export const radius = { badge: 5, control: 10, sign: 16 } as const;
 
-export const size = { target: 44, control: 52, header: 60, icon: 22, smallIcon: 18 } as const;
+export const size = { target: 44, control: 52, icon: 22, smallIcon: 18 } as const;
 
 export const typography = {
   display: { fontFamily: 'Barlow_700Bold', fontSize: 38, lineHeight: 44 },

@@ -6,12 +6,19 @@ import { Amount } from '../../ui/amount';
 import { Badge } from '../../ui/badge';
 import { Row } from '../../ui/row';
 
-export function CreditNoteRow({ creditNote }: { creditNote: CreditNote }): ReactNode {
+export function CreditNoteRow({
+  creditNote,
+  hidesClient,
+}: {
+  creditNote: CreditNote;
+  hidesClient?: boolean;
+}): ReactNode {
   const { id, number, invoiceNumber, clientName, gross } = creditNote;
+  const origin = `Sur ${invoiceNumber}`;
   return (
     <Row
-      title={clientName}
-      detail={`${number}\nSur ${invoiceNumber}`}
+      title={hidesClient ? number : clientName}
+      detail={hidesClient ? origin : `${number}\n${origin}`}
       trailing={
         <>
           <Amount amount={cents(-gross)} />

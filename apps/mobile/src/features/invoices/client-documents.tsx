@@ -22,7 +22,7 @@ export function ClientDocuments({ clientId }: { clientId: Id }): ReactNode {
     <Section title="Factures et avoirs">
       <Rows>
         {latest.slice(0, LISTED).map(({ document }) => (
-          <DocumentRow key={document.id} document={document} />
+          <DocumentRow key={document.id} document={document} hidesClient />
         ))}
         {latest.length > LISTED && (
           <Row

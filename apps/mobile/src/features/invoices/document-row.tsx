@@ -5,9 +5,12 @@ import { InvoiceRow } from './invoice-row';
 
 export const DocumentRow = memo(function DocumentRow({
   document,
+  hidesClient,
 }: {
   document: BillingDocument;
+  hidesClient?: boolean;
 }): ReactNode {
-  if (isCreditNote(document)) return <CreditNoteRow creditNote={document} />;
-  return <InvoiceRow invoice={document} />;
+  if (isCreditNote(document))
+    return <CreditNoteRow creditNote={document} hidesClient={hidesClient} />;
+  return <InvoiceRow invoice={document} hidesClient={hidesClient} />;
 });

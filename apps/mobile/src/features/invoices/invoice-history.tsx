@@ -36,7 +36,7 @@ export function InvoiceCreditNotes({ invoiceId }: { invoiceId: Id }): ReactNode 
     <Section title="Avoirs">
       <Rows>
         {rows.map(({ id, record }) => (
-          <CreditNoteRow key={id} creditNote={record} />
+          <CreditNoteRow key={id} creditNote={record} hidesClient />
         ))}
       </Rows>
     </Section>

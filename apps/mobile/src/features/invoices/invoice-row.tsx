@@ -10,7 +10,13 @@ import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
 import { invoiceBadge } from './invoice-badge';
 
-export function InvoiceRow({ invoice }: { invoice: Invoice }): ReactNode {
+export function InvoiceRow({
+  invoice,
+  hidesClient,
+}: {
+  invoice: Invoice;
+  hidesClient?: boolean;
+}): ReactNode {
   const { id, kind, number, clientName, issuedOn, dueOn, gross, balance } = invoice;
   const isPartlySettled = balance > 0 && balance < gross;
   const name = compact([number, kind === 'depositInvoice' && 'Acompte']).join(' · ');
@@ -18,8 +24,8 @@ export function InvoiceRow({ invoice }: { invoice: Invoice }): ReactNode {
     balance > 0 ? `Échéance ${formatNumericDay(dueOn)}` : `Du ${formatNumericDay(issuedOn)}`;
   return (
     <Row
-      title={clientName}
-      detail={`${name}\n${date}`}
+      title={hidesClient ? name : clientName}
+      detail={hidesClient ? date : `${name}\n${date}`}
       trailing={
         <>
           <Amount amount={isPartlySettled ? balance : gross} />

@@ -33,7 +33,7 @@ export function OrderInvoices({ order }: { order: BookingOrder }): ReactNode {
     <Section title="Facturation">
       <Rows>
         {invoices.map((invoice) => (
-          <InvoiceRow key={invoice.id} invoice={invoice} />
+          <InvoiceRow key={invoice.id} invoice={invoice} hidesClient />
         ))}
       </Rows>
     </Section>

@@ -6,12 +6,10 @@ import type { ReactNode } from 'react';
 import { Choice, type Option } from '../../ui/choice';
 import { useToday } from '../profile/use-profile';
 
-const METHOD_OPTIONS: Option<PaymentMethod | null>[] = [
-  { value: null, label: 'À régler' },
-  { value: 'card', label: 'Payée par carte' },
-  { value: 'cash', label: 'Payée en espèces' },
-  { value: 'transfer', label: 'Payée par virement' },
-  { value: 'cheque', label: 'Payée par chèque' },
+const OTHER_METHODS: Option<PaymentMethod>[] = [
+  { value: 'cash', label: 'En espèces' },
+  { value: 'transfer', label: 'Par virement' },
+  { value: 'cheque', label: 'Par chèque' },
 ];
 
 interface PaymentChoiceProps {
@@ -25,6 +23,7 @@ interface PaymentChoiceProps {
 export function PaymentChoice({ value, onChange, rideDay }: PaymentChoiceProps): ReactNode {
   const today = useToday();
   const pastRideDay = rideDay && rideDay < today ? rideDay : undefined;
+  const otherMethod = value.paidWith === 'card' ? null : value.paidWith;
 
   function selectMethod(paidWith: PaymentMethod | null): void {
     const isPaidInCar = paidWith === 'card' || paidWith === 'cash';
@@ -33,13 +32,26 @@ export function PaymentChoice({ value, onChange, rideDay }: PaymentChoiceProps):
 
   return (
     <>
-      <Choice
+      <Choice<PaymentMethod | null>
         label="Règlement"
-        options={METHOD_OPTIONS}
+        options={[
+          { value: null, label: 'À régler' },
+          { value: 'card', label: 'Payée par carte' },
+          { value: otherMethod ?? 'cash', label: 'Payée autrement' },
+        ]}
         value={value.paidWith}
         onChange={selectMethod}
         scrolls
       />
+      {otherMethod && (
+        <Choice
+          label="Moyen de paiement"
+          options={OTHER_METHODS}
+          value={otherMethod}
+          onChange={selectMethod}
+          scrolls
+        />
+      )}
       {value.paidWith && pastRideDay && (
         <Choice<CalendarDay | undefined>
           label="Date du paiement"

@@ -33,8 +33,7 @@ export function LogoScreen(): ReactNode {
             <>
               <LogoPreview image={image} />
               <Text color="muted">
-                Ce logo figure en tête de vos devis, de vos justificatifs et de vos prochaines
-                factures.
+                Ce logo figure en tête de vos justificatifs, et de vos prochains devis et factures.
               </Text>
               <ConfirmButton
                 label="Retirer le logo"

@@ -46,7 +46,7 @@ export function VatScreen(): ReactNode {
           control={control}
           name="vatOnDebits"
           label="J’ai opté pour la TVA sur les débits"
-          hint="Sans cette option, la TVA est due à l’encaissement."
+          hint="Vaut pour vos prochaines factures. Sans cette option, la TVA est due à l’encaissement."
         />
       )}
     </FormScreen>
