@@ -16,7 +16,8 @@ export interface DayRange {
 
 type CalendarSpan = Pick<DurationLikeObject, 'days' | 'months' | 'years'>;
 
-const toDateTime = (day: CalendarDay): DateTime => DateTime.fromISO(day, { zone: 'utc' });
+const toDateTime = (day: CalendarDay): DateTime =>
+  DateTime.fromMillis(Date.parse(day), { zone: 'utc' });
 const toDay = (dateTime: DateTime): CalendarDay => dateTime.toISODate() as CalendarDay;
 
 export const calendarDay = (text: string): CalendarDay => CalendarDay.parse(text);

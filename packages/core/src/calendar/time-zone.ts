@@ -1,7 +1,8 @@
-import { DateTime } from 'luxon';
+import { DateTime, IANAZone } from 'luxon';
+import QuickLRU from 'quick-lru';
 import { z } from 'zod';
 import type { CalendarDay } from './calendar-day';
-import { type Instant, instant } from './instant';
+import { addMinutes, type Instant, instant } from './instant';
 
 const OVERSEAS_ZONES = {
   971: 'America/Guadeloupe',
@@ -26,8 +27,18 @@ export function timeZoneOfPostcode(postcode: string): TimeZone {
   return zones[postcode.slice(0, 3)] ?? 'Europe/Paris';
 }
 
+const offsetCache = new QuickLRU<string, number>({ maxSize: 1_000 });
+
+/** Cached per UTC hour: the `Intl` lookup is slow, and these zones change offset only on the hour. */
+function getOffsetMinutes(moment: Instant, zone: TimeZone): number {
+  const key = `${zone} ${moment.slice(0, 'YYYY-MM-DDTHH'.length)}`;
+  const offset = offsetCache.get(key) ?? IANAZone.create(zone).offset(Date.parse(moment));
+  offsetCache.set(key, offset);
+  return offset;
+}
+
 export function wallTimeAt(moment: Instant, zone: TimeZone): WallTime {
-  const local = String(DateTime.fromMillis(Date.parse(moment), { zone }));
+  const local = addMinutes(moment, getOffsetMinutes(moment, zone));
   return { day: local.slice(0, 10) as CalendarDay, time: local.slice(11, 16) };
 }
 
