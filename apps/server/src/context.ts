@@ -1,6 +1,7 @@
 import type { Clock } from '@vtc/core/calendar/clock';
 import type { Logger } from 'pino';
 import type { Database } from './database/database';
+import type { BulkThrottle } from './http/bulk-throttle';
 import type { ShareWork } from './jobs/shared-work';
 import type { ApprovedPlatform } from './ports/approved-platform';
 import type { CompanyLookup } from './ports/company-lookup';
@@ -35,6 +36,7 @@ export interface Context extends Ports, Database {
   signer: Signer;
   rateLimits: RateLimits;
   shareWork: ShareWork;
+  bulkThrottle: BulkThrottle;
   /** The full address of one of this server's paths, as the outside world reaches it. */
   publicUrlOf(path: string): string;
 }

@@ -4,6 +4,7 @@ import type { Logger } from 'pino';
 import type { Context, Ports } from './context';
 import { type DatabaseOptions, openDatabase } from './database/database';
 import { features } from './features/features';
+import { createBulkThrottle } from './http/bulk-throttle';
 import { createHttp } from './http/create-http';
 import { mountHandler } from './http/mount-handler';
 import { openApiDocument } from './http/openapi';
@@ -42,6 +43,7 @@ export function createServer(ports: Ports, options: ServerOptions): Server {
     rateLimits,
     signer: createSigner(options.signingKeys, ports.clock),
     shareWork: createWorkSharing(),
+    bulkThrottle: createBulkThrottle(),
     publicUrlOf: (path) => (options.publicUrl ?? http.listeningOrigin) + path,
   };
 

@@ -2,6 +2,7 @@ import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import { crc32, createDeflateRaw } from 'node:zlib';
+import type { BulkThrottle } from '../http/bulk-throttle';
 import type { ServedFile } from '../http/handlers';
 import { fileHeader, indexEnd, indexEntry, type PackedFile } from './zip-records';
 
@@ -14,7 +15,7 @@ export interface ZipEntry {
 
 type ZipEntries = AsyncIterable<ZipEntry> | Iterable<ZipEntry>;
 
-async function pack({ name, input }: ZipEntry): Promise<PackedFile> {
+async function packEntry({ name, input }: ZipEntry, throttle: BulkThrottle): Promise<PackedFile> {
   if (input instanceof Uint8Array) {
     return { name, method: 'stored', data: input, size: input.length, checksum: crc32(input) };
   }
@@ -24,24 +25,29 @@ async function pack({ name, input }: ZipEntry): Promise<PackedFile> {
       measures.size += Buffer.byteLength(text);
       if (text) measures.checksum = crc32(text, measures.checksum);
       yield text;
+      await throttle.yieldToRequests();
     }
   }
   const data = await pipeline(Readable.from(input), measure, createDeflateRaw(), buffer);
   return { name, method: 'deflated', data, ...measures };
 }
 
-async function* archiveOf(entries: ZipEntries): AsyncGenerator<Uint8Array> {
+async function* streamArchive(
+  entries: ZipEntries,
+  throttle: BulkThrottle,
+): AsyncGenerator<Uint8Array> {
   const today = new Date();
   // Kept as text, since each small Buffer would hold on to a whole slab of Node's pool.
   const indexEntries: string[] = [];
   let offset = 0;
   for await (const entry of entries) {
-    const file = await pack(entry);
+    const file = await packEntry(entry, throttle);
     const header = fileHeader(file, today);
     indexEntries.push(indexEntry(file, today, offset).toString('latin1'));
     offset += header.length + file.data.length;
     yield header;
     yield file.data;
+    await throttle.yieldToRequests();
   }
   const index = Buffer.from(indexEntries.join(''), 'latin1');
   yield index;
@@ -53,7 +59,7 @@ async function* archiveOf(entries: ZipEntries): AsyncGenerator<Uint8Array> {
  * If one throws, the connection is cut before the archive's index is written, so no tool takes
  * what was received for a whole archive.
  */
-export function zipFile(fileName: string, entries: ZipEntries): ServedFile {
-  const content = Readable.from(archiveOf(entries), { objectMode: false });
+export function zipFile(fileName: string, entries: ZipEntries, throttle: BulkThrottle): ServedFile {
+  const content = Readable.from(streamArchive(entries, throttle), { objectMode: false });
   return { contentType: 'application/zip', fileName, content };
 }

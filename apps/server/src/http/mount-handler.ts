@@ -91,12 +91,8 @@ export function mountHandler(http: FastifyInstance, context: Context, handler: H
 
         const driverId = callers.get(request);
         const caller = driverId ? { driverId, idempotency: idempotencyOf(request) } : undefined;
-        const result = await handler.handle({
-          context,
-          request: checked.value,
-          address: request.ip,
-          caller,
-        });
+        const call = { context, request: checked.value, address: request.ip, caller };
+        const result = await context.bulkThrottle.trackRequest(handler.handle(call));
         if (result.isErr()) return sendProblem(reply, result.error);
         reply.header('cache-control', 'no-store');
         return route.answer === Download

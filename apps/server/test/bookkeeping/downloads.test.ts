@@ -4,7 +4,10 @@ import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { csvFile } from '../../src/downloads/csv';
 import { zipFile } from '../../src/downloads/zip';
+import { createBulkThrottle } from '../../src/http/bulk-throttle';
 import { unzipped } from '../support/archives';
+
+const createZip = (entries) => zipFile('a.zip', entries, createBulkThrottle());
 
 test('a CSV keeps line breaks inside their cell, and disarms every kind of formula', async () => {
   const notes = ['deux\nlignes', '+33', '-1', '@a', null];
@@ -26,7 +29,7 @@ test('a ZIP holds bytes, text and text that comes in pieces, each with its check
     { name: 'empty', input: '' },
   ];
 
-  const archive = await buffer(zipFile('a.zip', entries).content);
+  const archive = await buffer(createZip(entries).content);
 
   expect(unzipped(archive)).toEqual({
     'pièces.txt': Buffer.from('123456789'),
@@ -43,7 +46,7 @@ test('text that fails midway fails its ZIP, rather than leave a short file in it
     throw new Error('the database has gone');
   }
 
-  const { content } = zipFile('a.zip', [{ name: 'journal.csv', input: pieces() }]);
+  const { content } = createZip([{ name: 'journal.csv', input: pieces() }]);
 
   await expect(buffer(content)).rejects.toThrow('the database has gone');
 });
@@ -51,7 +54,7 @@ test('text that fails midway fails its ZIP, rather than leave a short file in it
 test('a ZIP holds more than 65,535 files', async () => {
   const entries = range(66_000).map((n) => ({ name: `${n}.xml`, input: Buffer.from(String(n)) }));
 
-  const files = unzipped(Buffer.concat(await zipFile('a.zip', entries).content.toArray()));
+  const files = unzipped(Buffer.concat(await createZip(entries).content.toArray()));
 
   expect(Object.keys(files)).toHaveLength(66_000);
   expect(files['65999.xml'].toString()).toBe('65999');
@@ -66,7 +69,7 @@ test('a ZIP is made no faster than it is read, and stops when its reader leaves'
       source.isClosed = true;
     }
   }
-  const { content } = zipFile('a.zip', endless());
+  const { content } = createZip(endless());
 
   await content.take(1).toArray();
   await finished(content).catch(() => {});

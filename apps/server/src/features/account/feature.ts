@@ -18,7 +18,7 @@ export function accountFeature(feeds: Feeds): Feature {
     route: routes.downloadFullCopy,
     claims: z.null(),
     serve: async (read, _, context) =>
-      ok(zipFile(FULL_COPY_FILE_NAME, fullCopy(read, feeds, context))),
+      ok(zipFile(FULL_COPY_FILE_NAME, fullCopy(read, feeds, context), context.bulkThrottle)),
   });
 
   return {

@@ -23,13 +23,14 @@ async function fileOf(
   read: DriverRead,
   book: YearlyBook,
   profile: Profile,
-  { renderer }: Context,
+  { renderer, bulkThrottle }: Context,
 ): Promise<ServedFile> {
   const { kind, year } = book;
   const fileName = yearlyBookFileName(book);
   const period = periodOf(calendarDay(`${year}-01-01`), 'year');
   const seller = sellerOf(profile);
-  if (kind === 'ledgerArchive') return zipFile(fileName, await ledgerArchive(read, period, seller));
+  if (kind === 'ledgerArchive')
+    return zipFile(fileName, await ledgerArchive(read, period, seller), bulkThrottle);
 
   const receipts = await readReceipts(read, period);
   const content =

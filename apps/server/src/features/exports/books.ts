@@ -12,7 +12,8 @@ import { creditNoteRecords, creditNotes } from '../credit-notes/tables';
 import { invoiceRecords, invoices } from '../invoices/tables';
 import { paymentRecords, payments } from '../payments/tables';
 
-const PAGE_SIZE = 100;
+// A page is parsed and formatted synchronously, so its size bounds the delay of other requests.
+const PAGE_SIZE = 40;
 
 /** Payments are numbered in one run, so they have no year. */
 type Listed = { id: Id; year: number | null; sequence: number };

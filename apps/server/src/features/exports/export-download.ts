@@ -27,5 +27,7 @@ export const exportDownload = signedDownload({
   route: routes.downloadExport,
   claims: ExportRequest,
   serve: async (read, request, context) =>
-    ok(zipFile(exportFileName(request), exportEntries(read, request, context))),
+    ok(
+      zipFile(exportFileName(request), exportEntries(read, request, context), context.bulkThrottle),
+    ),
 });
