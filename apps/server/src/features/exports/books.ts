@@ -13,7 +13,7 @@ import { invoiceRecords, invoices } from '../invoices/tables';
 import { paymentRecords, payments } from '../payments/tables';
 
 // A page is parsed and formatted synchronously, so its size bounds the delay of other requests.
-const PAGE_SIZE = 40;
+const PAGE_SIZE = 25;
 
 /** Payments are numbered in one run, so they have no year. */
 type Listed = { id: Id; year: number | null; sequence: number };
