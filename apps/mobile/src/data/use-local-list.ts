@@ -7,7 +7,7 @@ import { useWorkspace } from '../session/contexts';
 import type { Db } from '../sync/local-database';
 import { LOCAL_QUERIES } from './query-client';
 
-const PAGE_SIZE = 40;
+const PAGE_SIZE = 25;
 
 /** A sorted select, before its `limit`. */
 interface Pageable<Row> {

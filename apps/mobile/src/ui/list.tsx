@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memoize, upperFirst } from 'es-toolkit';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from './text';
 import { radius, space } from './tokens';
@@ -18,6 +18,8 @@ export interface ListProps<Item> {
   /** Scrolls with the list, above it. */
   header?: ReactElement;
   empty?: ReactElement;
+  /** The list scrolls back to its top when this changes, as for a new filter or search. */
+  scrollResetKey?: string;
   onEndReached?(): void;
 }
 
@@ -29,8 +31,14 @@ export function List<Item>({
   renderItem,
   header,
   empty,
+  scrollResetKey,
   onEndReached,
 }: ListProps<Item>): ReactNode {
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useEffect(() => {
+    if (scrollResetKey !== undefined) listRef.current?.scrollToTop();
+  }, [scrollResetKey]);
+
   const groupAt = memoize((position: number): string | undefined => {
     const item = items[position];
     return item === undefined ? undefined : (groupOf?.(item) ?? '');
@@ -56,6 +64,7 @@ export function List<Item>({
 
   return (
     <FlashList
+      ref={listRef}
       data={items}
       keyExtractor={keyOf}
       renderItem={renderInGroup}

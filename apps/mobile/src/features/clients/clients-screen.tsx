@@ -65,6 +65,7 @@ export function ClientsScreen(): ReactNode {
       />
       <PagedList
         list={list}
+        scrollResetKey={search}
         keyOf={({ client }) => client.id}
         groupOf={({ client }) => initialOf(client.name)}
         renderItem={({ client }) => (

@@ -15,6 +15,7 @@ export function DocumentList({ header, empty, ...criteria }: DocumentListProps):
   return (
     <PagedList
       list={list}
+      scrollResetKey={`${criteria.filter} ${criteria.search}`}
       keyOf={({ document }) => document.id}
       groupOf={({ document }) => formatMonth(document.issuedOn)}
       renderItem={({ document }) => <DocumentRow document={document} />}

@@ -62,7 +62,7 @@ export function OrdersScreen({ filter = 'all' }: { filter?: OrderFilter }): Reac
         scrolls
       />
       <PagedList
-        key={filter}
+        scrollResetKey={`${filter} ${search}`}
         list={list}
         keyOf={({ order }) => order.id}
         groupOf={({ order }) => formatRideDay(dayAt(order.scheduledAt, timeZone), today)}

@@ -18,7 +18,7 @@ import { Choice } from '../../ui/choice';
 import { ConnectionRequired } from '../../ui/connection-required';
 import { Loaded } from '../../ui/loaded';
 import { ClashNotice } from '../orders/clash-notice';
-import { asTyped, orderFormSchema, type TypedOrder } from '../orders/editor/order-form';
+import { asTyped, getOrderFormSchema, type TypedOrder } from '../orders/editor/order-form';
 import { RideFields } from '../orders/editor/ride-fields';
 import { useTypedRide } from '../orders/editor/use-typed-ride';
 import { useProfile } from '../profile/use-profile';
@@ -37,7 +37,7 @@ function useQuoteForm(source: Quote | undefined): DraftForm<TypedOrder, OrderFie
   const tomorrow = likelyPickupTime(addMinutes(now, 24 * 60));
   const scheduledAt = source && source.ride.scheduledAt > now ? source.ride.scheduledAt : tomorrow;
   const initial = asTyped({ priceBasis, ...source?.ride, scheduledAt }, timeZone);
-  return useDraftForm(`newQuote.${source?.id ?? 'blank'}`, orderFormSchema(timeZone), initial);
+  return useDraftForm(`newQuote.${source?.id ?? 'blank'}`, getOrderFormSchema(timeZone), initial);
 }
 
 function QuoteEditor({ source }: { source?: Quote }): ReactNode {

@@ -10,7 +10,7 @@ import { usePorts } from '../../../session/contexts';
 import { Button } from '../../../ui/button';
 import { useProfile } from '../../profile/use-profile';
 import { createOrderCommand } from '../commands';
-import { asTyped, orderFormSchema } from './order-form';
+import { asTyped, getOrderFormSchema } from './order-form';
 import { RideFields } from './ride-fields';
 import { TimeNotices } from './time-notices';
 
@@ -34,7 +34,7 @@ export function NewOrderEditor({
   const scheduledAt = likelyPickupTime(notBefore && notBefore > now ? notBefore : now);
   const form = useDraftForm(
     `newOrder.${origin}`,
-    orderFormSchema(timeZone),
+    getOrderFormSchema(timeZone),
     asTyped({ priceBasis, ...fields, scheduledAt }, timeZone),
   );
 

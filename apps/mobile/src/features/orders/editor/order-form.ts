@@ -9,7 +9,7 @@ import { lacksDropoff, MISSING_DROPOFF } from '@vtc/core/orders/new-order';
 import { Distance, Duration, Extra, OrderFields } from '@vtc/core/orders/order';
 import type { Destination } from '@vtc/core/orders/route-link';
 import { orNull } from '@vtc/core/text/text-fields';
-import { compact } from 'es-toolkit';
+import { compact, memoize } from 'es-toolkit';
 import type { Result } from 'neverthrow';
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
@@ -58,7 +58,7 @@ const TypedFields = OrderFields.omit({
 export type TypedOrder = z.input<typeof TypedFields> & { scheduledAt: WallTime };
 export type OrderForm = UseFormReturn<TypedOrder, unknown, OrderFields>;
 
-export function orderFormSchema(zone: TimeZone): z.ZodType<OrderFields, TypedOrder> {
+function buildOrderFormSchema(zone: TimeZone): z.ZodType<OrderFields, TypedOrder> {
   return TypedFields.extend({ scheduledAt: pickedMoment(zone) as z.ZodType<Instant, WallTime> })
     .refine(({ kind, dropoff }) => !lacksDropoff({ kind, dropoff: dropoff.address }), {
       path: ['dropoff'],
@@ -77,6 +77,9 @@ export function orderFormSchema(zone: TimeZone): z.ZodType<OrderFields, TypedOrd
       ...(fields.kind === 'transfer' ? { durationMinutes: null } : { distanceMeters: null }),
     }));
 }
+
+/** Memoized, because editors ask for it on every render. */
+export const getOrderFormSchema = memoize(buildOrderFormSchema);
 
 export type StartingFields = Partial<OrderFields> & Pick<OrderFields, 'scheduledAt' | 'priceBasis'>;
 

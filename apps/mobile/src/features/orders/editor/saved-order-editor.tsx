@@ -8,13 +8,13 @@ import { useDraftForm } from '../../../forms/use-draft-form';
 import { goBack } from '../../../navigation/navigate';
 import { useProfile } from '../../profile/use-profile';
 import { saveChanges } from '../save-changes';
-import { asTyped, orderFormSchema } from './order-form';
+import { asTyped, getOrderFormSchema } from './order-form';
 import { RideFields } from './ride-fields';
 import { TimeNotices } from './time-notices';
 
 export function SavedOrderEditor({ order }: { order: BookingOrder }): ReactNode {
   const { timeZone } = useProfile();
-  const schema = orderFormSchema(timeZone);
+  const schema = getOrderFormSchema(timeZone);
   // Changes are counted from the form as it opened, not from an order that a sync has since updated.
   const [opened] = useState(() => asTyped(order, timeZone));
   const form = useDraftForm(`order.${order.id}`, schema, opened);
