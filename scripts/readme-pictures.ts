@@ -1,4 +1,4 @@
-import { writeFile } from 'node:fs/promises';
+import { mkdir, writeFile } from 'node:fs/promises';
 import { chromium } from '@playwright/test';
 import { downloadFiles } from '@vtc/server/test/support/documents';
 import { A_MONDAY_MORNING } from '@vtc/server/test/support/examples';
@@ -10,7 +10,7 @@ import { chromiumPath, PHONE } from '../e2e/support/chromium';
 import { openPhone } from '../e2e/support/phone';
 import { serveWebApp } from '../e2e/support/web-app';
 
-const FOLDER = 'docs/pictures';
+const OUTPUT_DIRECTORY = 'docs/pictures';
 
 async function drawScreens(server) {
   const app = await serveWebApp();
@@ -41,28 +41,29 @@ async function drawScreens(server) {
   await phone.tap('Accueil');
   await phone.page.emulateMedia({ colorScheme: 'dark' });
   await phone
-    .text(/^Encaissé/)
+    .text(/^Chiffre d’affaires/)
     .first()
     .evaluate((title) => title.scrollIntoView());
   await shoot(/^Encaissé/);
 
   await sharp(pictures, { join: { across: pictures.length, shim: 24, background: '#0000' } })
     .png({ palette: true })
-    .toFile(`${FOLDER}/screens.png`);
+    .toFile(`${OUTPUT_DIRECTORY}/screens.png`);
   await Promise.all([browser.close(), app.stop()]);
 }
 
 async function drawInvoice(server) {
   const { driver, document } = await issueSample(server, SAMPLES.business);
   const { pdf } = await downloadFiles(driver, document);
-  await writeFile(`${FOLDER}/invoice.pdf`, pdf);
+  await writeFile(`${OUTPUT_DIRECTORY}/invoice.pdf`, pdf);
   const { data, width, height } = await (await readPdf(pdf)).pages[0].pixels();
   await sharp(data, { raw: { width, height, channels: 4 } })
     .resize(900)
     .png({ palette: true })
-    .toFile(`${FOLDER}/invoice.png`);
+    .toFile(`${OUTPUT_DIRECTORY}/invoice.png`);
 }
 
+await mkdir(OUTPUT_DIRECTORY, { recursive: true });
 const server = await startScratchServer();
 try {
   await server.setClock(A_MONDAY_MORNING);
