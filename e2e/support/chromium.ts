@@ -22,3 +22,19 @@ export const PHONE = {
   locale: 'fr-FR',
   timezoneId: 'America/New_York',
 };
+
+// Each browser context would preload the omnibox pages, which cost more CPU than the app's start.
+// This flag replaces Playwright's own, so the features that use the network are listed again.
+const DISABLED_FEATURES = [
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'SpareRendererForSitePerProcess',
+  'PaintHolding',
+  'AimEnabled',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+];
+
+export const CHROMIUM_ARGS = ['--disable-gpu', `--disable-features=${DISABLED_FEATURES.join()}`];

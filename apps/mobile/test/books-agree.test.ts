@@ -93,9 +93,7 @@ async function expectPhoneToAgree(db, clients, { postings, sales, payments }) {
   expect(totals(sales, text('Client'), amount('Reste dû'))).toEqual(owed);
 }
 
-test('dashboard, client balances, CSV, FEC and XML agree to the cent, and each entry balances', {
-  timeout: 120_000,
-}, async () => {
+test('dashboard, client balances, CSV, FEC and XML agree to the cent, and each entry balances', async () => {
   const kindsMet = new Set();
   await afterAnyHistory(server, async ({ driver, clients, db }) => {
     const books = await exportedBooks(driver);

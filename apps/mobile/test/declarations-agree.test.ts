@@ -41,9 +41,7 @@ async function expectMonthsToAgree(db, book) {
   }
 }
 
-test('the receipts book, the URSSAF and VAT figures and the dashboard agree to the cent', {
-  timeout: 120_000,
-}, async () => {
+test('the receipts book, the URSSAF and VAT figures and the dashboard agree to the cent', async () => {
   const naturesMet = new Set();
   await afterAnyHistory(server, async ({ driver, db }) => {
     const book = csvRows(await yearlyBook(driver, 'receiptsCsv'));
