@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 const TIME_SLICE_MS = 2;
-const PAUSE_MS = 10;
+const PAUSE_MS = 15;
 
 /** Gives ordinary requests priority over a long download on the same event loop. */
 export interface BulkThrottle {
