@@ -48,6 +48,14 @@ const asNumbers = ROWS.map((row) => row.map((cell) => (/^\d+$/.test(cell) ? Numb
 const retitled = (titles: string) => csv([titles.split(';'), ...ROWS.slice(1)]);
 
 describe('reading a file', () => {
+  test('a SIREN column before the SIRET column does not hide the SIRET', async () => {
+    const { clients } = await preview(
+      'Société;SIREN;SIRET\nHôtel Exemple;111222337;11122233700011',
+    );
+
+    expect(clients).toMatchObject([{ siret: '11122233700011' }]);
+  });
+
   test.each(
     Object.entries({
       'UTF-8': csv(),

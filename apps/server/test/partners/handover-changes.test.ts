@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { twoPartners } from '../support/partners';
 import { refusalOf, succeed } from '../support/test-driver';
@@ -41,6 +42,28 @@ describe('a sender who moves a ride', () => {
     });
     expect(await partner.records('handover')).toMatchObject([{ needsAttention: true }]);
   });
+});
+
+test('a sender cannot restore a ride whose cancellation fee the partner bills', async () => {
+  const { sender, partner, acceptedRide } = await twoPartners(server);
+  const { ride, copy } = await acceptedRide();
+
+  await partner.must.advanceOrder({ ...copy, body: { type: 'cancel', fee: 20_00 } });
+  await server.runJobs();
+
+  expect(await refusalOf(take(sender, ride, 'restore'))).toMatchObject({ status: 422 });
+});
+
+test('a sender who changes the fare keeps the toll that the partner added', async () => {
+  const { sender, partner, acceptedRide } = await twoPartners(server);
+  const { ride, copy } = await acceptedRide();
+  const toll = { id: randomUUID(), label: 'Péage', quantity: 1, unitPrice: 4_20 };
+  await partner.must.addOrderExtra({ ...copy, body: toll });
+
+  await sender.must.changeOrder({ ...ride, body: { fare: 60_00 } });
+  await server.runJobs();
+
+  expect(await partner.must.getOrder(copy)).toMatchObject({ fare: 66_00, extras: [toll] });
 });
 
 describe('a partner who edits an accepted ride', () => {

@@ -83,6 +83,17 @@ test.each([
   expect(after(order, { type: 'complete' }, { type: 'restore' })).toEqual(order);
 });
 
+test('a sender cannot add a fee to a cancelled ride that the partner bills', () => {
+  const order = anOrder({
+    status: 'handed_accepted',
+    handover: { side: 'sender', subcontracted: false },
+  });
+
+  expect(
+    after(order, { type: 'cancel' }, { type: 'cancel', fee: 20_00 }).cancellationFee,
+  ).toBeNull();
+});
+
 test('whatever happens to a booked order, it keeps its booking time and stays coherent', () => {
   const types = ['complete', 'cancel', 'restore', 'acceptHandover', 'refuseHandover', 'reopen'];
   const event = fc.constantFrom(

@@ -32,9 +32,12 @@ export const isBookedAhead = ({ bookedAt, scheduledAt }: Timing): boolean => boo
 export const statusOnceBooked = (timing: Timing): OrderStatus =>
   isBookedAhead(timing) ? 'confirmed' : 'done';
 
-/** False once a partner has taken both the ride and its client. */
-export const isOwnToBill = ({ status, handover }: BookingOrder): boolean =>
-  status !== 'handed_accepted' || Boolean(handover?.subcontracted);
+/** False while a partner bills the client, including after a cancellation that keeps `handover`. */
+export function isOwnToBill({ status, handover }: BookingOrder): boolean {
+  const isWithPartner =
+    status === 'handed_accepted' || (status === 'cancelled' && handover?.side === 'sender');
+  return !isWithPartner || Boolean(handover?.subcontracted);
+}
 
 /** Also true once the cancellation fee is billed, when `status` is `invoiced`. */
 export const isCancelled = ({ status, cancellationFee }: BookingOrder): boolean =>
@@ -63,7 +66,7 @@ const TRANSITIONS: { [Type in OrderEvent['type']]: Transition<OrderEvent & { typ
     from: [...BOOKED, 'handed_pending', 'handed_accepted', 'done', 'cancelled'],
     to: (order, { fee }) => ({
       status: 'cancelled',
-      cancellationFee: fee && isOwnToBill(order) ? fee : null,
+      cancellationFee: isOwnToBill(order) ? (fee ?? null) : order.cancellationFee,
     }),
   },
   restore: {

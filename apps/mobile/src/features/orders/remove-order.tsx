@@ -1,5 +1,5 @@
 import type { BookingOrder } from '@vtc/core/orders/order';
-import { allows } from '@vtc/core/orders/order-life';
+import { allows, isOwnToBill } from '@vtc/core/orders/order-life';
 import { type ReactNode, useState } from 'react';
 import { useSave } from '../../data/use-save';
 import { goBack } from '../../navigation/navigate';
@@ -32,6 +32,7 @@ export function RemoveOrder({ order }: { order: BookingOrder }): ReactNode {
   const [isAsking, setAsking] = useState(false);
   if (order.status === 'draft') return <DeleteDraft order={order} />;
   if (!allows(order, 'cancel')) return null;
+  if (order.status === 'cancelled' && !isOwnToBill(order)) return null;
   const label =
     order.status === 'cancelled' ? 'Changer les frais d’annulation' : 'Annuler la course';
   return (

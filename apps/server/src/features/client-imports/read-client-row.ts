@@ -1,7 +1,7 @@
 import { ImportedClient } from '@vtc/core/client-imports/import-preview';
 import { IN_FRENCH } from '@vtc/core/contract/check-input';
 import { countryOfVatNumber } from '@vtc/core/identifiers/vat-number';
-import { compact, deburr } from 'es-toolkit';
+import { compact, deburr, maxBy } from 'es-toolkit';
 import truncate from 'es-toolkit/compat/truncate';
 import type { z } from 'zod';
 import type { Cells } from './columns';
@@ -79,7 +79,8 @@ export function readClientRow(cells: Cells): ClientRow {
   if (!name) return { client: null, messages };
 
   const business = identity.type === 'company' ? cells : {};
-  const siret = business.siret?.[0];
+  // A SIREN column maps to the same field, so the longest value is the SIRET.
+  const siret = maxBy(business.siret ?? [], (cell) => cell.length);
   const vatNumber = read('Numéro de TVA', FIELDS.vatNumber, business.vatNumber?.[0]);
   const address = readAddress(cells, vatNumber ? countryOfVatNumber(vatNumber) : 'FR');
   const client = {

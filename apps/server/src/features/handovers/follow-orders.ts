@@ -42,7 +42,10 @@ function changedCopy(
 ): BookingOrder {
   const isRepriced = !handover.subcontracted && intersection(fields, PRICE_FIELDS).length > 0;
   const carried = isRepriced ? union(fields, PRICE_FIELDS) : difference(fields, PRICE_FIELDS);
-  const changes = pickBy(partnerTerms(handover, records), (_, field) => carried.includes(field));
+  const terms = partnerTerms(handover, records);
+  // Extras copied from the sender have no `id`.
+  const extras = [...terms.extras, ...copy.extras.filter(({ id }) => id !== undefined)];
+  const changes = pickBy({ ...terms, extras }, (_, field) => carried.includes(field));
   return changeOrder(copy, changes).unwrapOr(copy);
 }
 
@@ -79,8 +82,8 @@ async function relaySenderCancellation(
 }
 
 /**
- * The ride returns to the sender, unless nobody has to drive it: a fee on `copy` means that the
- * client cancelled. Returning it then would let the sender invoice a ride that did not take place.
+ * Settles as `returned` if `copy.cancellationFee` is null and the ride has not ended. Otherwise
+ * cancels `order`. With a fee, `order.handover` is kept, so the sender cannot also bill the client.
  */
 async function relayPartnerCancellation(
   sides: BothSides,
@@ -93,7 +96,8 @@ async function relayPartnerCancellation(
   }
   await settle(sides, 'cancelled', 'sender');
   const cancelled = applyEvent(order, { type: 'cancel' }).unwrapOr(order);
-  await orderRecords.update(sides.sender, order.id, { ...cancelled, handover: null });
+  const handover = copy.cancellationFee === null ? null : order.handover;
+  await orderRecords.update(sides.sender, order.id, { ...cancelled, handover });
 }
 
 /** Brings a handover in line with its two orders as they now stand, so it is safe to run twice. */

@@ -16,7 +16,7 @@ const AGREED_FIELDS: OrderField[] = [
   'priceBasis',
 ];
 
-/** Notifies the sender when `fields`, changed by the partner, depart from the accepted offer. */
+/** Notifies the sender if `fields`, changed by the partner, includes the time, route or price. */
 export async function reportPartnerChanges(
   { sender, partner }: BothSides,
   fields: OrderField[],

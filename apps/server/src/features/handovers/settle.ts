@@ -36,9 +36,13 @@ export async function settle(
     await orderRecords.update(sides.sender, order.id, next);
   }
 
-  const upsetsPlans = status !== 'accepted' && sides[notifiedSide].handover.orderId !== null;
+  const requiresAcknowledgement =
+    status !== 'accepted' && sides[notifiedSide].handover.orderId !== null;
   const record = (side: Handover['side']): Promise<Handover> =>
-    updateSide(sides[side], { status, needsAttention: side === notifiedSide && upsetsPlans });
+    updateSide(sides[side], {
+      status,
+      needsAttention: side === notifiedSide && requiresAcknowledgement,
+    });
   const records = { sender: await record('sender'), partner: await record('partner') };
   await tell(sides[notifiedSide], records[notifiedSide]);
   return records;

@@ -40,15 +40,19 @@ async function applyEvents(write: DriverWrite, events: LifecycleEvent[]): Promis
   }
 }
 
-async function readEvents({ read, session, write: locked }: DriverTurn): Promise<void> {
+async function readEvents({ context, read, session, write: locked }: DriverTurn): Promise<void> {
   const [watch] = await read.db
     .select()
     .from(lifecycleWatches)
     .where(owned(read, lifecycleWatches));
   if (!watch) return;
-  const events = await session
-    .eventsAfter(addMinutes(watch.readUpTo, -OVERLAP_MINUTES))
-    .unwrapOr([]);
+  const response = await session.eventsAfter(addMinutes(watch.readUpTo, -OVERLAP_MINUTES));
+  if (response.isErr()) {
+    const details = { driverId: read.driver.id, code: response.error.code };
+    context.log.warn(details, 'failed to read invoice lifecycle events');
+    return;
+  }
+  const events = response.value;
   const latest = events.at(-1);
   if (!latest) return;
 
