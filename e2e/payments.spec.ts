@@ -104,3 +104,23 @@ test('an invoice paid after it was issued can be shared as a paid copy', async (
   expect(copy.name).toBe('F-2027-0001-acquittee.pdf');
   await phone.review('invoice-paid-later');
 });
+
+test('the draft of a payment is not resumed once that payment is recorded', async ({
+  server,
+  phoneOf,
+}) => {
+  const driver = await aBillingDriver(server);
+  const invoice = await driver.invoiceRide();
+  const phone = await phoneOf(driver);
+  await openInvoice(phone, 'F-2027-0001');
+  await phone.tap('Marquer payée');
+  await phone.fill({ 'Montant reçu': '20' });
+  await phone.tap('Retour');
+
+  await driver.pay(invoice, 20_00);
+  await phone.goOnline();
+  await phone.sees('Reste dû sur');
+  await phone.tap('Marquer payée');
+
+  await expect(phone.field('Montant reçu')).toHaveValue('35,00');
+});

@@ -108,4 +108,7 @@ test('signing in to a different account does not erase unsent work', async ({
   await phone.tap('Se connecter');
 
   await phone.sees('des modifications n’existent que sur ce téléphone');
+  await phone.restart();
+  await phone.tap('Connexion expirée');
+  await phone.sees(/1\smodification attend/);
 });

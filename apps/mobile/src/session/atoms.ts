@@ -28,7 +28,10 @@ export const signOutAtom = atom(null, async (get, set, ports: Ports) => {
   if (workspace) await eraseWorkspace(ports, workspace);
 });
 
-/** The same `driverId` keeps its workspace. Another replaces it, unless that would erase an outbox. */
+/**
+ * Renews the session if `driverId` is unchanged. Otherwise replaces the workspace, or returns
+ * `account_replaced` if its outbox is not empty.
+ */
 export const signInAtom = atom(
   null,
   async (get, set, ports: Ports, signIn: SignIn): Promise<Result<void, Problem>> => {

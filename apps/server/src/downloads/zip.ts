@@ -59,7 +59,11 @@ async function* streamArchive(
  * If one throws, the connection is cut before the archive's index is written, so no tool takes
  * what was received for a whole archive.
  */
-export function zipFile(fileName: string, entries: ZipEntries, throttle: BulkThrottle): ServedFile {
+export function createZipFile(
+  fileName: string,
+  entries: ZipEntries,
+  throttle: BulkThrottle,
+): ServedFile {
   const content = Readable.from(streamArchive(entries, throttle), { objectMode: false });
   return { contentType: 'application/zip', fileName, content };
 }

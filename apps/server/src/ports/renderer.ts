@@ -13,7 +13,7 @@ export interface FacturXFiles {
 export interface Renderer {
   facturX(snapshot: BillingSnapshot, logo: Uint8Array | null): Promise<FacturXFiles>;
   /** A PDF marked as a duplicate. It has no XML, so it cannot be imported as a second invoice. */
-  paidCopy(snapshot: BillingSnapshot, logo: Uint8Array | null): Promise<Buffer>;
+  renderPaidCopy(snapshot: BillingSnapshot, logo: Uint8Array | null): Promise<Buffer>;
   bookingProof(proof: ProofSnapshot, logo: Uint8Array | null): Promise<Buffer>;
   quote(quote: QuoteSnapshot, logo: Uint8Array | null): Promise<Buffer>;
   report(report: Report): Promise<Buffer>;

@@ -139,3 +139,24 @@ test('a client’s money does not follow one of their rides to another client', 
   expect(await succeed(driver.invoice([orders[1]]))).toMatchObject({ status: 'paid' });
   expect(await driver.reread(invoice)).toMatchObject({ balance: -110_00 });
 });
+
+test('after two corrections, an invoice names only the last invoice that it replaces', async () => {
+  const driver = await aBillingDriver(server);
+  const order = await driver.addOrder();
+  await succeed(driver.correct(await succeed(driver.invoice([order]))));
+  await succeed(driver.correct(await succeed(driver.invoice([order]))));
+
+  const { replacedInvoices } = await driver.snapshotOf(await succeed(driver.invoice([order])));
+
+  expect(replacedInvoices).toMatchObject([{ number: 'F-2027-0003' }]);
+});
+
+test('the replacement of a paid invoice keeps its vatOnDebits value', async () => {
+  const driver = await aBillingDriver(server, { profile: { vatOnDebits: true } });
+  const order = await driver.addOrder();
+  await succeed(driver.correct(await succeed(driver.invoice([order], { paidWith: 'card' }))));
+
+  await driver.must.changeProfile({ body: { vatOnDebits: false } });
+
+  expect(await succeed(driver.invoice([order]))).toMatchObject({ vatOnDebits: true });
+});

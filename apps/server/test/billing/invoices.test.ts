@@ -169,6 +169,12 @@ test('an invoice whose total differs from expectedGross is refused', async () =>
     code: 'invoice_total_changed',
     detail: expect.stringContaining('88,00'),
   });
+});
+
+test('an invoice whose total equals expectedGross is issued', async () => {
+  const driver = await server.aDriver();
+  const order = await driver.addOrder({ fare: 80_00 });
+
   expect(await succeed(driver.invoice([order], { expectedGross: 88_00 }))).toMatchObject({
     number: 'F-2027-0001',
   });

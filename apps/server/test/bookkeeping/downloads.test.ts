@@ -3,11 +3,11 @@ import { finished } from 'node:stream/promises';
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { csvFile } from '../../src/downloads/csv';
-import { zipFile } from '../../src/downloads/zip';
+import { createZipFile } from '../../src/downloads/zip';
 import { createBulkThrottle } from '../../src/http/bulk-throttle';
 import { unzipped } from '../support/archives';
 
-const createZip = (entries) => zipFile('a.zip', entries, createBulkThrottle());
+const createZip = (entries) => createZipFile('a.zip', entries, createBulkThrottle());
 
 test('a CSV keeps line breaks inside their cell, and disarms every kind of formula', async () => {
   const notes = ['deux\nlignes', '+33', '-1', '@a', null];

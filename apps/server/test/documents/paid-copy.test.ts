@@ -10,14 +10,13 @@ async function payNewInvoice(amount) {
   const driver = await aBillingDriver(server);
   const invoice = await driver.invoiceRide();
   const payment = await succeed(driver.pay(invoice, amount));
-  const link = driver.api.getPaidCopyLink({ params: { id: invoice.id } });
-  return { driver, payment, link };
+  return { driver, payment, request: { params: { id: invoice.id } } };
 }
 
 test('a paid copy is marked as a duplicate and states the payment', async () => {
-  const { link } = await payNewInvoice(55_00);
+  const { driver, request } = await payNewInvoice(55_00);
 
-  const response = await fetch((await succeed(link)).pdf);
+  const response = await fetch((await driver.must.getPaidCopyLink(request)).pdf);
 
   const [{ text }] = (await readPdf(Buffer.from(await response.arrayBuffer()))).pages;
   expect(text).toContain('Duplicata acquitté');
@@ -26,14 +25,16 @@ test('a paid copy is marked as a duplicate and states the payment', async () => 
 });
 
 test('a partly paid invoice has no paid copy', async () => {
-  const { link } = await payNewInvoice(54_99);
+  const { driver, request } = await payNewInvoice(54_99);
 
-  expect(await refusalOf(link)).toMatchObject({ code: 'invoice_not_paid' });
+  expect(await refusalOf(driver.api.getPaidCopyLink(request))).toMatchObject({
+    code: 'invoice_not_paid',
+  });
 });
 
 test('the link to a paid copy stops working when the payment is reversed', async () => {
-  const { driver, payment, link } = await payNewInvoice(55_00);
-  const { pdf: url } = await succeed(link);
+  const { driver, payment, request } = await payNewInvoice(55_00);
+  const { pdf: url } = await driver.must.getPaidCopyLink(request);
 
   await succeed(driver.reverse(payment));
 

@@ -50,7 +50,7 @@ function buildNetPostings(document: BookedDocument, label: string): Posting[] {
   return [...postByRate('sales', sales), ...postByRate('deposits', deposits)];
 }
 
-function documentEntry(document: BookedDocument): AccountingEntry {
+function buildDocumentEntry(document: BookedDocument): AccountingEntry {
   const vatAccount = document.vatOnDebits ? 'collectedVat' : 'pendingVat';
   const label = `${BOOKED_LABELS[document.kind]} ${document.number} ${document.clientName}`;
   return {
@@ -74,11 +74,11 @@ function documentEntry(document: BookedDocument): AccountingEntry {
 }
 
 /** VAT on services falls due when it is collected, unless `allocation.vatOnDebits` is true. */
-function settlementPostings(allocation: Allocation, label: string): Posting[] {
-  const fallingDue = allocation.vatOnDebits ? [] : allocation.vatBreakdown;
+function buildSettlementPostings(allocation: Allocation, label: string): Posting[] {
+  const vatDueAtPayment = allocation.vatOnDebits ? [] : allocation.vatBreakdown;
   return [
     { account: 'clients', debit: cents(-allocation.amount), label, client: allocation },
-    ...fallingDue.flatMap(({ vat, vatRate }): Posting[] => [
+    ...vatDueAtPayment.flatMap(({ vat, vatRate }): Posting[] => [
       { account: 'pendingVat', debit: vat, label, vatRate },
       { account: 'collectedVat', debit: cents(-vat), label, vatRate },
     ]),
@@ -87,7 +87,7 @@ function settlementPostings(allocation: Allocation, label: string): Posting[] {
 
 export const paymentReference = ({ sequence }: Payment): string => `P-${sequence}`;
 
-function paymentEntry(payment: Payment): AccountingEntry {
+function buildPaymentEntry(payment: Payment): AccountingEntry {
   const journal = payment.method === 'cash' ? 'cash' : 'bank';
   const kind = BOOKED_LABELS[payment.kind];
   return {
@@ -102,14 +102,14 @@ function paymentEntry(payment: Payment): AccountingEntry {
         label: `${kind} (${PAYMENT_METHOD_LABELS[payment.method]})`,
       },
       ...payment.allocations.flatMap((part) =>
-        settlementPostings(part, `${kind} ${part.invoiceNumber} ${part.clientName}`),
+        buildSettlementPostings(part, `${kind} ${part.invoiceNumber} ${part.clientName}`),
       ),
     ],
   };
 }
 
-export function accountingEntry(booked: Booked): AccountingEntry {
-  const entry = 'allocations' in booked ? paymentEntry(booked) : documentEntry(booked);
+export function buildAccountingEntry(booked: Booked): AccountingEntry {
+  const entry = 'allocations' in booked ? buildPaymentEntry(booked) : buildDocumentEntry(booked);
   invariant(sumCents(entry.postings, ({ debit }) => debit) === 0, 'an entry balances');
   return { ...entry, postings: entry.postings.filter(({ debit }) => debit !== 0) };
 }

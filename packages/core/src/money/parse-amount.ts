@@ -9,14 +9,18 @@ const TOO_MANY_DECIMALS = /^\d*[.,]\d{3,}$/;
 
 /** Reads euros as people type them: `47,5`, `45.50 €`, `45€50`, `1 950,00`, `1.280,50`. */
 export function parseAmount(typed: string): Result<Cents, string> {
-  const bare = compactNumber(typed).replace(/^€|(€|eur(os?)?)$/gi, '');
-  if (/^[-−]/.test(bare)) return err('Le montant ne peut pas être négatif.');
+  const normalizedInput = compactNumber(typed).replace(/^€|(€|eur(os?)?)$/gi, '');
+  if (/^[-−]/.test(normalizedInput)) return err('Le montant ne peut pas être négatif.');
   // `18.250` is either eighteen euros or eighteen thousand: a guess would be a wrong invoice.
-  if (TOO_MANY_DECIMALS.test(bare)) {
+  if (TOO_MANY_DECIMALS.test(normalizedInput)) {
     return err('Deux décimales au plus : écrivez par exemple 18,25 ou 1 825.');
   }
-  const match = PLAIN.exec(bare) ?? GROUPED_WITH_DOTS.exec(bare) ?? GROUPED_WITH_COMMAS.exec(bare);
-  if (!match || !/\d/.test(bare)) return err('Saisissez un montant en euros, par exemple 45,50.');
+  const match =
+    PLAIN.exec(normalizedInput) ??
+    GROUPED_WITH_DOTS.exec(normalizedInput) ??
+    GROUPED_WITH_COMMAS.exec(normalizedInput);
+  if (!match || !/\d/.test(normalizedInput))
+    return err('Saisissez un montant en euros, par exemple 45,50.');
 
   const [, euros = '', decimals = ''] = match;
   return ok(cents(Number(euros.replace(/\D/g, '') + decimals.padEnd(2, '0'))));

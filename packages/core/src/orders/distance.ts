@@ -5,9 +5,10 @@ const KILOMETERS = /^(\d{0,5})(?:[.,](\d{0,3}))?$/;
 
 /** Reads kilometres as people type them (`18`, `18,25 km`, `18.250`) and answers in metres. */
 export function parseDistance(typed: string): Result<number, string> {
-  const bare = compactNumber(typed).replace(/kms?$/i, '');
-  const match = KILOMETERS.exec(bare);
-  if (!match || !/\d/.test(bare)) return err('Saisissez des kilomètres, par exemple 18,5.');
+  const normalizedInput = compactNumber(typed).replace(/kms?$/i, '');
+  const match = KILOMETERS.exec(normalizedInput);
+  if (!match || !/\d/.test(normalizedInput))
+    return err('Saisissez des kilomètres, par exemple 18,5.');
   const [, kilometers = '', decimals = ''] = match;
   return ok(Number(kilometers + decimals.padEnd(3, '0')));
 }

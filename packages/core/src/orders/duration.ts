@@ -10,11 +10,12 @@ const MINUTES = /^(\d{1,4})(?:mn|min|minutes)$/;
  * a half hours by it, and others two hours and eighteen minutes.
  */
 export function parseDuration(typed: string): Result<number, string> {
-  const bare = compactNumber(typed).toLowerCase();
-  const [, hours, minutes] = HOURS_AND_MINUTES.exec(bare) ?? DECIMAL_HOURS.exec(bare) ?? [];
+  const normalizedInput = compactNumber(typed).toLowerCase();
+  const [, hours, minutes] =
+    HOURS_AND_MINUTES.exec(normalizedInput) ?? DECIMAL_HOURS.exec(normalizedInput) ?? [];
   const total = hours
     ? Number(hours.replace(',', '.')) * 60 + Number(minutes ?? 0)
-    : Number(MINUTES.exec(bare)?.[1]);
+    : Number(MINUTES.exec(normalizedInput)?.[1]);
   return total > 0 ? ok(total) : err('Saisissez une durée, par exemple 3 h, 2 h 30 ou 45 min.');
 }
 

@@ -12,11 +12,11 @@ export function findLaterRepeats(
   order: BookingOrder,
   { now, timeZone, clientOrders }: Agenda,
 ): BookingOrder[] {
-  const after = laterOf(order.scheduledAt, now);
+  const cutoffInstant = laterOf(order.scheduledAt, now);
   const { time } = wallTimeAt(order.scheduledAt, timeZone);
   return clientOrders.filter(
     (candidate) =>
-      candidate.scheduledAt > after &&
+      candidate.scheduledAt > cutoffInstant &&
       BOOKED.includes(candidate.status) &&
       candidate.handover === null &&
       candidate.passengerName === order.passengerName &&

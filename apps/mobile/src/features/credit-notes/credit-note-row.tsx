@@ -14,11 +14,11 @@ export function CreditNoteRow({
   hidesClient?: boolean;
 }): ReactNode {
   const { id, number, invoiceNumber, clientName, gross } = creditNote;
-  const origin = `Sur ${invoiceNumber}`;
+  const invoiceLabel = `Sur ${invoiceNumber}`;
   return (
     <Row
       title={hidesClient ? number : clientName}
-      detail={hidesClient ? origin : `${number}\n${origin}`}
+      detail={hidesClient ? invoiceLabel : `${number}\n${invoiceLabel}`}
       trailing={
         <>
           <Amount amount={cents(-gross)} />

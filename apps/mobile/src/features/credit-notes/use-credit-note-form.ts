@@ -23,7 +23,8 @@ interface CreditNoteForm {
 export function useCreditNoteForm(invoice: Invoice): CreditNoteForm {
   const credit = typedBill((gross) => billCredit(invoice, gross));
   const form = useDraftForm(
-    `credit-note.${invoice.id}`,
+    // The key includes `credited`, so a draft whose credit note was issued is not resumed.
+    `credit-note.${invoice.id}.${invoice.credited}`,
     NewCreditNote.pick({ reason: true }).extend({ credit }),
     { credit: amountAsTyped(creditable(invoice)), reason: '' },
   );

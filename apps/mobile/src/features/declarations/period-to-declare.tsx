@@ -24,13 +24,13 @@ const RHYTHMS: Option<Rhythm>[] = [
   { value: 'quarter', label: 'Par trimestre' },
 ];
 
-interface DeclaredPeriod {
+interface PeriodWithFigures {
   /** Any day of the period. */
   day: CalendarDay;
   figures: PeriodFigures;
 }
 
-async function readPeriod(db: Db, day: CalendarDay, rhythm: Rhythm): Promise<DeclaredPeriod> {
+async function readPeriod(db: Db, day: CalendarDay, rhythm: Rhythm): Promise<PeriodWithFigures> {
   const period = periodOf(day, rhythm);
   return { day, figures: periodFigures(await readRevenue(db, period), period) };
 }
@@ -40,10 +40,14 @@ async function readDefaultPeriod(
   db: Db,
   today: CalendarDay,
   rhythm: Rhythm,
-): Promise<DeclaredPeriod> {
-  const closed = await readPeriod(db, shiftDay(periodOf(today, rhythm).from, { days: -1 }), rhythm);
-  const { turnover, vatByRate } = closed.figures;
-  return turnover !== 0 || vatByRate.length > 0 ? closed : readPeriod(db, today, rhythm);
+): Promise<PeriodWithFigures> {
+  const lastClosedPeriod = await readPeriod(
+    db,
+    shiftDay(periodOf(today, rhythm).from, { days: -1 }),
+    rhythm,
+  );
+  const { turnover, vatByRate } = lastClosedPeriod.figures;
+  return turnover !== 0 || vatByRate.length > 0 ? lastClosedPeriod : readPeriod(db, today, rhythm);
 }
 
 interface PeriodToDeclareProps {

@@ -5,7 +5,6 @@ import { Card } from '../../ui/card';
 import { AmountRow } from '../../ui/fact';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
-import { useProfile } from '../profile/use-profile';
 import { FigureSign } from './figure-sign';
 
 interface VatFiguresProps {
@@ -16,12 +15,9 @@ interface VatFiguresProps {
 
 export function VatFigures({ byRate, leads }: VatFiguresProps): ReactNode {
   const total = { label: 'TVA collectée', amount: sumTotals(byRate).vat };
-  const basis = useProfile().vatOnDebits
-    ? 'Sur les factures émises, avoirs déduits'
-    : 'Sur les paiements reçus';
   return (
     <>
-      {leads && <FigureSign {...total} caption={basis} />}
+      {leads && <FigureSign {...total} caption="Exigible sur cette période" />}
       <Section title="TVA par taux">
         <Card>
           {byRate.map(({ vatRate, net, vat }) => (
@@ -33,7 +29,6 @@ export function VatFigures({ byRate, leads }: VatFiguresProps): ReactNode {
           {byRate.length === 0 && <Text>Aucune TVA collectée sur cette période.</Text>}
           {!leads && byRate.length > 0 && <AmountRow {...total} isTotal />}
           <Text variant="caption" color="muted">
-            {!leads && `${basis}. `}
             La TVA déductible sur vos dépenses n’est pas comptée ici.
           </Text>
         </Card>

@@ -19,9 +19,9 @@ interface InvoiceOrdersProps {
 }
 
 function describeCarriedAmount(carriedAmount: Cents, gross: Cents): string {
-  const received = `${formatMoney(carriedAmount)} déjà reçus`;
-  if (carriedAmount <= gross) return `${received} passent sur cette facture.`;
-  return `${received}\u00a0: il restera ${formatMoney(cents(carriedAmount - gross))} à rembourser.`;
+  const receivedText = `${formatMoney(carriedAmount)} déjà reçus`;
+  if (carriedAmount <= gross) return `${receivedText} passent sur cette facture.`;
+  return `${receivedText}\u00a0: il restera ${formatMoney(cents(carriedAmount - gross))} à rembourser.`;
 }
 
 export function InvoiceOrders({ orders, isBrief, onIssued }: InvoiceOrdersProps): ReactNode {

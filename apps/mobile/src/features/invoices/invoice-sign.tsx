@@ -19,8 +19,8 @@ function describeBalance(invoice: Invoice, canInvoiceAgain: boolean): string | n
   const { balance, gross, dueOn, overdue } = invoice;
   if (balance === 0) return null;
   if (balance < 0) {
-    const carried = canInvoiceAgain ? ', ou à reporter en refacturant la course' : '';
-    return `${formatMoney(refundable(invoice))} à rembourser${carried}`;
+    const carryOverHint = canInvoiceAgain ? ', ou à reporter en refacturant la course' : '';
+    return `${formatMoney(refundable(invoice))} à rembourser${carryOverHint}`;
   }
   const deadline = `${overdue ? 'Échue depuis le' : 'Échéance le'} ${formatDay(dueOn)}`;
   return balance === gross ? deadline : `Reste dû sur ${formatMoney(gross)}\n${deadline}`;
@@ -29,7 +29,7 @@ function describeBalance(invoice: Invoice, canInvoiceAgain: boolean): string | n
 export function InvoiceSign({ invoice }: { invoice: Invoice }): ReactNode {
   const { id: invoiceId, clientName, gross, balance, status, orderIds } = invoice;
   const order = useRecord(orderCollection, status === 'credited_full' ? orderIds[0] : null).data;
-  const standing = describeBalance(invoice, order?.invoiceId === null);
+  const balanceText = describeBalance(invoice, order?.invoiceId === null);
   return (
     <Sign>
       <Stack gap="xs">
@@ -38,9 +38,9 @@ export function InvoiceSign({ invoice }: { invoice: Invoice }): ReactNode {
           <Amount amount={balance > 0 ? balance : gross} variant="display" />
           <Badge {...invoiceBadge(invoice)} />
         </Inline>
-        {standing && (
+        {balanceText && (
           <Text variant="caption" color="muted">
-            {standing}
+            {balanceText}
           </Text>
         )}
       </Stack>

@@ -52,7 +52,9 @@ export function IssueControls({
 }: IssueControlsProps): ReactNode {
   const { insurance } = useProfile();
   const client = useRecord(clientCollection, clientId).data;
-  const [payment, setPayment] = useState<PaymentAtIssue>({ paidWith: null });
+  const [{ paidWith, paidOn }, setPayment] = useState<PaymentAtIssue>({ paidWith: null });
+  // `rideDay` can change after it was selected, for example when more rides are ticked.
+  const payment = { paidWith, paidOn: paidOn === rideDay ? paidOn : undefined };
   const missing = client && missingMention(client);
 
   function issue(): void {

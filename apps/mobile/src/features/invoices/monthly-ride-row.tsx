@@ -23,7 +23,7 @@ interface MonthlyRideRowProps {
 export function MonthlyRideRow({ order, ...checkbox }: MonthlyRideRowProps): ReactNode {
   const profile = useProfile();
   const { day, time } = wallTimeAt(order.scheduledAt, profile.timeZone);
-  const booking = compact([order.passengerName, order.clientReference]).join(' · ');
+  const bookingLabel = compact([order.passengerName, order.clientReference]).join(' · ');
   const openEditor = (): void => navigate('OrderEditor', { orderId: order.id });
   return (
     <RowWithAction
@@ -35,7 +35,7 @@ export function MonthlyRideRow({ order, ...checkbox }: MonthlyRideRowProps): Rea
             <Text variant="strong" tabular>{`${formatNumericDay(day).slice(0, 5)} ${time}`}</Text>
             <Amount amount={billOrders([order], profile).gross} />
           </Inline>
-          {compact([booking, routeInWords(order)]).map((detail) => (
+          {compact([bookingLabel, routeInWords(order)]).map((detail) => (
             <Text key={detail} variant="caption" color="muted" numberOfLines={1}>
               {detail}
             </Text>

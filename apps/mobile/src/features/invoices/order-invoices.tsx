@@ -12,7 +12,7 @@ import { InvoiceRow } from './invoice-row';
 import { invoiceCollection } from './tables';
 import { useDeposits } from './use-left-to-bill';
 
-/** A deposit on a ride cancelled without a fee stays due, or owed back, until it is credited. */
+/** Shown if `order` is cancelled with a null `cancellationFee` and has a live deposit invoice. */
 export function CancelledDepositNotice({ order }: { order: BookingOrder }): ReactNode {
   const deposit = useDeposits([order.id])?.find(isLiveDeposit);
   if (!deposit || hasPrice(order)) return null;

@@ -20,7 +20,9 @@ interface DepositForm {
 export function useDepositForm(order: BookingOrder, left: Bill): DepositForm {
   const profile = useProfile();
   const deposit = typedBill((gross) => billDeposit(order, profile, { gross, left }));
-  const form = useDraftForm(`deposit.${order.id}`, z.object({ deposit }), { deposit: '' });
+  // The key includes `left.gross`, so a draft whose deposit was issued is not resumed.
+  const draftKey = `deposit.${order.id}.${left.gross}`;
+  const form = useDraftForm(draftKey, z.object({ deposit }), { deposit: '' });
   const issue = useServerAction(
     invoiceRoutes.issueDepositInvoice,
     (fields: PaymentAtIssue & { gross: Cents }, id) => ({

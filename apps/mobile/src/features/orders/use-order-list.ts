@@ -62,6 +62,7 @@ export function useOrderList(filter: OrderFilter, search: string): OrderList {
   const tomorrow = startOfDay(shiftDay(today, { days: 1 }), useProfile().timeZone);
   const isUnfiltered = filter === 'all' && search === '';
   const isLater = and(isUpcoming(now), gte(orders.scheduledAt, tomorrow));
+  const isLaterCancelled = and(hasStatus('cancelled'), gte(orders.scheduledAt, tomorrow));
   const { data: counts } = useLocalQuery(['upcoming rides', now], async (db) => ({
     upcoming: await db.$count(orders, isUpcoming(now)),
     later: await db.$count(orders, isLater),
@@ -71,8 +72,10 @@ export function useOrderList(filter: OrderFilter, search: string): OrderList {
   const timeKey = filter === 'upcoming' || filter === 'toInvoice' ? counts?.upcoming : today;
   const direction = filter === 'upcoming' ? asc : desc;
   const list = useLocalList(['orders', filter, search, timeKey], (db) => {
+    const omitIfNumerous = (group: SQL | undefined): SQL =>
+      sql`(not ${group} or ${db.$count(orders, group)} <= ${MAX_LATER_RIDES})`;
     const condition = isUnfiltered
-      ? sql`not ${isLater} or ${db.$count(orders, isLater)} <= ${MAX_LATER_RIDES}`
+      ? and(omitIfNumerous(isLater), omitIfNumerous(isLaterCancelled))
       : and(CONDITIONS[filter](now), matchesRide(db, search));
     return selectRides(db, condition, direction(orders.scheduledAt));
   });

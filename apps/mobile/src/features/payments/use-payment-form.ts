@@ -47,7 +47,9 @@ export function usePaymentForm(kind: EntryKind, invoices: Invoice[]): PaymentFor
   const invoiceIds = invoices.map(({ id }) => id);
   const dues = invoices.map((invoice) => ({ invoiceId: invoice.id, amount: limitOf(invoice) }));
 
-  const form = useDraftForm(`${kind}.${invoiceIds.join()}`, typedPayment(dues, today), {
+  // The key includes the balance, so a draft whose payment was recorded is not resumed.
+  const draftKey = `${kind}.${invoiceIds.join()}.${totalOf(dues)}`;
+  const form = useDraftForm(draftKey, typedPayment(dues, today), {
     invoiceIds,
     amount: amountAsTyped(totalOf(dues)),
     paidOn: today,

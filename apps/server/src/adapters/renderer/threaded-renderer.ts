@@ -45,7 +45,7 @@ export function threadedRenderer(
       const { pdf, xml } = await everyday.run({ method: 'facturX', parameters });
       return { pdf: asBuffer(pdf), xml: asBuffer(xml) };
     },
-    paidCopy: pdfFrom('paidCopy'),
+    renderPaidCopy: pdfFrom('renderPaidCopy'),
     bookingProof: pdfFrom('bookingProof'),
     quote: pdfFrom('quote'),
     report: pdfFrom('report', occasional),

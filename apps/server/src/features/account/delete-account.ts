@@ -27,7 +27,12 @@ import { subscriptions } from '../premium/tables';
 import { signInCodes } from '../sign-in/tables';
 import { getLegalArchive } from './get-legal-archive';
 
-function farewellMail(to: string, archive: LegalArchive, unsent: Transmission[]): Mail {
+function buildDeletionMail(
+  to: string,
+  archive: LegalArchive,
+  unsent: Transmission[],
+  hasSubscription: boolean,
+): Mail {
   return {
     to,
     subject: `Votre compte ${APP_NAME} est supprimé`,
@@ -36,39 +41,40 @@ function farewellMail(to: string, archive: LegalArchive, unsent: Transmission[])
       describeNumbering(archive),
       describeRetention(archive),
       describeUnsent(unsent),
-      SUBSCRIPTION_GOES_ON,
+      hasSubscription && SUBSCRIPTION_GOES_ON,
       'Vous pouvez créer un nouveau compte avec cette adresse.',
     ]).join('\n\n'),
   };
 }
 
 /** Files that are still to be rendered belong to the archive, so their jobs stay. */
-async function dropQueuedJobs(write: DriverWrite, context: Context): Promise<void> {
-  const { db, driver } = write;
+async function dropQueuedJobs({ db, driver }: DriverWrite, jobKeys: string[]): Promise<void> {
   await db.execute(sql`
     select from graphile_worker.complete_jobs(array(
       select id from graphile_worker.jobs
       where task_identifier <> ${storeDocumentFiles.name} and flags ? ${driver.id}))`);
-  const driverSubscriptions = await db
-    .select()
-    .from(subscriptions)
-    .where(owned(write, subscriptions));
-  for (const subscription of driverSubscriptions)
-    await db.execute(
-      sql`select from graphile_worker.remove_job(${getRefreshJobKey(context, subscription)})`,
-    );
+  for (const jobKey of jobKeys)
+    await db.execute(sql`select from graphile_worker.remove_job(${jobKey})`);
 }
 
 async function erase(write: DriverWrite, context: Context): Outcome<Mail> {
   const { db, driver } = write;
   // One that came in a moment ago would leave its sender's ride on offer for ever.
   if (await hasOpenOffer(write)) return err({ code: 'busy' });
-  const mail = farewellMail(
+  const driverSubscriptions = await db
+    .select()
+    .from(subscriptions)
+    .where(owned(write, subscriptions));
+  const mail = buildDeletionMail(
     driver.email,
     await getLegalArchive(write),
     await unsentTransmissions(write),
+    driverSubscriptions.length > 0,
   );
-  await dropQueuedJobs(write, context);
+  await dropQueuedJobs(
+    write,
+    driverSubscriptions.map((subscription) => getRefreshJobKey(context, subscription)),
+  );
   await forgetAllowances({ ...context, db }, [driver.id, driver.email]);
   await db.delete(signInCodes).where(eq(signInCodes.email, driver.email));
   // Every table but the archive's follows, by its foreign key.

@@ -4,7 +4,7 @@ import { ok } from 'neverthrow';
 import invariant from 'tiny-invariant';
 import { z } from 'zod';
 import { signedDownload } from '../../downloads/signed-download';
-import { zipFile } from '../../downloads/zip';
+import { createZipFile } from '../../downloads/zip';
 import { onRead } from '../../http/handlers';
 import { openBooks } from '../exports/books';
 import { estimateBytes } from '../exports/document-entries';
@@ -18,7 +18,7 @@ export function accountFeature(feeds: Feeds): Feature {
     route: routes.downloadFullCopy,
     claims: z.null(),
     serve: async (read, _, context) =>
-      ok(zipFile(FULL_COPY_FILE_NAME, fullCopy(read, feeds, context), context.bulkThrottle)),
+      ok(createZipFile(FULL_COPY_FILE_NAME, fullCopy(read, feeds, context), context.bulkThrottle)),
   });
 
   return {

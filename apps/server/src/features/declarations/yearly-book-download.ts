@@ -13,7 +13,7 @@ import type { Context } from '../../context';
 import type { DriverRead } from '../../database/driver-scope';
 import { csvFile } from '../../downloads/csv';
 import { signedDownload } from '../../downloads/signed-download';
-import { zipFile } from '../../downloads/zip';
+import { createZipFile } from '../../downloads/zip';
 import type { ServedFile } from '../../http/handlers';
 import { ledgerArchive } from '../ledger/archive/ledger-archive';
 import { getProfile } from '../profile/get-profile';
@@ -30,7 +30,7 @@ async function fileOf(
   const period = periodOf(calendarDay(`${year}-01-01`), 'year');
   const seller = sellerOf(profile);
   if (kind === 'ledgerArchive')
-    return zipFile(fileName, await ledgerArchive(read, period, seller), bulkThrottle);
+    return createZipFile(fileName, await ledgerArchive(read, period, seller), bulkThrottle);
 
   const receipts = await readReceipts(read, period);
   const content =

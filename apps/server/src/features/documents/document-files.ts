@@ -36,9 +36,9 @@ export async function loadSnapshotAndLogo(
   { db }: Context,
   { ownerId, id }: DocumentKey,
 ): Promise<{ snapshot: BillingSnapshot; logo: Buffer | null }> {
-  const [frozen] = await selectFrozen(db).execute({ ownerId, id });
-  invariant(frozen, 'a document is found before it is rendered');
-  return frozen;
+  const [documentRow] = await selectFrozen(db).execute({ ownerId, id });
+  invariant(documentRow, 'a document is found before it is rendered');
+  return documentRow;
 }
 
 /** With `changes`, the files are a copy, which is never stored. */

@@ -31,10 +31,10 @@ export const paidCopyDownload = signedDownload({
         ownerId: read.driver.id,
         id,
       });
-      const paid = { ...snapshot, prepaid: snapshot.gross, payment: { paidOn, method } };
+      const paidSnapshot = { ...snapshot, prepaid: snapshot.gross, payment: { paidOn, method } };
       return {
         contentType: 'application/pdf',
-        content: await context.renderer.paidCopy(paid, logo),
+        content: await context.renderer.renderPaidCopy(paidSnapshot, logo),
         fileName: `${snapshot.number}-acquittee.pdf`,
       };
     });

@@ -4,7 +4,7 @@ import { ok } from 'neverthrow';
 import type { Context } from '../../context';
 import type { DriverRead } from '../../database/driver-scope';
 import { signedDownload } from '../../downloads/signed-download';
-import { type ZipEntry, zipFile } from '../../downloads/zip';
+import { createZipFile, type ZipEntry } from '../../downloads/zip';
 import { openBooks } from './books';
 import { documentEntries } from './document-entries';
 import { fecJournal } from './fec-journal';
@@ -28,6 +28,10 @@ export const exportDownload = signedDownload({
   claims: ExportRequest,
   serve: async (read, request, context) =>
     ok(
-      zipFile(exportFileName(request), exportEntries(read, request, context), context.bulkThrottle),
+      createZipFile(
+        exportFileName(request),
+        exportEntries(read, request, context),
+        context.bulkThrottle,
+      ),
     ),
 });

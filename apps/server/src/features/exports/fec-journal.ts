@@ -3,7 +3,7 @@ import { formatCompactDay } from '@vtc/core/calendar/format-dates';
 import { dayAt, type TimeZone } from '@vtc/core/calendar/time-zone';
 import {
   type AccountingEntry,
-  accountingEntry,
+  buildAccountingEntry,
   type Posting,
 } from '@vtc/core/exports/accounting-entry';
 import { ACCOUNT_LABELS, type Accounts } from '@vtc/core/exports/export-request';
@@ -76,7 +76,7 @@ async function* fecText(books: Books, bookkeeping: Bookkeeping): AsyncGenerator<
 
   yield lineOf(Object.keys(FIELDS));
   for await (const page of books.everything())
-    yield page.flatMap((booked) => linesOf(accountingEntry(booked))).join('');
+    yield page.flatMap((booked) => linesOf(buildAccountingEntry(booked))).join('');
 }
 
 /** Not named as a true FEC is, since that holds all of a year's books and this only the sales. */

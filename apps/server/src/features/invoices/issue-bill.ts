@@ -3,9 +3,11 @@ import { missingMention } from '@vtc/core/clients/missing-mention';
 import type { PaymentAtIssue } from '@vtc/core/contract/features/invoices';
 import type { Refusal } from '@vtc/core/contract/problems';
 import { invoiceSnapshot } from '@vtc/core/documents/billing-snapshot';
+import { findReplacedInvoices } from '@vtc/core/invoices/find-replaced-invoices';
 import type { Bill, Invoice } from '@vtc/core/invoices/invoice';
 import { isLiveDeposit, standingOf } from '@vtc/core/invoices/standing';
 import { ZERO } from '@vtc/core/money/cents';
+import { paidInvoicesReplacedBy } from '@vtc/core/payments/carry-over';
 import type { Profile } from '@vtc/core/profile/profile';
 import { err, ok, type Result } from 'neverthrow';
 import invariant from 'tiny-invariant';
@@ -50,17 +52,15 @@ export async function issueBill(
     ...bill,
     ...standingOf({ gross: bill.gross, credited: ZERO, paid: ZERO, overdue: false }),
     clientName: client.name,
-    vatOnDebits: profile.vatOnDebits,
+    // Carried payments keep their dates, so their VAT must stay due under the same rule.
+    vatOnDebits: (paidInvoicesReplacedBy(identity, earlier).at(-1) ?? profile).vatOnDebits,
     dueOn: shiftDay(write.today, { days: client.paymentTermsDays }),
   });
   await appendToLedger(write, 'invoice', issued);
 
   const { invoice, payment } = await payAtIssue(write, issued, { earlier, paidWith, paidOn });
   const deposits = invoice.kind === 'invoice' ? earlier.filter(isLiveDeposit) : [];
-  const replacedInvoices = earlier.filter(
-    ({ kind, status, clientId }) =>
-      kind === invoice.kind && status === 'credited_full' && clientId === client.id,
-  );
+  const replacedInvoices = findReplacedInvoices(invoice, earlier);
   await archiveDocument(
     write,
     invoiceSnapshot({ profile, client, invoice, payment, deposits, replacedInvoices }),

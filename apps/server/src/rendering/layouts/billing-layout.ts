@@ -64,7 +64,7 @@ function paymentPanel(snapshot: BillingSnapshot, say: Say): Block {
   return panel(row(columns, GAP.cell, 'middle'), COLORS.tint, GAP.panel);
 }
 
-export function billingLayout(
+export function buildBillingLayout(
   snapshot: BillingSnapshot,
   logo: Uint8Array | null,
   { isPaidCopy = false }: { isPaidCopy?: boolean } = {},
@@ -72,7 +72,7 @@ export function billingLayout(
   const { seller, buyer, mentions, number } = snapshot;
   const say = sayIn(buyer.language);
   const title = DOCUMENT_TITLES[snapshot.kind];
-  const about = buildSubject(snapshot, say);
+  const subjectBlock = buildSubject(snapshot, say);
   const facts = [
     isPaidCopy && say('Duplicata acquitté', 'Copy, paid in full'),
     labelled(say('Date d’émission', 'Issue date'), formatNumericDay(snapshot.issuedOn)),
@@ -94,7 +94,7 @@ export function billingLayout(
         facts,
       }),
       sideBySide(sellerBlock(say('Émetteur', 'Supplier'), seller, say), buyerBlock(buyer, say)),
-      about && { block: about, spaceBefore: GAP.section },
+      subjectBlock && { block: subjectBlock, spaceBefore: GAP.section },
       ...billSections(snapshot, say),
       { block: paymentPanel(snapshot, say), spaceBefore: GAP.section, staysWithNext: true },
       smallPrint(

@@ -78,7 +78,7 @@ function buildOrderFormSchema(zone: TimeZone): z.ZodType<OrderFields, TypedOrder
     }));
 }
 
-/** Memoized, because editors ask for it on every render. */
+/** Memoized by `zone`: it is called on every render. */
 export const getOrderFormSchema = memoize(buildOrderFormSchema);
 
 export type StartingFields = Partial<OrderFields> & Pick<OrderFields, 'scheduledAt' | 'priceBasis'>;
