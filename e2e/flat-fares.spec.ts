@@ -90,3 +90,17 @@ test('a flat fare is offered once the client is picked, and prices a typed route
   await expect(phone.field('Prix')).toHaveValue('47');
   await expect(phone.control('HT')).toBeChecked();
 });
+
+test('a duplicated ride takes the flat fare of its new route', async ({ server, phoneOf }) => {
+  const driver = await server.aDriver();
+  await driver.must.createFlatFare(aFlatFare({ dropoff: 'Deauville', fare: 390_00 }));
+  await driver.addOrder();
+  const phone = await phoneOf(driver);
+  await phone.tap('Courses');
+  await phone.tap(/Anaïs Exemple/);
+  await phone.tap('Dupliquer');
+
+  await phone.fill({ Destination: 'Deauville' });
+
+  await expect(phone.field('Prix')).toHaveValue('390,00');
+});

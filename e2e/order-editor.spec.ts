@@ -53,7 +53,7 @@ test('the fare is prefilled from the distance, never under the minimum, until th
       distanceMeters: 18_250,
       fare: 49_00,
       priceBasis: 'gross',
-      extras: [{ label: 'Siège bébé', quantity: 2, unitPrice: 5_50 }],
+      extras: [{ id: expect.any(String), label: 'Siège bébé', quantity: 2, unitPrice: 5_50 }],
     },
   ]);
 });

@@ -21,3 +21,31 @@ test('recent places are offered offline, and a suggested place brings the distan
   await expect(phone.field(/^Distance/)).toHaveValue(/^17,\d+$/);
   await phone.sees(/^Estimation à vérifier/);
 });
+
+test('a route that cannot be measured does not keep the previous route’s price', async ({
+  server,
+  phoneOf,
+}) => {
+  const phone = await phoneOf(await server.aDriver());
+  await phone.tap('Nouvelle course');
+  await phone.fill({ 'Prise en charge': 'Gare de Lyon, Paris', Destination: 'Aéroport d’Orly' });
+  await expect(phone.field('Prix')).toHaveValue('35,20');
+
+  await phone.fill({ Destination: 'Quai Fictif, Genève' });
+
+  await phone.sees('Trajet non mesuré');
+  await expect(phone.field('Prix')).toHaveValue('');
+});
+
+test('a duplicated ride is measured again when its route changes', async ({ server, phoneOf }) => {
+  const driver = await server.aDriver();
+  await driver.addOrder({ dropoff: 'Versailles', distanceMeters: 50_000, fare: 100_00 });
+  const phone = await phoneOf(driver);
+  await phone.tap('Courses');
+  await phone.tap(/Anaïs Exemple/);
+  await phone.tap('Dupliquer');
+
+  await phone.fill({ Destination: 'Aéroport d’Orly' });
+
+  await expect(phone.field('Prix')).toHaveValue('35,20');
+});

@@ -33,7 +33,7 @@ export type Coordinates = z.infer<typeof Coordinates>;
 
 /** Priced on the order's basis, and at the ride's rate unless it has its own. */
 export const Extra = z.object({
-  /** Set by `addExtra`, which ignores an id that the order already has. */
+  /** Set by the driver's app, so `addExtra` is idempotent. An extra copied by a handover has none. */
   id: Id.optional(),
   label: line(LIMITS.name, 'Nommez ce supplément.'),
   quantity: z

@@ -5,8 +5,8 @@ import type { Destination } from '@vtc/core/orders/route-link';
 import { useServerQuery } from '../../data/use-server-query';
 import { useSettled } from '../../data/use-settled';
 
-/** Through the places in order. Null until it is known, and when it cannot be. */
-export function useRoadDistance(destinations: Destination[]): RoadDistance | null {
+/** Through `destinations` in order. Undefined while incomplete or pending, null if the lookup fails. */
+export function useRoadDistance(destinations: Destination[]): RoadDistance | null | undefined {
   const places = destinations.map(({ address, coordinates }) => ({
     label: address.trim(),
     coordinates,
@@ -16,9 +16,9 @@ export function useRoadDistance(destinations: Destination[]): RoadDistance | nul
   const isComplete =
     places.length > 1 && places.every(({ label }) => label.length >= SHORTEST_SEARCH);
 
-  const { data } = useServerQuery(
+  const { data, isError } = useServerQuery(
     routes.measureRoute,
     isSettled && isComplete ? { body: { places } } : null,
   );
-  return data ?? null;
+  return data ?? (isError ? null : undefined);
 }

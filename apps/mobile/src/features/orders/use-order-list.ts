@@ -72,10 +72,10 @@ export function useOrderList(filter: OrderFilter, search: string): OrderList {
   const timeKey = filter === 'upcoming' || filter === 'toInvoice' ? counts?.upcoming : today;
   const direction = filter === 'upcoming' ? asc : desc;
   const list = useLocalList(['orders', filter, search, timeKey], (db) => {
-    const omitIfNumerous = (group: SQL | undefined): SQL =>
+    const excludeGroupAboveLimit = (group: SQL | undefined): SQL =>
       sql`(not ${group} or ${db.$count(orders, group)} <= ${MAX_LATER_RIDES})`;
     const condition = isUnfiltered
-      ? and(omitIfNumerous(isLater), omitIfNumerous(isLaterCancelled))
+      ? and(excludeGroupAboveLimit(isLater), excludeGroupAboveLimit(isLaterCancelled))
       : and(CONDITIONS[filter](now), matchesRide(db, search));
     return selectRides(db, condition, direction(orders.scheduledAt));
   });

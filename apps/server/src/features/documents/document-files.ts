@@ -37,7 +37,7 @@ export async function loadSnapshotAndLogo(
   { ownerId, id }: DocumentKey,
 ): Promise<{ snapshot: BillingSnapshot; logo: Buffer | null }> {
   const [documentRow] = await selectFrozen(db).execute({ ownerId, id });
-  invariant(documentRow, 'a document is found before it is rendered');
+  invariant(documentRow, `document ${id} of owner ${ownerId} not found`);
   return documentRow;
 }
 

@@ -1,7 +1,7 @@
+import { matchesPlace } from '@vtc/core/lookups/matches-place';
 import type { Place, RoadDistance } from '@vtc/core/lookups/place';
-import { placeWords } from '@vtc/core/lookups/place-words';
 import type { Coordinates } from '@vtc/core/orders/order';
-import { isSubset, sumBy, zip } from 'es-toolkit';
+import { sumBy, zip } from 'es-toolkit';
 import { err, ok, Result } from 'neverthrow';
 import type { Outcome } from '../../database/write-path';
 import type { Geocoder } from '../../ports/geocoder';
@@ -13,11 +13,9 @@ function required<Value>(answer: Result<Value | null, 'unavailable'>): Awaited<O
 
 async function locate(geocoder: Geocoder, { label, coordinates }: Place): Outcome<Coordinates> {
   if (coordinates) return ok(coordinates);
-  // The search is fuzzy: it offers a French look-alike for a street in Geneva.
-  const hasEveryWord = (place: Place): boolean =>
-    isSubset(placeWords(place.label), placeWords(label));
+  const isMatch = (place: Place): boolean => matchesPlace(label, place.label);
   const suggested = await geocoder.suggest(label);
-  return required(suggested.map((places) => places.find(hasEveryWord)?.coordinates ?? null));
+  return required(suggested.map((places) => places.find(isMatch)?.coordinates ?? null));
 }
 
 export async function measureRoute(geocoder: Geocoder, places: Place[]): Outcome<RoadDistance> {

@@ -4,6 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { TextField } from '../../../forms/text-field';
+import { usePorts } from '../../../session/contexts';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { Inline, Stack } from '../../../ui/layout';
@@ -17,6 +18,7 @@ const BLANK_EXTRA = { label: '', quantity: '1', unitPrice: '', vatRate: null };
 
 export function ExtraFields({ form }: { form: OrderForm }): ReactNode {
   const { control } = form;
+  const { newId } = usePorts();
   const extras = useFieldArray({ control, name: 'extras' });
   const ride = useTypedRide(form);
   const unit = priceUnit(ride.priceBasis, rideVatRate(ride, useProfile()));
@@ -65,7 +67,7 @@ export function ExtraFields({ form }: { form: OrderForm }): ReactNode {
           variant="link"
           icon={Plus}
           label="Ajouter un supplément"
-          onPress={() => extras.append(BLANK_EXTRA)}
+          onPress={() => extras.append({ ...BLANK_EXTRA, id: newId() })}
         />
       </Inline>
     </>

@@ -1,3 +1,4 @@
+import type { RoadDistance } from '@vtc/core/lookups/place';
 import { formatDecimal, formatMoney } from '@vtc/core/money/format-money';
 import { parseAmount } from '@vtc/core/money/parse-amount';
 import { formatDistance, formatKilometers } from '@vtc/core/orders/distance';
@@ -5,7 +6,7 @@ import { priceTotals } from '@vtc/core/vat/price-totals';
 import { rideVatRate } from '@vtc/core/vat/ride-vat-rate';
 import { formatRate } from '@vtc/core/vat/vat-rate';
 import { compact, round } from 'es-toolkit';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ChoiceField } from '../../../forms/choice-field';
 import { TextField } from '../../../forms/text-field';
@@ -20,14 +21,35 @@ import { useSuggestedFare } from './use-suggested-fare';
 import { useSuggestion } from './use-suggestion';
 import { useTypedRide } from './use-typed-ride';
 
-function DistanceField({ form }: { form: OrderForm }): ReactNode {
+interface PriceFieldsProps {
+  form: OrderForm;
+  /** A saved order has an agreed price, which a failed lookup never clears. */
+  isSavedOrder: boolean;
+}
+
+const roundMeters = ({ distanceMeters }: RoadDistance): number => round(distanceMeters, -2);
+
+function describeMeasurement(measured: RoadDistance | null): string {
+  if (!measured) return 'Trajet non mesuré';
+  const source = measured.isEstimate ? 'Estimation à vérifier' : 'Par la route';
+  return `${source}\u00a0: ${formatDistance(roundMeters(measured))}`;
+}
+
+function DistanceField({ form, isSavedOrder }: PriceFieldsProps): ReactNode {
   const { control } = form;
   const [pickup, stops, dropoff] = useWatch({ control, name: ['pickup', 'stops', 'dropoff'] });
-  const measured = useRoadDistance([pickup, ...stops.map(({ place }) => place), dropoff]);
-  const meters = measured && round(measured.distanceMeters, -2);
-  useSuggestion(form, 'distanceMeters', meters ? formatKilometers(meters) : '');
-  const source = measured?.isEstimate ? 'Estimation à vérifier' : 'Par la route';
-  const hint = meters ? `${source}\u00a0: ${formatDistance(meters)}` : undefined;
+  const places = [pickup, ...stops.map(({ place }) => place), dropoff];
+  const routeKey = places.map(({ address }) => address).join();
+  const [initial] = useState({ routeKey, distance: form.getValues('distanceMeters') });
+  const measured = useRoadDistance(places);
+
+  const meters = measured && roundMeters(measured);
+  const fallbackValue = measured === null && !isSavedOrder ? '' : undefined;
+  useSuggestion(form, 'distanceMeters', {
+    value: meters ? formatKilometers(meters) : fallbackValue,
+    staleValue: !isSavedOrder && routeKey !== initial.routeKey ? initial.distance : undefined,
+  });
+  const hint = measured === undefined ? undefined : describeMeasurement(measured);
   return (
     <TextField
       control={control}
@@ -40,12 +62,12 @@ function DistanceField({ form }: { form: OrderForm }): ReactNode {
   );
 }
 
-export function PriceFields({ form }: { form: OrderForm }): ReactNode {
+export function PriceFields({ form, isSavedOrder }: PriceFieldsProps): ReactNode {
   const { control } = form;
   const profile = useProfile();
   const ride = useTypedRide(form);
   const fare = parseAmount(useWatch({ control, name: 'fare' })).unwrapOr(null);
-  const { flatFare, metered } = useSuggestedFare(form);
+  const { flatFare, metered } = useSuggestedFare(form, isSavedOrder);
 
   const vatRate = rideVatRate(ride, profile);
   const totals = fare && vatRate > 0 && priceTotals(fare, ride.priceBasis, vatRate);
@@ -63,7 +85,7 @@ export function PriceFields({ form }: { form: OrderForm }): ReactNode {
         <Inline wrap align="flex-start">
           <Stack grow minWidth={130}>
             {ride.kind === 'transfer' ? (
-              <DistanceField form={form} />
+              <DistanceField form={form} isSavedOrder={isSavedOrder} />
             ) : (
               <TextField
                 control={control}

@@ -19,9 +19,11 @@ const KINDS = [
 export function RideFields({
   form,
   timeNotices,
+  isSavedOrder = false,
 }: {
   form: OrderForm;
   timeNotices?: ReactNode;
+  isSavedOrder?: boolean;
 }): ReactNode {
   const { control } = form;
   return (
@@ -32,7 +34,7 @@ export function RideFields({
       {timeNotices}
       <RouteFields form={form} />
       <ChoiceField control={control} name="kind" label="Prestation" options={KINDS} />
-      <PriceFields form={form} />
+      <PriceFields form={form} isSavedOrder={isSavedOrder} />
       <CountField
         control={control}
         name="passengers"

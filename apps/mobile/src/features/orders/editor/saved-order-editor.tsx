@@ -36,7 +36,11 @@ export function SavedOrderEditor({ order }: { order: BookingOrder }): ReactNode 
       form={form}
       action={edit}
     >
-      <RideFields form={form} timeNotices={<TimeNotices form={form} orderId={order.id} />} />
+      <RideFields
+        form={form}
+        isSavedOrder
+        timeNotices={<TimeNotices form={form} orderId={order.id} />}
+      />
     </FormScreen>
   );
 }

@@ -3,22 +3,29 @@ import { isEqual } from 'es-toolkit';
 import { useEffect, useRef } from 'react';
 import type { OrderForm } from './order-form';
 
-/** Keeps a field on the latest suggestion, unless the driver has typed something else in it. */
+interface Suggestion {
+  /** An empty string clears the field. Undefined leaves it unchanged. */
+  value: string | undefined;
+  priceBasis?: PriceBasis;
+  /** A value copied from another ride, which `value` may replace. */
+  staleValue?: string | null;
+}
+
+/** Keeps field `name` on the latest suggestion, unless the driver has typed another value. */
 export function useSuggestion(
   { getValues, setValue, clearErrors }: OrderForm,
   name: 'fare' | 'distanceMeters',
-  suggestion: string,
-  priceBasis?: PriceBasis,
+  { value, priceBasis, staleValue }: Suggestion,
 ): void {
-  const previous = useRef({ suggestion, priceBasis });
+  const previous = useRef({ value, priceBasis });
   useEffect(() => {
-    if (suggestion === '' || isEqual({ suggestion, priceBasis }, previous.current)) return;
-    const typed = getValues(name);
-    if (!typed || typed === previous.current.suggestion) {
-      setValue(name, suggestion);
+    if (value === undefined || isEqual({ value, priceBasis }, previous.current)) return;
+    const fieldValue = getValues(name);
+    if (!fieldValue || fieldValue === previous.current.value || fieldValue === staleValue) {
+      setValue(name, value);
       if (priceBasis) setValue('priceBasis', priceBasis);
       clearErrors(name);
     }
-    previous.current = { suggestion, priceBasis };
-  }, [suggestion, priceBasis, name, getValues, setValue, clearErrors]);
+    previous.current = { value, priceBasis };
+  }, [value, priceBasis, staleValue, name, getValues, setValue, clearErrors]);
 }

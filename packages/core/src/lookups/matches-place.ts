@@ -1,0 +1,26 @@
+import { intersection, isSubset } from 'es-toolkit';
+import { placeWords } from './place-words';
+
+const STREET_WORDS = [
+  'rue',
+  'avenue',
+  'boulevard',
+  'place',
+  'allee',
+  'impasse',
+  'chemin',
+  'quai',
+  'route',
+];
+
+/**
+ * Whether a geocoder's `resultLabel` is the place that `query` names. The search is fuzzy and covers
+ * only France, so a street matches only if `query` also has its town or postcode.
+ */
+export function matchesPlace(query: string, resultLabel: string): boolean {
+  const queryWords = placeWords(query);
+  if (!isSubset(placeWords(resultLabel), queryWords)) return false;
+  const [name = '', town] = resultLabel.split(', ');
+  const isStreet = intersection(placeWords(name), STREET_WORDS).length > 0;
+  return !isStreet || !town || intersection(placeWords(town), queryWords).length > 0;
+}
