@@ -23,6 +23,7 @@ test('a newcomer reaches six months of invented data from the first screen', asy
   }
 
   await phone.tap(/^Marc Fictif/);
+  await phone.sees('Reste dû');
   for (const [list, row, name] of [
     ['Toutes ses courses', 'Gare Montparnasse', 'client-rides'],
     ['Tous ses documents', /F-2027-00/, 'client-documents'],

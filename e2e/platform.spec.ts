@@ -33,6 +33,8 @@ test('a driver opts in, sees why an invoice was refused, sends a rejected report
     status: 'refused',
     reasonCode: 'CMD_ERR',
   });
+  // The server also sweeps every minute, so the platform's mode is set before the report is due.
+  await catchUp('rejecting');
   await server.setClock('2027-03-21T08:00:00Z');
   await catchUp('rejecting');
   await phone.tap('À vérifier (2)');
@@ -45,6 +47,7 @@ test('a driver opts in, sees why an invoice was refused, sends a rejected report
   await phone.review('platform-refused-invoice');
   await phone.tap('Retour');
 
+  await catchUp();
   await phone.tap(/Ventes du 11 au 20 mars 2027/);
   await phone.review('platform-rejected-report');
   await phone.tap('Relancer l’envoi');

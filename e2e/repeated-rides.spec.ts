@@ -49,8 +49,9 @@ test('cancelling a ride can also cancel its later repeats, without a fee on them
     await driver.addOrder({ clientId, scheduledAt: `2027-03-${day}T05:30:00Z` });
   const phone = await phoneOf(driver);
   await phone.tap('Courses');
-  await phone.tap('À venir');
-  await phone.tap(phone.control(/06:30.*Anaïs Exemple/).first());
+  await phone.fill({ 'Rechercher une course': 'BC-2027-0001' });
+  await expect(phone.control(/Anaïs Exemple/)).toHaveCount(1);
+  await phone.tap(/Anaïs Exemple/);
 
   await phone.tap('Annuler la course');
   await phone.fill({ 'Frais d’annulation': '20' });

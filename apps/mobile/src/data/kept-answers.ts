@@ -22,8 +22,9 @@ export function keptIn(notes: Notes): object {
   return { persister: persisterOn(notes).persisterFn, meta: { keep: true }, staleTime: 5_000 };
 }
 
-/** Brings those answers back before the first screen, however old they are. */
-export function restoreKeptAnswers(queryClient: QueryClient, notes: Notes): Promise<void> {
+/** Brings those answers back before the first screen, however old, and marks them for refetch. */
+export async function restoreKeptAnswers(queryClient: QueryClient, notes: Notes): Promise<void> {
   queryClient.setQueryDefaults([SERVER_QUERIES], { gcTime: FOREVER });
-  return persisterOn(notes).restoreQueries(queryClient);
+  await persisterOn(notes).restoreQueries(queryClient);
+  await queryClient.invalidateQueries({ queryKey: [SERVER_QUERIES] });
 }

@@ -4,6 +4,7 @@ import { createQueryClient, LOCAL_QUERIES } from '../data/query-client';
 import { localData } from '../features/local-data';
 import type { Ports } from '../ports/ports';
 import { type Device, openDevice, type SyncStatus } from '../sync/device';
+import { oneAtATime } from '../sync/one-at-a-time';
 import type { Session } from './session';
 
 /** All that belongs to the signed-in driver. The next account gets another, and inherits nothing. */
@@ -21,11 +22,12 @@ export async function openWorkspace(
   const queryClient = createQueryClient();
   const device = await openDevice(ports, session, localData, {
     onStatus,
-    async onChange() {
+    // Serialized: a concurrent call would cancel the refetch, and a save would end on stale data.
+    onChange: oneAtATime(async () => {
       // A first read that is under way may predate the change, and invalidating would not restart it.
       await queryClient.cancelQueries({ queryKey: [LOCAL_QUERIES] });
       await queryClient.invalidateQueries({ queryKey: [LOCAL_QUERIES] });
-    },
+    }),
   });
   await restoreKeptAnswers(queryClient, device.notes);
   return { session, device, queryClient };

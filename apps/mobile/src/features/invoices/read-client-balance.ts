@@ -22,10 +22,15 @@ interface ClientBalanceFigures {
 
 export async function readClientBalance(db: Db, clientId: Id): Promise<ClientBalanceFigures> {
   const ofClient = isOfClient(clientId);
-  const overpaidInvoices = await oldestInvoices(db, and(ofClient, IS_OVERPAID));
+  // Queued together, so the balance renders before the sections below it and does not shift them.
+  const [toBePaid, overdue, overpaidInvoices] = await Promise.all([
+    owedOn(db, ofClient, INVOICE_FILTERS.toBePaid),
+    owedOn(db, ofClient, INVOICE_FILTERS.overdue),
+    oldestInvoices(db, and(ofClient, IS_OVERPAID)),
+  ]);
   return {
-    toBePaid: await owedOn(db, ofClient, INVOICE_FILTERS.toBePaid),
-    overdue: await owedOn(db, ofClient, INVOICE_FILTERS.overdue),
+    toBePaid,
+    overdue,
     overpaid: sumCents(overpaidInvoices, refundable),
     oldestOverpaidId: overpaidInvoices[0]?.id,
   };
