@@ -49,3 +49,41 @@ test('a duplicated ride is measured again when its route changes', async ({ serv
 
   await expect(phone.field('Prix')).toHaveValue('35,20');
 });
+
+test('offline, a recent route loses its metered price when its destination changes', async ({
+  server,
+  phoneOf,
+}) => {
+  const driver = await server.aDriver();
+  await driver.addOrder({ distanceMeters: 50_000, fare: 100_00 });
+  const phone = await phoneOf(driver);
+  await phone.tap('Nouvelle course');
+  await phone.goOffline();
+  await phone.tap('Anaïs Exemple');
+  await phone.tap(/Gare de Lyon/);
+  await phone.sees('Trajet non mesuré');
+  await expect(phone.field('Prix')).toHaveValue('100,00');
+
+  await phone.fill({ Destination: 'Versailles' });
+
+  await expect(phone.field('Prix')).toHaveValue('');
+});
+
+test('a distance typed in a resumed draft is kept when the route changes', async ({
+  server,
+  phoneOf,
+}) => {
+  const phone = await phoneOf(await server.aDriver());
+  await phone.tap('Nouvelle course');
+  await phone.fill({ Distance: '540' });
+  await phone.tap('Retour');
+  await phone.tap('Nouvelle course');
+
+  await phone.fill({
+    'Prise en charge': 'Gare de Lyon, Paris',
+    Destination: 'Quai Fictif, Genève',
+  });
+
+  await phone.sees('Trajet non mesuré');
+  await expect(phone.field('Distance')).toHaveValue('540');
+});

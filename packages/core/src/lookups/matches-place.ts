@@ -1,4 +1,4 @@
-import { intersection, isSubset } from 'es-toolkit';
+import { difference, intersection, isSubset } from 'es-toolkit';
 import { placeWords } from './place-words';
 
 const STREET_WORDS = [
@@ -22,5 +22,6 @@ export function matchesPlace(query: string, resultLabel: string): boolean {
   if (!isSubset(placeWords(resultLabel), queryWords)) return false;
   const [name = '', town] = resultLabel.split(', ');
   const isStreet = intersection(placeWords(name), STREET_WORDS).length > 0;
-  return !isStreet || !town || intersection(placeWords(town), queryWords).length > 0;
+  const wordsOutsideName = difference(queryWords, placeWords(name));
+  return !isStreet || !town || intersection(placeWords(town), wordsOutsideName).length > 0;
 }

@@ -40,6 +40,7 @@ const TypedFields = OrderFields.omit({
   pickupCoordinates: true,
   dropoffCoordinates: true,
 }).extend({
+  copiedValues: z.custom<CopiedValues>(),
   clientId: z.string().min(1, 'Choisissez un client.'),
   pickup: typedPlace(rules.pickup),
   stops: z.array(z.object({ place: typedPlace(rules.dropoff) })),
@@ -55,6 +56,13 @@ const TypedFields = OrderFields.omit({
   ),
 });
 
+/** The values that the form took from an earlier ride. The schema strips them on submit. */
+export interface CopiedValues {
+  addresses: string[];
+  distance: string;
+  fare: string;
+}
+
 export type TypedOrder = z.input<typeof TypedFields> & { scheduledAt: WallTime };
 export type OrderForm = UseFormReturn<TypedOrder, unknown, OrderFields>;
 
@@ -66,7 +74,7 @@ function buildOrderFormSchema(zone: TimeZone): z.ZodType<OrderFields, TypedOrder
       // Said along with the other errors, rather than once they are mended.
       when: () => true,
     })
-    .transform(({ pickup, stops, dropoff, ...fields }) => ({
+    .transform(({ pickup, stops, dropoff, copiedValues: _, ...fields }) => ({
       ...fields,
       pickup: pickup.address,
       pickupCoordinates: pickup.coordinates,
@@ -87,7 +95,11 @@ export const NO_PLACE: Destination = { address: '', coordinates: null };
 
 export function asTyped(order: StartingFields, zone: TimeZone): TypedOrder {
   const { distanceMeters, durationMinutes, passengerPhone, stops = [], extras = [] } = order;
+  const addresses = [order.pickup ?? '', ...stops, order.dropoff ?? ''];
+  const distance = distanceMeters ? formatKilometers(distanceMeters) : '';
+  const fare = amountAsTyped(order.fare);
   return {
+    copiedValues: { addresses, distance, fare },
     clientId: order.clientId ?? '',
     kind: order.kind ?? 'transfer',
     pickup: { address: order.pickup ?? '', coordinates: order.pickupCoordinates ?? null },
@@ -95,9 +107,9 @@ export function asTyped(order: StartingFields, zone: TimeZone): TypedOrder {
     dropoff: { address: order.dropoff ?? '', coordinates: order.dropoffCoordinates ?? null },
     scheduledAt: wallTimeAt(order.scheduledAt, zone),
     passengers: order.passengers ?? 1,
-    distanceMeters: distanceMeters ? formatKilometers(distanceMeters) : '',
+    distanceMeters: distance,
     durationMinutes: durationMinutes ? formatDuration(durationMinutes) : '',
-    fare: amountAsTyped(order.fare),
+    fare,
     priceBasis: order.priceBasis,
     vatRate: order.vatRate ?? null,
     extras: extras.map((extra) => ({

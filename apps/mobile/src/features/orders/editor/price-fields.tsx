@@ -6,7 +6,7 @@ import { priceTotals } from '@vtc/core/vat/price-totals';
 import { rideVatRate } from '@vtc/core/vat/ride-vat-rate';
 import { formatRate } from '@vtc/core/vat/vat-rate';
 import { compact, round } from 'es-toolkit';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ChoiceField } from '../../../forms/choice-field';
 import { TextField } from '../../../forms/text-field';
@@ -20,6 +20,7 @@ import type { OrderForm } from './order-form';
 import { useSuggestedFare } from './use-suggested-fare';
 import { useSuggestion } from './use-suggestion';
 import { useTypedRide } from './use-typed-ride';
+import { useTypedRoute } from './use-typed-route';
 
 interface PriceFieldsProps {
   form: OrderForm;
@@ -37,17 +38,14 @@ function describeMeasurement(measured: RoadDistance | null): string {
 
 function DistanceField({ form, isSavedOrder }: PriceFieldsProps): ReactNode {
   const { control } = form;
-  const [pickup, stops, dropoff] = useWatch({ control, name: ['pickup', 'stops', 'dropoff'] });
-  const places = [pickup, ...stops.map(({ place }) => place), dropoff];
-  const routeKey = places.map(({ address }) => address).join();
-  const [initial] = useState({ routeKey, distance: form.getValues('distanceMeters') });
+  const { places, staleValues } = useTypedRoute(form);
   const measured = useRoadDistance(places);
 
   const meters = measured && roundMeters(measured);
   const fallbackValue = measured === null && !isSavedOrder ? '' : undefined;
   useSuggestion(form, 'distanceMeters', {
     value: meters ? formatKilometers(meters) : fallbackValue,
-    staleValue: !isSavedOrder && routeKey !== initial.routeKey ? initial.distance : undefined,
+    staleValue: isSavedOrder ? undefined : staleValues?.distance,
   });
   const hint = measured === undefined ? undefined : describeMeasurement(measured);
   return (

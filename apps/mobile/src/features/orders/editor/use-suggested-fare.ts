@@ -1,13 +1,13 @@
 import type { FlatFare } from '@vtc/core/flat-fares/flat-fare';
 import type { Cents } from '@vtc/core/money/cents';
 import { convertToRideBasis, suggestedFare } from '@vtc/core/orders/suggested-fare';
-import { useState } from 'react';
 import { amountAsTyped } from '../../../forms/typed-values';
 import { useMatchingFlatFare } from '../../flat-fares/use-flat-fares';
 import { useProfile } from '../../profile/use-profile';
 import type { OrderForm } from './order-form';
 import { useSuggestion } from './use-suggestion';
 import { useTypedRide } from './use-typed-ride';
+import { useTypedRoute } from './use-typed-route';
 
 /** Prefills the price: from the route's flat fare if it has one, or else from the driver's rates. */
 export function useSuggestedFare(
@@ -20,12 +20,12 @@ export function useSuggestedFare(
   const metered = fareFromRates && convertToRideBasis(fareFromRates, ride, profile);
   const flatFare = useMatchingFlatFare(form);
 
-  const [initialFare] = useState(form.getValues('fare'));
+  const { staleValues } = useTypedRoute(form);
   const fare = flatFare?.fare ?? metered;
   useSuggestion(form, 'fare', {
     value: isSavedOrder && !fare ? undefined : amountAsTyped(fare),
     priceBasis: flatFare?.priceBasis,
-    staleValue: flatFare && !isSavedOrder ? initialFare : undefined,
+    staleValue: flatFare && !isSavedOrder ? staleValues?.fare : undefined,
   });
   return { flatFare, metered };
 }

@@ -17,15 +17,15 @@ export function useSuggestion(
   name: 'fare' | 'distanceMeters',
   { value, priceBasis, staleValue }: Suggestion,
 ): void {
-  const previous = useRef({ value, priceBasis });
+  const previous = useRef({ value, priceBasis, staleValue });
   useEffect(() => {
-    if (value === undefined || isEqual({ value, priceBasis }, previous.current)) return;
+    if (value === undefined || isEqual({ value, priceBasis, staleValue }, previous.current)) return;
     const fieldValue = getValues(name);
     if (!fieldValue || fieldValue === previous.current.value || fieldValue === staleValue) {
       setValue(name, value);
       if (priceBasis) setValue('priceBasis', priceBasis);
       clearErrors(name);
     }
-    previous.current = { value, priceBasis };
+    previous.current = { value, priceBasis, staleValue };
   }, [value, priceBasis, staleValue, name, getValues, setValue, clearErrors]);
 }
