@@ -53,13 +53,15 @@ test('a connection cut while a job is being ticked off stops neither the server 
       for each row execute function tick_off()`);
   const server = await site.start();
   const driver = await site.aDriver(server);
+  const issueInvoice = await anInvoiceRequest(driver);
 
   const stall = await stallWrites(site.settings.DATABASE_URL, 'ticked_off');
   await driver.invoiceRide();
   await stall.cutConnection();
   await stall.release();
 
-  await driver.invoiceRide();
+  // A request just after the cut may get a retryable 503.
+  await eventually(async () => refusalOf(issueInvoice())).toBeUndefined();
   await eventually(site.pendingFiles).toBe(0);
   expect(await server.stop()).toBe(0);
 });
