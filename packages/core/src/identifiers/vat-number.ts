@@ -1,4 +1,4 @@
-import { euVat } from 'stdnum';
+import { countries } from 'jsvat-next';
 import { code } from '../text/text-fields';
 import { isInEuropeanUnion } from './country';
 import { COUNTRY_NAMES } from './country-names';
@@ -19,14 +19,26 @@ const startsWithCountry = (vatNumber: string): boolean =>
   /^[A-Z]{2}(?=.*\d)[0-9A-Z+*]{2,20}$/.test(vatNumber) &&
   countryOfVatNumber(vatNumber) in COUNTRY_NAMES;
 
+/** Uses the library's country rules directly: Node cannot import its `checkVAT` by name. */
 function followsNationalRule(vatNumber: string): boolean {
-  if (!isEuropeanVatNumber(vatNumber)) return true;
-  const rules = euVat[countryOfVatNumber(vatNumber)] ?? [];
-  return rules.some((rule) => rule.validate(vatNumber.slice(2)).isValid);
+  const country = countries.find(({ codes }) => codes.includes(countryOfVatNumber(vatNumber)));
+  if (!country || !isEuropeanVatNumber(vatNumber)) return true;
+  return country.rules.regex.some((format) => {
+    const nationalNumber = format.exec(vatNumber)?.[2];
+    return nationalNumber !== undefined && country.calcFn(nationalNumber);
+  });
+}
+
+/** Fixes Greece's ISO code, a repeated prefix, and Belgium's former nine-digit format. */
+function normalizeVatNumber(vatNumber: string): string {
+  return vatNumber
+    .replace(/^GR/, 'EL')
+    .replace(/^([A-Z]{2})\1/, '$1')
+    .replace(/^BE(?=\d{9}$)/, 'BE0');
 }
 
 export const VatNumber = code('Indiquez le numéro de TVA.')
-  .overwrite((typed) => typed.replace(/^GR/, 'EL').replace(/^([A-Z]{2})\1/, '$1'))
+  .overwrite(normalizeVatNumber)
   .refine(startsWithCountry, {
     abort: true,
     error: 'Un numéro de TVA commence par le code du pays, par exemple FR11123456782.',
