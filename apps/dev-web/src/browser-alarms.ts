@@ -25,7 +25,7 @@ export function browserAlarms(clock: Clock): Alarms {
   return {
     async replaceAll(alerts) {
       ringThoseDue();
-      hold(alerts);
+      hold(alerts.filter(({ isDue }) => !isDue));
     },
     erase: async () => hold([]),
   };

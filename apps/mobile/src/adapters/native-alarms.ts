@@ -19,11 +19,12 @@ function schedule({ id, ringsAt, title, body, opens }: PickupAlert): Promise<str
 
 // One plan at a time. Cancelling everything first would leave no alert if the app were closed midway.
 const replaceAll = limitAsync(async (alerts: readonly PickupAlert[]): Promise<void> => {
-  const wanted = new Set(alerts.map(({ id }) => id));
+  const plannedIds = new Set(alerts.map(({ id }) => id));
   for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
-    if (!wanted.has(identifier)) await Notifications.cancelScheduledNotificationAsync(identifier);
+    if (!plannedIds.has(identifier))
+      await Notifications.cancelScheduledNotificationAsync(identifier);
   }
-  await Promise.all(alerts.map(schedule));
+  await Promise.all(alerts.filter(({ isDue }) => !isDue).map(schedule));
 }, 1);
 
 export const nativeAlarms: Alarms = {

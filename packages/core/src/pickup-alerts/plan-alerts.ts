@@ -10,9 +10,11 @@ export const MOST_ALERTS = 64;
 
 /** It never leaves the phone, so unlike a push it may name the passenger and the place. */
 export interface PickupAlert {
-  /** The order's. */
+  /** Unique per order and `ringsAt`. */
   id: string;
   ringsAt: Instant;
+  /** `ringsAt` has passed. Android delays inexact alarms, so the alert may still be pending. */
+  isDue: boolean;
   title: string;
   body: string;
   opens: Destination;
@@ -31,12 +33,14 @@ interface Timing {
 
 function alertFor(
   { order, passengerName }: Pickup,
-  { timeZone, leadMinutes }: Timing,
+  { now, timeZone, leadMinutes }: Timing,
 ): PickupAlert {
   const { id, scheduledAt, travelNumber, pickup } = order;
+  const ringsAt = addMinutes(scheduledAt, -leadMinutes);
   return {
-    id,
-    ringsAt: addMinutes(scheduledAt, -leadMinutes),
+    id: `${id}@${ringsAt}`,
+    ringsAt,
+    isDue: ringsAt <= now,
     title: `Prise en charge à ${wallTimeAt(scheduledAt, timeZone).time}`,
     body: compact([passengerName, travelNumber, pickup]).join(' · '),
     opens: { kind: 'order', id },
@@ -46,8 +50,7 @@ function alertFor(
 /** Every alert that the phone should be holding now, soonest first. */
 export function planAlerts(pickups: readonly Pickup[], timing: Timing): PickupAlert[] {
   const alerts = pickups
-    .filter(({ order }) => TO_DRIVE.includes(order.status))
-    .map((pickup) => alertFor(pickup, timing))
-    .filter(({ ringsAt }) => ringsAt > timing.now);
+    .filter(({ order }) => TO_DRIVE.includes(order.status) && order.scheduledAt > timing.now)
+    .map((pickup) => alertFor(pickup, timing));
   return sortBy(alerts, ['ringsAt']).slice(0, MOST_ALERTS);
 }

@@ -1,5 +1,4 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { addMinutes } from '@vtc/core/calendar/instant';
 import { TO_DRIVE } from '@vtc/core/orders/agenda';
 import { MOST_ALERTS, type PickupAlert, planAlerts } from '@vtc/core/pickup-alerts/plan-alerts';
 import { and, gt, inArray } from 'drizzle-orm';
@@ -28,7 +27,7 @@ export function useAlertPlan(): UseQueryResult<PickupAlert[]> {
   return useLocalQuery(['pickup alerts', lead, timeZone, useNow()], async (db) => {
     if (lead === 'off') return [];
     const now = clock.now();
-    const isAhead = gt(orders.scheduledAt, addMinutes(now, lead));
+    const isAhead = gt(orders.scheduledAt, now);
     const rides = await selectRides(db, and(inArray(orders.status, TO_DRIVE), isAhead)).limit(
       MOST_ALERTS,
     );
