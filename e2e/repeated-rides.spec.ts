@@ -84,3 +84,22 @@ test('Courses collapses a long series of future rides, so that today’s come fi
 
   await expect(phone.control(/Anaïs Exemple/)).toHaveCount(5);
 });
+
+test('a cancelled repeat can be booked again', async ({ server, phoneOf }) => {
+  const driver = await server.aDriver();
+  const { clientId } = await driver.addOrder({ scheduledAt: '2027-03-16T05:30:00Z' });
+  const { id } = await driver.addOrder({ clientId, scheduledAt: '2027-03-23T05:30:00Z' });
+  await driver.must.advanceOrder({ params: { id }, body: { type: 'cancel' } });
+  const phone = await phoneOf(driver);
+  await phone.tap('Courses');
+  await phone.fill({ 'Rechercher une course': 'BC-2027-0001' });
+  await expect(phone.control(/Anaïs Exemple/)).toHaveCount(1);
+  await phone.tap(/Anaïs Exemple/);
+  await phone.tap('Répéter');
+  await expect(phone.control(/Créer 3\scourses/)).toBeVisible();
+
+  await phone.tap(/Recréer 1\scourse annulée/);
+
+  await expect(phone.control(/Créer 4\scourses/)).toBeVisible();
+  await phone.review('repeat-cancelled');
+});

@@ -2,6 +2,7 @@ import { laterOf } from '../calendar/earlier-and-later';
 import { wallTimeAt } from '../calendar/time-zone';
 import type { BookingOrder } from '../orders/order';
 import { BOOKED } from '../orders/order-life';
+import { isSameRide } from './is-same-ride';
 import type { Agenda } from './plan-repeats';
 
 /**
@@ -19,9 +20,7 @@ export function findLaterRepeats(
       candidate.scheduledAt > cutoffInstant &&
       BOOKED.includes(candidate.status) &&
       candidate.handover === null &&
-      candidate.passengerName === order.passengerName &&
-      candidate.pickup === order.pickup &&
-      candidate.dropoff === order.dropoff &&
+      isSameRide(order, candidate) &&
       wallTimeAt(candidate.scheduledAt, timeZone).time === time,
   );
 }

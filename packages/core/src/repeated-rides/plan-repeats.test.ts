@@ -39,16 +39,39 @@ test('repeating an old ride books nothing in the past', () => {
   ]);
 });
 
-test('a ride already booked, cancelled or moved is not booked again, unless it is another passenger’s', () => {
+test('a ride already booked or moved is not booked again, unless it is another passenger’s', () => {
   const clientOrders = [
     anOrder({ scheduledAt: '2027-03-16T09:00:00Z' }),
-    anOrder({ scheduledAt: '2027-03-17T09:00:00Z', status: 'cancelled' }),
+    anOrder({ scheduledAt: '2027-03-17T09:00:00Z', dropoff: 'Versailles' }),
     anOrder({ scheduledAt: '2027-03-18T11:00:00Z', previousTimes: ['2027-03-18T09:00:00Z'] }),
     anOrder({ scheduledAt: '2027-03-19T09:00:00Z', passengerName: 'Basile Exemple' }),
   ];
   const { toBook, alreadyBooked } = plan(AGENDA.now, EVERY_DAY, '2027-03-19', { clientOrders });
   expect(toBook).toEqual(['2027-03-19T09:00:00.000Z']);
   expect(alreadyBooked).toHaveLength(3);
+});
+
+const TOMORROW = '2027-03-16T09:00:00.000Z';
+
+test.each([
+  ['is skipped', {}, false, { toBook: [], cancelled: [TOMORROW] }],
+  ['is booked again on request', {}, true, { toBook: [TOMORROW], cancelled: [TOMORROW] }],
+  [
+    'on another route is ignored',
+    { dropoff: 'Lille' },
+    false,
+    { toBook: [TOMORROW], cancelled: [] },
+  ],
+])('a cancelled ride %s', (_, fields, rebooksCancelled, expected) => {
+  const clientOrders = [anOrder({ scheduledAt: TOMORROW, status: 'cancelled', ...fields })];
+  const repetition = { weekdays: EVERY_DAY, until: '2027-03-16', rebooksCancelled };
+
+  const result = planRepeats(anOrder({ scheduledAt: AGENDA.now }), repetition, {
+    ...AGENDA,
+    clientOrders,
+  });
+
+  expect(result.value).toEqual({ ...expected, alreadyBooked: [] });
 });
 
 test('200 rides can be booked at once, and no more', () => {

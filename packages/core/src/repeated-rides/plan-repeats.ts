@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit';
 import { err, ok, type Result } from 'neverthrow';
 import { z } from 'zod';
 import { CalendarDay, shiftDay, weekdayOf } from '../calendar/calendar-day';
@@ -5,6 +6,8 @@ import { laterOf } from '../calendar/earlier-and-later';
 import { addMinutes, type Instant } from '../calendar/instant';
 import { dayAt, instantAt, type TimeZone, type WallTime, wallTimeAt } from '../calendar/time-zone';
 import type { BookingOrder } from '../orders/order';
+import { isCancelled } from '../orders/order-life';
+import { isSameRide } from './is-same-ride';
 
 export const MOST_REPEATS = 200;
 
@@ -12,6 +15,7 @@ export const Repetition = z.object({
   /** Monday is 1 and Sunday is 7. */
   weekdays: z.array(z.int().min(1).max(7)),
   until: CalendarDay,
+  rebooksCancelled: z.boolean(),
 });
 export type Repetition = z.infer<typeof Repetition>;
 
@@ -25,6 +29,8 @@ export interface Agenda {
 export interface RepeatPlan {
   toBook: Instant[];
   alreadyBooked: Instant[];
+  /** Pickups whose only booking was cancelled. Also in `toBook` if `rebooksCancelled` is set. */
+  cancelled: Instant[];
 }
 
 /** On the night that skips from 02:00 to 03:00, a 02:30 ride leaves at 03:30. */
@@ -35,32 +41,41 @@ function pickupAt({ day, time }: WallTime, zone: TimeZone): Instant {
   );
 }
 
-/** A ride that was cancelled or moved keeps its old time taken, so that it does not come back. */
-function takenTimes(order: BookingOrder, { clientOrders }: Agenda): Set<Instant> {
+/** Includes `previousTimes`, so that a ride that was moved is not booked a second time. */
+function getPickupTimes(orders: BookingOrder[]): Set<Instant> {
   return new Set(
-    clientOrders
-      .filter(({ passengerName }) => passengerName === order.passengerName)
-      .flatMap(({ scheduledAt, previousTimes }) => [scheduledAt, ...previousTimes]),
+    orders.flatMap(({ scheduledAt, previousTimes }) => [scheduledAt, ...previousTimes]),
   );
 }
 
 /** The future pickups that follow `order`, at the same time on the driver's clock. */
 export function planRepeats(
   order: BookingOrder,
-  { weekdays, until }: Repetition,
-  agenda: Agenda,
+  { weekdays, until, rebooksCancelled }: Repetition,
+  { now, timeZone, clientOrders }: Agenda,
 ): Result<RepeatPlan, 'too_many_repeats'> {
-  const { now, timeZone } = agenda;
   const { time } = wallTimeAt(order.scheduledAt, timeZone);
   const after = laterOf(order.scheduledAt, now);
-  const taken = takenTimes(order, agenda);
-  const plan: RepeatPlan = { toBook: [], alreadyBooked: [] };
+  const [cancelledOrders, activeOrders] = partition(clientOrders, isCancelled);
+  const bookedTimes = getPickupTimes(
+    activeOrders.filter(({ passengerName }) => passengerName === order.passengerName),
+  );
+  const cancelledTimes = getPickupTimes(
+    cancelledOrders.filter((other) => isSameRide(order, other)),
+  );
+  const plan: RepeatPlan = { toBook: [], alreadyBooked: [], cancelled: [] };
   if (weekdays.length === 0) return ok(plan);
 
   for (let day = dayAt(after, timeZone); day <= until; day = shiftDay(day, { days: 1 })) {
     if (!weekdays.includes(weekdayOf(day))) continue;
     const pickup = pickupAt({ day, time }, timeZone);
-    if (pickup > after) plan[taken.has(pickup) ? 'alreadyBooked' : 'toBook'].push(pickup);
+    if (pickup <= after) continue;
+    if (bookedTimes.has(pickup)) {
+      plan.alreadyBooked.push(pickup);
+      continue;
+    }
+    if (cancelledTimes.has(pickup)) plan.cancelled.push(pickup);
+    if (rebooksCancelled || !cancelledTimes.has(pickup)) plan.toBook.push(pickup);
     if (plan.toBook.length > MOST_REPEATS) return err('too_many_repeats');
   }
   return ok(plan);

@@ -18,6 +18,7 @@ export function PlanSummary({ order, plan }: { order: BookingOrder; plan: Repeat
   const skipped = plan.alreadyBooked.length;
   const [first, ...later] = plan.toBook;
   const last = later.at(-1);
+  if (!first && plan.cancelled.length > 0) return null;
   if (!first && skipped > 0) return <Notice>Toutes ces courses existent déjà.</Notice>;
   if (!first) return <Notice>Choisissez d’autres jours, ou une date de fin plus lointaine.</Notice>;
 

@@ -3,11 +3,14 @@ import type { Id } from '@vtc/core/identifiers/id';
 import { MOST_REPEATS } from '@vtc/core/repeated-rides/plan-repeats';
 import { countOf } from '@vtc/core/text/count-of';
 import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
 import { DayField } from '../../forms/date-fields';
 import { Button } from '../../ui/button';
+import { Rows } from '../../ui/card';
 import { Loaded } from '../../ui/loaded';
 import { Notice, ProblemNotice } from '../../ui/notice';
 import { RouteLine } from '../../ui/route-line';
+import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { Sign } from '../../ui/sign';
 import { Text } from '../../ui/text';
@@ -15,10 +18,25 @@ import { passengerNameOf, placesOf, type Ride } from '../orders/rides';
 import { useRide } from '../orders/use-ride';
 import { useProfile } from '../profile/use-profile';
 import { PlanSummary } from './plan-summary';
-import { useBookRepeats, useRepetition } from './use-repetition';
+import { type RepetitionForm, useBookRepeats, useRepetition } from './use-repetition';
 import { WeekdaysField } from './weekdays-field';
 
 const TITLE = 'Répéter la course';
+
+function CancelledRidesOption({ control, plan }: RepetitionForm): ReactNode {
+  const { field } = useController({ control, name: 'rebooksCancelled' });
+  const cancelledCount = plan?.isOk() ? plan.value.cancelled.length : 0;
+  if (cancelledCount === 0) return null;
+  return (
+    <Rows>
+      <Row
+        title={`Recréer ${countOf(cancelledCount, 'course annulée', 'courses annulées')}`}
+        checked={field.value}
+        onPress={() => field.onChange(!field.value)}
+      />
+    </Rows>
+  );
+}
 
 function RepeatRide({ ride }: { ride: Ride }): ReactNode {
   const { order } = ride;
@@ -51,6 +69,7 @@ function RepeatRide({ ride }: { ride: Ride }): ReactNode {
         label="Jusqu’au"
         hint={`${MOST_REPEATS} courses à la fois au plus.`}
       />
+      <CancelledRidesOption control={control} plan={plan} />
       {plan?.isOk() && <PlanSummary order={order} plan={plan.value} />}
       {plan?.isErr() && (
         <Notice tone="warning">{`Cela ferait plus de ${MOST_REPEATS} courses\u00a0: rapprochez la date de fin.`}</Notice>

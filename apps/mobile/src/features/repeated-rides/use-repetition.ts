@@ -7,6 +7,7 @@ import type { BookingOrder } from '@vtc/core/orders/order';
 import { planRepeats, Repetition } from '@vtc/core/repeated-rides/plan-repeats';
 import { countOf } from '@vtc/core/text/count-of';
 import { type Control, useWatch } from 'react-hook-form';
+import type { z } from 'zod';
 import type { Action } from '../../data/use-action';
 import { useNow } from '../../data/use-now';
 import { useSave } from '../../data/use-save';
@@ -18,8 +19,8 @@ import { createOrderCommand } from '../orders/commands';
 import { useProfile } from '../profile/use-profile';
 import { useClientAgenda } from './use-client-agenda';
 
-interface RepetitionForm {
-  control: Control<{ weekdays: number[]; until: string }, unknown, Repetition>;
+export interface RepetitionForm {
+  control: Control<z.input<typeof Repetition>, unknown, Repetition>;
   /** Undefined until the client's rides have been read. */
   plan: ReturnType<typeof planRepeats> | undefined;
 }
@@ -31,6 +32,7 @@ export function useRepetition(order: BookingOrder): RepetitionForm {
   const { control } = useCheckedForm(Repetition, {
     weekdays: [weekdayOf(dayAt(order.scheduledAt, timeZone))],
     until: shiftDay(start, { months: 1 }),
+    rebooksCancelled: false,
   });
   const repetition = Repetition.safeParse(useWatch({ control })).data;
   const agenda = useClientAgenda(order.clientId);
