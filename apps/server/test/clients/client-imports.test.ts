@@ -181,3 +181,16 @@ test('importing twice adds nothing, and imported companies are verified afterwar
     { duplicate: { shares: 'siret' } },
   ]);
 });
+
+test.each([
+  ['a category that starts like « particulier »', 'Société;Catégorie\nHôtel Exemple;Partenaire'],
+  ['its type in a second column', 'Nom;Statut;Type\nHôtel Exemple;Actif;Entreprise'],
+])('a company with %s is imported as a company', async (_, file) => {
+  expect((await preview(file)).clients).toMatchObject([{ type: 'company', name: 'Hôtel Exemple' }]);
+});
+
+test('a SIRET dropped from a private client is reported', async () => {
+  const { problems } = await preview('Nom;Type;SIRET\nDurand;Particulier;11122233700011');
+
+  expect(problems).toMatchObject([{ message: expect.stringContaining('son SIRET') }]);
+});

@@ -8,7 +8,7 @@ import type { Cells } from './columns';
 import { addressText, readAddress } from './read-address';
 
 const FIELDS = ImportedClient.shape;
-const PRIVATE_TYPE = /^(part|prive|private|individu|personne physique|person$|b2c)/i;
+const PRIVATE_TYPE = /^(particuli|part\.?$|prive|private|individu|personne physique|person$|b2c)/i;
 const COMPANY_TYPE =
   /^(pro$|profess|entreprise|societe|company|business|personne morale|b2b|hotel|agence)/i;
 const SCIENTIFIC_NOTATION = /^\d[.,]\d+E\+?\d+$/i;
@@ -23,13 +23,14 @@ interface ClientRow {
 type Identity = Pick<ImportedClient, 'type'> & { name?: string; contactName?: string };
 
 function identityOf(cells: Cells): Identity {
-  const stated = deburr(cells.type?.[0] ?? '');
+  const hasType = (pattern: RegExp): boolean =>
+    (cells.type ?? []).some((cell) => pattern.test(deburr(cell)));
   const person =
     cells.fullName?.[0] ?? compact([cells.firstName?.[0], cells.lastName?.[0]]).join(' ');
   const [company, contact] = [cells.company?.[0], cells.contactName?.join(' ')];
 
-  const looksLikeCompany = company || cells.siret || cells.vatNumber || COMPANY_TYPE.test(stated);
-  if (PRIVATE_TYPE.test(stated) || !looksLikeCompany) {
+  const looksLikeCompany = company || cells.siret || cells.vatNumber || hasType(COMPANY_TYPE);
+  if (hasType(PRIVATE_TYPE) || !looksLikeCompany) {
     return { type: 'private', name: person || company || contact };
   }
   const name = company || person || contact;
@@ -78,6 +79,8 @@ export function readClientRow(cells: Cells): ClientRow {
   const name = read('Nom', FIELDS.name, identity.name);
   if (!name) return { client: null, messages };
 
+  if (identity.type === 'private' && (cells.siret || cells.vatNumber))
+    messages.push('Ce client est noté particulier : son SIRET et son numéro de TVA sont ignorés.');
   const business = identity.type === 'company' ? cells : {};
   // A SIREN column maps to the same field, so the longest value is the SIRET.
   const siret = maxBy(business.siret ?? [], (cell) => cell.length);
