@@ -29,12 +29,16 @@ interface SmtpFault {
 /** RFC 3463: a policy, or the sender's address. Many relays say so only once they hear the recipient. */
 const BLAMES_SENDER = /^\d{3}[ -]5\.(7\.\d+|1\.[78])\b/;
 
+/** RFC 3463: the recipient's mailbox (5.1.1, 5.2.1 to 5.2.3) or the message's size (552, 5.3.4). */
+const BLAMES_MESSAGE = /^552\b|^\d{3}[ -]5\.(1\.1|2\.[1-3]|3\.4)\b/;
+
 /** A refused login or sender is permanent too, but it is the operator's to mend, so the mail waits. */
 function isRefusedForGood({ code, command, responseCode = 0, response = '' }: SmtpFault): boolean {
   if (command === 'API') return code === 'EENVELOPE';
   const demandsLogin = responseCode === 530;
   if (responseCode < 500 || demandsLogin) return false;
-  return command === 'DATA' || (command === 'RCPT TO' && !BLAMES_SENDER.test(response));
+  if (command === 'DATA') return BLAMES_MESSAGE.test(response);
+  return command === 'RCPT TO' && !BLAMES_SENDER.test(response);
 }
 
 export function smtpMailer(options: SmtpOptions): Mailer {
