@@ -70,7 +70,7 @@ test('the full copy holds every record that a phone mirrors, every document and 
     email: driver.email,
     partnerships: [{ partnerId: partner.id }],
   });
-  expect(Object.keys(files).filter((name) => !name.startsWith('donnees/'))).toEqual([
+  expect(Object.keys(files).filter((name) => !/^(donnees|livres)\//.test(name))).toEqual([
     'lisez-moi.txt',
     'clients.csv',
     'courses.csv',
@@ -89,6 +89,18 @@ test('the full copy holds every record that a phone mirrors, every document and 
     'Prix hors suppléments': '50,00',
     Facturée: 'Oui',
   });
+});
+
+test('the full copy holds the receipts book and the ledger archive of each year', async () => {
+  const driver = await server.aDriver();
+  await driver.invoice([await driver.addOrder()], { paidWith: 'cash', paidOn: '2026-12-31' });
+
+  const files = await downloadZip(await driver.must.createFullCopy());
+
+  expect(csvRows(files['livres/livre-des-recettes-2026.csv'])).toMatchObject([
+    { Montant: '55,00' },
+  ]);
+  expect(JSON.parse(files['livres/archive-du-registre-2027/manifeste.json']).ecritures).toBe(2);
 });
 
 test('the copy is free, and a new account imports its clients as they were', async () => {

@@ -14,12 +14,14 @@ import { getEntitlement } from '../premium/get-entitlement';
 import { renderQuote } from '../quotes/render-quote';
 import { quoteRecords } from '../quotes/tables';
 import { getReferralStanding } from '../referrals/get-referral-standing';
+import { copyYearlyBooks } from './copied-books';
 import { copiedRecords, pagesOfKind } from './copied-records';
 
 const NOTICE = `Copie de vos données ${APP_NAME}
 
 pdf, factur-x\u00a0: vos factures et vos avoirs, tels qu’ils ont été émis.
 devis\u00a0: vos devis.
+livres\u00a0: le livre des recettes et l’archive du registre de chaque année, à présenter en cas de contrôle.
 Fichiers .csv\u00a0: vos ventes, encaissements, clients et courses, pour un tableur.
 donnees\u00a0: le détail de tout ce que vous avez enregistré, au format JSON. Les montants y sont en centimes, les taux en centièmes de pour cent et les heures en temps universel.
 
@@ -61,6 +63,7 @@ export async function* fullCopy(
   const logo = await currentLogo(read);
   if (logo) yield { name: 'logo.png', input: logo };
   yield* renderQuotes(read, context);
+  yield* copyYearlyBooks(read);
 
   const books = await openBooks(read);
   yield salesJournal(books);

@@ -1,0 +1,50 @@
+import { calendarDay, periodOf, yearOf } from '@vtc/core/calendar/calendar-day';
+import { YEARLY_BOOK_FILES, yearlyBookFileName } from '@vtc/core/declarations/yearly-book';
+import { sellerOf } from '@vtc/core/documents/parties';
+import { min } from 'drizzle-orm';
+import type { DriverRead } from '../../database/driver-scope';
+import { owned } from '../../database/owned-records';
+import { csvFile } from '../../downloads/csv';
+import type { ZipEntry } from '../../downloads/zip';
+import { RECEIPT_COLUMNS, readReceipts } from '../declarations/receipts-book';
+import { outsideTakings } from '../declarations/tables';
+import { invoices } from '../invoices/tables';
+import { ledgerArchive } from '../ledger/archive/ledger-archive';
+import { payments } from '../payments/tables';
+import { getProfile } from '../profile/get-profile';
+
+const DATED_TABLES = [
+  [invoices, invoices.issuedOn],
+  [payments, payments.paidOn],
+  [outsideTakings, outsideTakings.collectedOn],
+] as const;
+
+/** The year of the driver's oldest invoice or receipt, or else the current year. */
+async function getFirstYear(read: DriverRead): Promise<number> {
+  let firstYear = yearOf(read.today);
+  for (const [table, column] of DATED_TABLES) {
+    const [row] = await read.db
+      .select({ day: min(column) })
+      .from(table)
+      .where(owned(read, table));
+    if (row?.day) firstYear = Math.min(firstYear, yearOf(row.day));
+  }
+  return firstYear;
+}
+
+/** Each year's receipts book and ledger archive, which an inspector may ask for after deletion. */
+export async function* copyYearlyBooks(read: DriverRead): AsyncGenerator<ZipEntry> {
+  const profile = await getProfile(read);
+  if (profile.isErr()) return;
+
+  for (let year = await getFirstYear(read); year <= yearOf(read.today); year += 1) {
+    const period = periodOf(calendarDay(`${year}-01-01`), 'year');
+    yield {
+      name: `livres/${yearlyBookFileName({ kind: 'receiptsCsv', year })}`,
+      input: csvFile(RECEIPT_COLUMNS, [await readReceipts(read, period)]),
+    };
+    const archiveDirectory = `livres/${YEARLY_BOOK_FILES.ledgerArchive.stem}-${year}`;
+    for (const { name, input } of await ledgerArchive(read, period, sellerOf(profile.value)))
+      yield { name: `${archiveDirectory}/${name}`, input };
+  }
+}
