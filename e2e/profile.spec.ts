@@ -95,3 +95,21 @@ test('signing out warns of unsent work, and the next account inherits nothing', 
   await phone.sees('Tout est à jour');
   expect((await next.must.getProfile()).carriageTerms).not.toBe('Jamais envoyées.');
 });
+
+test('another SIREN is refused beside its field once an invoice exists', async ({
+  server,
+  phoneOf,
+}) => {
+  const driver = await server.aDriver();
+  await driver.invoiceRide();
+  const phone = await phoneOf(driver);
+  await phone.tap('Plus');
+  await phone.tap(/^Profil/);
+  await phone.tap(/^Entreprise/);
+
+  await phone.fill({ SIRET: '987 654 324 00019' });
+  await phone.tap('Enregistrer');
+
+  await phone.sees('Vos factures portent un autre SIREN.');
+  await phone.review('business-other-siren');
+});

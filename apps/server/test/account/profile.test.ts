@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { aBillingDriver } from '../support/billing';
 import { A_COMPANY_PROFILE } from '../support/examples';
 import { refusalOf, succeed } from '../support/test-driver';
 import { testServer } from '../support/test-server';
@@ -90,4 +91,29 @@ test('the VAT number follows a new SIRET, and the time zone a new address', asyn
     vatNumber: 'FR14987654324',
     timeZone: 'Indian/Reunion',
   });
+});
+
+test('the SIREN cannot change while an invoice is live', async () => {
+  const driver = await server.aDriver();
+  await driver.invoiceRide();
+
+  const refusal = await refusalOf(driver.api.changeProfile({ body: { siret: '98765432400019' } }));
+
+  expect(refusal).toMatchObject({ status: 409, code: 'siren_fixed_by_invoices' });
+});
+
+test('the establishment can change while an invoice is live', async () => {
+  const driver = await server.aDriver();
+  await driver.invoiceRide();
+  const body = { siret: '12345678200028' };
+
+  expect(await driver.must.changeProfile({ body })).toMatchObject(body);
+});
+
+test('a mistyped SIREN can change once its invoices are credited', async () => {
+  const driver = await aBillingDriver(server);
+  await driver.correct(await driver.invoiceRide());
+  const body = { siret: '98765432400019' };
+
+  expect(await driver.must.changeProfile({ body })).toMatchObject(body);
 });

@@ -7,13 +7,17 @@ import type { Profile, ProfileChanges, ProfileInput } from './profile';
 
 const vatNumberOf = (siret: string): string => frenchVatNumberOf(sirenOf(siret));
 
+/** False for another establishment of the same business. */
+export const isOtherBusiness = (profile: Profile, siret: string): boolean =>
+  sirenOf(siret) !== sirenOf(profile.siret);
+
 /** Also brings up to date what follows from the fields: the time zone and the VAT number. */
 export function changedProfile(profile: Profile, changes: ProfileChanges): Profile {
   // A number that was computed from the SIREN is not the next business's.
   const isOutdated =
     changes.siret &&
-    profile.vatNumber === vatNumberOf(profile.siret) &&
-    vatNumberOf(changes.siret) !== profile.vatNumber;
+    isOtherBusiness(profile, changes.siret) &&
+    profile.vatNumber === vatNumberOf(profile.siret);
   const next = { ...profile, ...(isOutdated && { vatNumber: null }), ...changes };
   const chargesVat = next.vatRegimes.some(({ vatRate }) => vatRate > 0);
   return {

@@ -1,11 +1,17 @@
+import { toProblem } from '@vtc/core/contract/problems';
 import { formatPhone } from '@vtc/core/identifiers/phone';
 import { formatSiret, Siret } from '@vtc/core/identifiers/siret';
+import { isOtherBusiness } from '@vtc/core/profile/change-profile';
 import { companyMentionsGiven, ProfileFields } from '@vtc/core/profile/profile';
+import { ne } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 import type { ReactNode } from 'react';
+import { useLocalQuery } from '../../data/use-local-query';
 import { FormScreen } from '../../forms/form-screen';
 import { TextField } from '../../forms/text-field';
 import { amountAsTyped } from '../../forms/typed-values';
+import { oldestInvoices } from '../invoices/queries';
+import { invoices } from '../invoices/tables';
 import { BusinessFields } from './business-fields';
 import { BusinessFormFields } from './business-form';
 import { useProfile } from './use-profile';
@@ -18,7 +24,14 @@ const BusinessForm = BusinessFormFields.extend({
 
 export function BusinessScreen(): ReactNode {
   const profile = useProfile();
-  const editor = useProfileForm('business', BusinessForm, {
+  const { data: liveInvoices = [] } = useLocalQuery(['first live invoice'], (db) =>
+    oldestInvoices(db, ne(invoices.status, 'credited_full'), 1),
+  );
+  const schema = BusinessForm.refine(
+    ({ siret }) => liveInvoices.length === 0 || !isOtherBusiness(profile, siret),
+    { path: ['siret'], error: toProblem({ code: 'siren_fixed_by_invoices' }).detail },
+  );
+  const editor = useProfileForm('business', schema, {
     ...pick(profile, ['legalName', 'legalForm', 'tradeName', 'rcsCity', 'address']),
     siret: formatSiret(profile.siret),
     phone: formatPhone(profile.phone),
