@@ -141,3 +141,22 @@ test('rides in Guyane, where there is no VAT, are neither e-invoiced nor reporte
   expect(await reportsAt('2027-05-01T08:00:00Z', driver)).toEqual([]);
   expect(await driver.transmissions()).toEqual([]);
 });
+
+test('sales are reported under the VAT option that they were issued with', async () => {
+  const driver = await aConnectedDriver(server);
+  await driver.invoiceRide();
+  await driver.must.changeProfile({ body: { vatOnDebits: true } });
+  await driver.invoiceRide({ fare: 80_00 });
+
+  const [sales] = await reportsAt('2027-04-01T08:00:00Z', driver);
+
+  expect(
+    sales.TransactionsReport.Transactions.map((day) => [
+      day.TaxExclusiveAmount,
+      day.TaxDueDateTypeCode,
+    ]),
+  ).toEqual([
+    ['50.00', undefined],
+    ['80.00', '5'],
+  ]);
+});

@@ -1,5 +1,5 @@
 import { groupBy, sortBy } from 'es-toolkit';
-import { type CalendarDay, calendarDay } from '../calendar/calendar-day';
+import type { CalendarDay } from '../calendar/calendar-day';
 import type { BillingSnapshot } from '../documents/billing-snapshot';
 import type { Id } from '../identifiers/id';
 import type { Cents } from '../money/cents';
@@ -15,9 +15,11 @@ export interface ReportedEntry {
   vatBreakdown: TotalsAtRate[];
   /** Businesses are reported invoice by invoice. Consumers are only totalled, and never named. */
   isItemised: boolean;
+  /** Set on a sale: the option in force when its document was issued. */
+  vatOnDebits?: boolean;
 }
 
-export interface DayTotal extends Pick<ReportedEntry, 'day' | 'vatBreakdown'> {
+export interface DayTotal extends Pick<ReportedEntry, 'day' | 'vatBreakdown' | 'vatOnDebits'> {
   count: number;
 }
 
@@ -30,8 +32,9 @@ function entryFor(
 }
 
 export function saleEntry(document: BillingSnapshot): ReportedEntry {
-  const { issuedOn, credited, vatBreakdown } = document;
-  return entryFor(document, issuedOn, credited ? vatBreakdown.map(negated) : vatBreakdown);
+  const { issuedOn, credited, vatBreakdown, mentions } = document;
+  const entry = entryFor(document, issuedOn, credited ? vatBreakdown.map(negated) : vatBreakdown);
+  return { ...entry, vatOnDebits: Boolean(mentions.vatOnDebits) };
 }
 
 export function paymentEntry(
@@ -44,13 +47,19 @@ export function paymentEntry(
 
 export const grossOf = ({ vatBreakdown }: ReportedEntry): Cents => sumTotals(vatBreakdown).gross;
 
-/** Oldest first. A day whose entries cancel out stays, at zero, so that a correction says so. */
+/**
+ * One total per day and VAT option, oldest first. A day whose entries cancel out stays, at zero,
+ * so that a correction says so.
+ */
 export function totalsByDay(entries: readonly ReportedEntry[]): DayTotal[] {
-  return Object.entries(groupBy(sortBy(entries, ['day']), ({ day }) => day)).map(
-    ([day, ofDay]) => ({
-      day: calendarDay(day),
-      count: ofDay.length,
-      vatBreakdown: sumByRate(ofDay.flatMap(({ vatBreakdown }) => vatBreakdown)),
-    }),
+  const groups = groupBy(
+    sortBy(entries, ['day']),
+    ({ day, vatOnDebits = false }) => `${day} ${vatOnDebits}`,
   );
+  return Object.values(groups).flatMap((group) => {
+    const [first] = group;
+    if (!first) return [];
+    const vatBreakdown = sumByRate(group.flatMap((entry) => entry.vatBreakdown));
+    return { day: first.day, vatOnDebits: first.vatOnDebits, count: group.length, vatBreakdown };
+  });
 }

@@ -20,7 +20,7 @@ export function subjectOf(transmission: Transmission): string {
     case 'creditNote':
       return `Avoir ${documentNumber}`;
     case 'payment':
-      return `Règlement du ${formatNumericDay(from)} sur ${documentNumber}`;
+      return `Règlement de ${documentNumber} le ${formatNumericDay(from)}`;
     case 'salesReport':
       return `Ventes ${formatPeriod(transmission)}`;
     case 'paymentsReport':

@@ -32,8 +32,8 @@ export function ReportingRhythm({ vatReturns }: { vatReturns: VatReturns }): Rea
       : `et leurs encaissements ${EVERY[paymentsReport]}`;
   return (
     <Text variant="caption">
-      Vos ventes aux particuliers et aux entreprises étrangères sont déclarées {EVERY[salesReport]},{' '}
-      {payments}.
+      Vos factures aux particuliers et aux entreprises étrangères sont déclarées{' '}
+      {EVERY[salesReport]}, {payments}. Vos recettes hors application ne sont pas transmises.
     </Text>
   );
 }

@@ -43,7 +43,7 @@ function header({ id, now, isCorrection, platform, profile }: EReport): Xml {
 }
 
 /** Flux 10.3. */
-function consumerSales({ day, count, vatBreakdown }: DayTotal, { vatOnDebits }: Profile): Xml {
+function consumerSales({ day, count, vatBreakdown, vatOnDebits }: DayTotal): Xml {
   const totals = sumTotals(vatBreakdown);
   return element('Transactions', [
     date('Date', day),
@@ -91,7 +91,7 @@ const consumerPayments = (day: DayTotal): Xml => element('Transactions', payment
 
 /** One period's sales, or its payments: rule G6.29 forbids both in one file. */
 export function eReportXml(report: EReport): string {
-  const { foreignEntries, consumerDays, profile } = report;
+  const { foreignEntries, consumerDays } = report;
   const period = element('ReportPeriod', [
     date('StartDate', report.from),
     date('EndDate', report.to),
@@ -101,7 +101,7 @@ export function eReportXml(report: EReport): string {
       ? element('TransactionsReport', [
           period,
           foreignEntries.map(({ document }) => foreignSale(document)),
-          consumerDays.map((day) => consumerSales(day, profile)),
+          consumerDays.map(consumerSales),
         ])
       : element('PaymentsReport', [
           period,
