@@ -16,6 +16,8 @@ export const TERMS_OF_USE: LegalText = {
     'Le service': `${APP_NAME} permet aux exploitants de VTC d’établir leurs bons de commande, justificatifs, factures et avoirs. Il est réservé à un usage professionnel. ${PUBLISHER}`,
     'Vos documents':
       'Vous restez responsable de ce que vous saisissez, des documents que vous émettez et de vos déclarations. Une facture émise ne se modifie pas et ne se supprime pas : elle se corrige par un avoir.',
+    'Mandat de facturation':
+      'Vous donnez mandat à l’éditeur d’émettre, en votre nom et pour votre compte, les factures et les avoirs que vous validez dans l’application (article 289 du Code général des impôts). Vous en recevez aussitôt le double, et restez seul tenu de vos obligations de facturation et de TVA. Ce mandat prend fin avec votre compte.',
     'Offre gratuite': `Elle comprend ${FREE_INVOICES_PER_MONTH} factures par mois civil, factures d’acompte comprises. Les courses, les clients, les justificatifs et les avoirs ne sont pas limités.`,
     'Abonnement Premium':
       'Il se souscrit sur l’App Store ou Google Play, au prix affiché avant l’achat, et sert un seul compte. Il se renouvelle chaque mois, sauf résiliation dans la boutique au moins 24 heures avant l’échéance. Il reste alors actif jusqu’à la fin du mois payé. Un remboursement se demande à la boutique, et met fin à Premium. Sans Premium, vous gardez l’accès à tous vos documents.',
