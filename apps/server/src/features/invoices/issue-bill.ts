@@ -15,6 +15,7 @@ import type { DriverWrite } from '../../database/driver-scope';
 import { clientRecords } from '../clients/tables';
 import { archiveDocument } from '../documents/archive-document';
 import { appendToLedger } from '../ledger/append-to-ledger';
+import type { NotEntered } from '../payments/enter-payment';
 import { payAtIssue } from '../payments/pay-at-issue';
 import { isQuotaReached } from './free-quota';
 import { stampDocument } from './stamp-document';
@@ -29,9 +30,8 @@ interface BillToIssue
   earlier: readonly Invoice[];
 }
 
-type NotIssued = Refusal<
-  'numbering_unconfirmed' | 'invoice_quota_reached' | 'client_incomplete' | 'payment_in_future'
->;
+type NotIssued =
+  NotEntered | Refusal<'numbering_unconfirmed' | 'invoice_quota_reached' | 'client_incomplete'>;
 
 /** Numbers, chains and freezes a bill. Every kind of invoice is issued here. */
 export async function issueBill(
@@ -39,7 +39,6 @@ export async function issueBill(
   { bill, profile, earlier, paidWith, paidOn = write.today, ...identity }: BillToIssue,
 ): Promise<Result<Invoice, NotIssued>> {
   if (!write.driver.isNumberingConfirmed) return err({ code: 'numbering_unconfirmed' });
-  if (paidOn > write.today) return err({ code: 'payment_in_future', today: write.today });
   if (await isQuotaReached(write)) return err({ code: 'invoice_quota_reached' });
   const client = await clientRecords.find(write, identity.clientId);
   invariant(client, 'a client with orders is kept');
@@ -58,7 +57,9 @@ export async function issueBill(
   });
   await appendToLedger(write, 'invoice', issued);
 
-  const { invoice, payment } = await payAtIssue(write, issued, { earlier, paidWith, paidOn });
+  const paid = await payAtIssue(write, issued, { earlier, paidWith, paidOn });
+  if (paid.isErr()) return err(paid.error);
+  const { invoice, payment } = paid.value;
   const deposits = invoice.kind === 'invoice' ? earlier.filter(isLiveDeposit) : [];
   const replacedInvoices = findReplacedInvoices(invoice, earlier);
   await archiveDocument(

@@ -16,7 +16,7 @@ import { invoiceRecords } from '../invoices/tables';
 import { appendToLedger } from '../ledger/append-to-ledger';
 import { paymentRecords, payments } from './tables';
 
-type NotEntered = OverLimit | Refusal<'invoice_not_found'>;
+export type NotEntered = OverLimit | Refusal<'invoice_not_found' | 'payment_in_future'>;
 
 interface Share {
   invoice: Invoice;
@@ -68,6 +68,7 @@ export async function enterPayment(
   draft: PaymentDraft,
   check: typeof checkAllocation = checkAllocation,
 ): Promise<Result<Payment, NotEntered>> {
+  if (draft.paidOn > write.today) return err({ code: 'payment_in_future', today: write.today });
   const ids = draft.allocations.map(({ invoiceId }) => invoiceId);
   const invoices = keyBy(await invoiceRecords.findAll(write, ids), ({ id }) => id);
   const shares = Result.combine(

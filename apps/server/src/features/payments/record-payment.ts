@@ -1,7 +1,6 @@
 import type { NewPayment } from '@vtc/core/contract/features/payments';
 import { cents } from '@vtc/core/money/cents';
 import type { Payment } from '@vtc/core/payments/payment';
-import { err } from 'neverthrow';
 import type { DriverWrite } from '../../database/driver-scope';
 import type { Outcome } from '../../database/write-path';
 import { enterPayment } from './enter-payment';
@@ -11,7 +10,6 @@ export async function recordPayment(
   kind: 'payment' | 'refund',
   request: NewPayment,
 ): Outcome<Payment> {
-  if (request.paidOn > write.today) return err({ code: 'payment_in_future', today: write.today });
   const allocations = request.allocations.map(({ invoiceId, amount }) => ({
     invoiceId,
     amount: kind === 'refund' ? cents(-amount) : amount,
