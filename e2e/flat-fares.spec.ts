@@ -60,6 +60,7 @@ test('a flat fare is offered once the client is picked, and prices a typed route
   await phone.sees('Tarif de ce client');
   await phone.review('flat-fare-offers');
   await phone.tap(/Paris – Aéroport d’Orly/);
+  await phone.sees('Précisez l’adresse');
   await phone.tap('Enregistrer');
   await expect(phone.field('Total TTC')).toContainText('52,00');
   expect(phone.taps).toBe(5);
@@ -99,6 +100,23 @@ test('a duplicated ride takes the flat fare of its new route', async ({ server, 
   await phone.tap('Courses');
   await phone.tap(/Anaïs Exemple/);
   await phone.tap('Dupliquer');
+
+  await phone.fill({ Destination: 'Deauville' });
+
+  await expect(phone.field('Prix')).toHaveValue('390,00');
+});
+
+test('a resumed draft takes the flat fare of its new route', async ({ server, phoneOf }) => {
+  const driver = await server.aDriver();
+  await driver.must.createFlatFare(aFlatFare());
+  await driver.must.createFlatFare(aFlatFare({ dropoff: 'Deauville', fare: 390_00 }));
+  const phone = await phoneOf(driver);
+  await phone.tap('Nouvelle course');
+  await phone.fill({ 'Prise en charge': 'Paris', Destination: 'Aéroport d’Orly' });
+  await expect(phone.field('Prix')).toHaveValue('60,00');
+  await phone.tap('Retour');
+  await phone.tap('Nouvelle course');
+  await phone.sees(/Forfait Paris – Aéroport d’Orly/);
 
   await phone.fill({ Destination: 'Deauville' });
 

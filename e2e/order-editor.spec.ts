@@ -115,3 +115,18 @@ test('an hourly hire is priced by the hour at the standard rate, and a clash is 
 
   await expect(phone.field('Total TTC')).toContainText('180,00');
 });
+
+test('a resumed draft keeps the pickup time that was proposed', async ({ server, phoneOf }) => {
+  const phone = await phoneOf(await server.aDriver());
+  await phone.tap('Nouvelle course');
+  await phone.fill({ Prix: '45' });
+  const proposedTime = await phone.field('Heure').inputValue();
+  await phone.tap('Retour');
+
+  await server.setClock('2027-03-15T09:30:00Z');
+  await phone.restart();
+  await phone.tap('Nouvelle course');
+
+  await expect(phone.field('Prix')).toHaveValue('45');
+  await expect(phone.field('Heure')).toHaveValue(proposedTime);
+});

@@ -87,3 +87,21 @@ test('a distance typed in a resumed draft is kept when the route changes', async
   await phone.sees('Trajet non mesuré');
   await expect(phone.field('Distance')).toHaveValue('540');
 });
+
+test('offline, a resumed draft keeps its metered price until its route changes', async ({
+  server,
+  phoneOf,
+}) => {
+  const phone = await phoneOf(await server.aDriver());
+  await phone.tap('Nouvelle course');
+  await phone.fill({ 'Prise en charge': 'Gare de Lyon, Paris', Destination: 'Aéroport d’Orly' });
+  await expect(phone.field('Prix')).toHaveValue('35,20');
+  await phone.tap('Retour');
+  await phone.goOffline();
+  await phone.tap('Nouvelle course');
+  await expect(phone.field('Prix')).toHaveValue('35,20');
+
+  await phone.fill({ Destination: 'Versailles' });
+
+  await expect(phone.field('Prix')).toHaveValue('');
+});

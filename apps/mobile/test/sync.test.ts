@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { addMinutes } from '@vtc/core/calendar/instant';
+import { LIMITS } from '@vtc/core/contract/limits';
 import { toProblem } from '@vtc/core/contract/problems';
 import { routes } from '@vtc/core/contract/routes';
 import { bookingProof } from '@vtc/core/orders/booking-proof';
@@ -264,4 +265,18 @@ test('an expired sign-in keeps the outbox until the driver signs in again', asyn
   await phone.sync();
 
   expect(await driver.records('order')).toMatchObject([order]);
+});
+
+test('a command that the order’s rules refuse is not queued', async () => {
+  const { phone } = await aSyncedPhone();
+  const { id } = await book(phone);
+  await phone.sync();
+
+  const saving = phone.save(routes.addOrderExtra, {
+    params: { id },
+    body: { id: randomUUID(), label: 'Péage', quantity: 2, unitPrice: LIMITS.amount },
+  });
+
+  await expect(saving).rejects.toThrow('Les suppléments ne peuvent pas dépasser');
+  expect(await phone.outbox()).toEqual([]);
 });

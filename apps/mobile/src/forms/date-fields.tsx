@@ -1,4 +1,4 @@
-import { type CalendarDay, yearOf } from '@vtc/core/calendar/calendar-day';
+import { CalendarDay, yearOf } from '@vtc/core/calendar/calendar-day';
 import { formatShortDay } from '@vtc/core/calendar/format-dates';
 import type { WallTime } from '@vtc/core/calendar/time-zone';
 import Calendar from 'lucide-react-native/icons/calendar';
@@ -18,7 +18,7 @@ function Picked({
   isInvalid,
   children,
   ...picker
-}: DatePickerProps & { isInvalid: boolean }): ReactNode {
+}: DatePickerProps & { isInvalid?: boolean }): ReactNode {
   const { DatePicker } = usePorts();
   return (
     <DatePicker {...picker}>
@@ -26,6 +26,28 @@ function Picked({
         <Text>{children}</Text>
       </InputBox>
     </DatePicker>
+  );
+}
+
+interface DayInputProps {
+  label: string;
+  /** Shown before the date. */
+  prefix: string;
+  value: CalendarDay;
+  onChange(value: CalendarDay): void;
+}
+
+/** A date picker for use outside a form. */
+export function DayInput({ label, prefix, value, onChange }: DayInputProps): ReactNode {
+  return (
+    <Picked
+      mode="date"
+      label={label}
+      value={value}
+      onChange={(day) => onChange(CalendarDay.catch(value).parse(day))}
+    >
+      {`${prefix} ${dayInWords(value)}`}
+    </Picked>
   );
 }
 

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { IN_FRENCH } from '@vtc/core/contract/check-input';
+import { isEmptyObject } from 'es-toolkit';
 import { useEffect, useState } from 'react';
 import { type DefaultValues, type FieldValues, type UseFormReturn, useForm } from 'react-hook-form';
 import type { z } from 'zod';
@@ -19,7 +20,16 @@ export type DraftForm<Typed extends FieldValues, Checked> = UseFormReturn<
   Typed,
   unknown,
   Checked
-> & { draft: Draft };
+> & {
+  draft: Draft;
+  /** The values at mount, without the resumed draft. */
+  initialValues: Typed;
+};
+
+interface DraftOptions<Typed> {
+  /** Saved with any draft, even if unchanged, because its initial value depends on the clock. */
+  pinnedField?: keyof Typed;
+}
 
 /** A form whose rules are a schema, and which speaks French. */
 export function useCheckedForm<Typed extends FieldValues, Checked>(
@@ -40,6 +50,7 @@ export function useDraftForm<Typed extends FieldValues, Checked>(
   name: string,
   schema: z.ZodType<Checked, Typed>,
   initialValues: NoInfer<Typed>,
+  { pinnedField }: DraftOptions<NoInfer<Typed>> = {},
 ): DraftForm<Typed, Checked> {
   const { notes } = useWorkspace().device;
   const key = `draft.${name}`;
@@ -54,10 +65,11 @@ export function useDraftForm<Typed extends FieldValues, Checked>(
         formState: { values: true },
         callback({ values }) {
           const changes = changedFields(initial, values);
-          void notes.set(key, Object.keys(changes).length > 0 ? changes : undefined);
+          const pinned = pinnedField && { [pinnedField]: values[pinnedField] };
+          void notes.set(key, isEmptyObject(changes) ? undefined : { ...pinned, ...changes });
         },
       }),
-    [subscribe, notes, key, initial],
+    [subscribe, notes, key, initial, pinnedField],
   );
 
   const forget = (): void => void notes.set(key, undefined);
@@ -66,5 +78,6 @@ export function useDraftForm<Typed extends FieldValues, Checked>(
     setResumed(undefined);
     forget();
   }
-  return { ...form, draft: { isResumed: resumed !== undefined, discard, forget } };
+  const draft = { isResumed: resumed !== undefined, discard, forget };
+  return { ...form, draft, initialValues: initial };
 }

@@ -1,6 +1,8 @@
+import type { Refusal } from '@vtc/core/contract/problems';
 import type { CheckedRequestOf, Route } from '@vtc/core/contract/route';
 import type { Id } from '@vtc/core/identifiers/id';
 import type { Change, RecordKind, RecordOf } from '@vtc/core/sync/records';
+import type { Result } from 'neverthrow';
 import invariant from 'tiny-invariant';
 import type { Collection } from './collection';
 
@@ -18,6 +20,8 @@ export interface Command<R extends Route = Route, Kind extends RecordKind = Reco
    * version arrives, which may already hold this very change or a rival one, so it never throws.
    */
   apply(record: RecordOf<Kind> | null, request: CheckedRequestOf<R>): RecordOf<Kind> | null;
+  /** Runs once, before queuing, so the driver sees a refusal while the form is still open. */
+  validate?(record: RecordOf<Kind>, request: CheckedRequestOf<R>): Result<unknown, Refusal>;
 }
 
 /** What one folder of `features/` keeps on the phone. */

@@ -1,6 +1,11 @@
 import { checkInput } from '@vtc/core/contract/check-input';
-import { type Problem, toProblem } from '@vtc/core/contract/problems';
-import { type RequestOf, type Route, requestSchemaOf } from '@vtc/core/contract/route';
+import { type Problem, type Refusal, toProblem } from '@vtc/core/contract/problems';
+import {
+  type CheckedRequestOf,
+  type RequestOf,
+  type Route,
+  requestSchemaOf,
+} from '@vtc/core/contract/route';
 import type { Id } from '@vtc/core/identifiers/id';
 import { and, eq } from 'drizzle-orm';
 import { err, ok, Result } from 'neverthrow';
@@ -11,6 +16,11 @@ import { requeue } from './refusals';
 import type { SyncContext } from './sync-context';
 import { outbox, serverCopies } from './tables';
 
+function getRecordId({ params, body }: Write['request'], driverId: Id): Id {
+  const { id = driverId }: { id?: Id } = { ...body, ...params };
+  return id;
+}
+
 /** Gives the id of the record that the command concerns. */
 export async function append(
   { db, data, driverId, newId }: SyncContext,
@@ -18,7 +28,7 @@ export async function append(
 ): Promise<Id> {
   const command = commandNamed(data, name);
   const { kind, route } = command;
-  const { id: recordId = driverId }: { id?: Id } = { ...request.body, ...request.params };
+  const recordId = getRecordId(request, driverId);
   const record = await findRecord(db, collectionOf(data, kind), recordId);
   const creates = record === null && command.apply(null, request) !== null;
   await db.insert(serverCopies).values({ id: recordId, kind, record }).onConflictDoNothing();
@@ -43,6 +53,20 @@ export async function append(
   return recordId;
 }
 
+async function validateRequests(
+  { db, data, driverId }: SyncContext,
+  { kind, validate }: Command,
+  requests: CheckedRequestOf<Route>[],
+): Promise<Result<void, Refusal>> {
+  if (!validate) return ok();
+  for (const request of requests) {
+    const record = await findRecord(db, collectionOf(data, kind), getRecordId(request, driverId));
+    const validation = record && validate(record, request);
+    if (validation?.isErr()) return err(validation.error);
+  }
+  return ok();
+}
+
 /** Changes the local records and queues their commands in one transaction: all of it, or none. */
 export async function enqueue<R extends Route>(
   context: SyncContext,
@@ -53,11 +77,14 @@ export async function enqueue<R extends Route>(
   const checked = Result.combine(typed.map((request) => checkInput(schema, request, { depth: 1 })));
   if (checked.isErr()) return err(toProblem(checked.error));
 
-  await context.transaction(async (db) => {
+  return context.transaction(async (db) => {
+    const validation = await validateRequests({ ...context, db }, command, checked.value);
+    if (validation.isErr()) return err(toProblem(validation.error));
+
     const recordIds: Id[] = [];
     for (const request of checked.value)
       recordIds.push(await append({ ...context, db }, { command: commandName(command), request }));
     await replayOutbox(db, context.data, recordIds);
+    return ok();
   });
-  return ok();
 }

@@ -61,6 +61,7 @@ export function Row({
   const isCheckbox = checked !== undefined;
   // What is cut short in a row that opens a screen is whole on that screen.
   const lines = onPress && !isCheckbox && !isTextLarge ? 2 : undefined;
+  const detailLines = lines && detail?.includes('\n') ? lines + 2 : lines;
   return (
     <RowFrame checked={checked} onPress={onPress}>
       {icon && !isTextLarge && <Icon glyph={icon} />}
@@ -70,7 +71,7 @@ export function Row({
           {title}
         </Text>
         {Boolean(detail) && (
-          <Text variant="caption" color="muted" numberOfLines={lines}>
+          <Text variant="caption" color="muted" numberOfLines={detailLines}>
             {detail}
           </Text>
         )}

@@ -24,8 +24,13 @@ export async function simulate(server, seed, plantBug = (_phone) => {}) {
 
   async function change(phone) {
     const [route, request] = await pickOfflineChange(phone, dice);
-    await phone.save(route, request);
-    history.saved.push({ route, request });
+    try {
+      await phone.save(route, request);
+      history.saved.push({ route, request });
+    } catch (error) {
+      // The phone refuses to queue a change to an order that it already holds as invoiced.
+      if (error.cause?.code !== 'order_status_forbids') throw error;
+    }
   }
 
   const unreliableNetwork = (phone) => async (url, init) => {

@@ -90,7 +90,10 @@ export async function testPhone(server, driver) {
         localData.commands.find((command) => command.route === route),
         request,
       );
-      if (saved.isErr()) throw new Error(`Refused on the phone: ${JSON.stringify(saved.error)}`);
+      if (saved.isErr())
+        throw new Error(`Refused on the phone: ${JSON.stringify(saved.error)}`, {
+          cause: saved.error,
+        });
     },
     outbox: () => phone.device.db.select().from(outbox),
     async records(kind) {

@@ -34,6 +34,9 @@ export const formatEnglishDay = (day: CalendarDay): string =>
 /** `07/01/2027` */
 export const formatNumericDay = (day: CalendarDay): string => day.split('-').reverse().join('/');
 
+/** `07/01` */
+export const formatDayAndMonth = (day: CalendarDay): string => formatNumericDay(day).slice(0, 5);
+
 /** `20270107`, for files that programs read. */
 export const formatCompactDay = (day: CalendarDay): string => day.replaceAll('-', '');
 

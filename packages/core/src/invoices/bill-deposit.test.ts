@@ -61,6 +61,35 @@ test('any set of prepaid rides leaves nothing to bill', () => {
   );
 });
 
+/** The invoice of `ride` once it is cancelled with its deposit of `gross` as the fee. */
+function billKeptDeposit(ride, gross) {
+  const order = { ...ride, id: 'ride', extras: [] };
+  const left = billOrders([order], aSeller());
+  const deposit = billDeposit(order, aSeller(), { gross, left })._unsafeUnwrap();
+  const cancelledOrder = { ...order, cancellationFee: deposit[order.priceBasis] };
+  const deposits = [{ ...invoiceOf(deposit), orderIds: [order.id] }];
+  return leftToBill([cancelledOrder], aSeller(), deposits)._unsafeUnwrap();
+}
+
+test.each([
+  [120_00, 'gross'],
+  [200_00, 'net'],
+])('a 60.00 deposit kept on a ride of %i cents %s leaves nothing to bill', (fare, priceBasis) => {
+  const bill = billKeptDeposit(aRide({ fare, priceBasis }), 60_00);
+
+  expect(bill).toMatchObject({ net: 0, vat: 0, gross: 0 });
+});
+
+test('any deposit kept as the cancellation fee leaves nothing to bill', () => {
+  fc.assert(
+    fc.property(anyRide, fc.nat(), (ride, depositSeed) => {
+      const bill = billKeptDeposit(ride, 1 + (depositSeed % ride.fare));
+
+      expect(bill).toMatchObject({ net: 0, vat: 0, gross: 0 });
+    }),
+  );
+});
+
 test.each([
   ['confirmed', false, true],
   ['handed_refused', false, true],

@@ -4,11 +4,12 @@ import { creditableByRate } from '../credit-notes/split-credit';
 import type { Id } from '../identifiers/id';
 import { sumCents } from '../money/cents';
 import { spread } from '../money/spread';
+import type { TotalsAtRate } from '../money/totals';
 import { priceTotals } from '../vat/price-totals';
 import type { VatProfile } from '../vat/ride-vat-rate';
-import { negated } from '../vat/vat-breakdown';
+import { negated, sumByRate } from '../vat/vat-breakdown';
 import { billOf, lumpSumBill } from './bill';
-import type { Bill, Invoice } from './invoice';
+import type { Bill, Invoice, InvoiceLine } from './invoice';
 import { type BillableOrder, type Charge, orderCharges } from './order-charges';
 
 /** What a final invoice needs to know of a deposit invoice. */
@@ -17,11 +18,20 @@ export type Deposit = Pick<
   'number' | 'issuedOn' | 'orderIds' | 'gross' | 'credited' | 'vatBreakdown'
 >;
 
+/** What the deposit invoices of `orderId` still carry at `vatRate`. Undefined if nothing. */
+export function sumDeposits(
+  deposits: readonly Deposit[],
+  { orderId, vatRate }: Pick<InvoiceLine, 'orderId' | 'vatRate'>,
+): TotalsAtRate | undefined {
+  const orderDeposits = deposits.filter(({ orderIds }) => orderIds[0] === orderId);
+  return sumByRate(orderDeposits.flatMap(creditableByRate)).find((sum) => sum.vatRate === vatRate);
+}
+
 /**
  * VAT is computed once per rate and basis, on the sum, whose net is then shared among the lines.
  * An order in `deposits` is rounded separately, as it was when its deposit was invoiced.
  */
-function billCharges(charges: readonly Charge[], deposits: readonly Deposit[]): Bill {
+export function billCharges(charges: readonly Charge[], deposits: readonly Deposit[]): Bill {
   const depositOrderIds = new Set<Id | null>(deposits.flatMap(({ orderIds }) => orderIds));
   const priced = charges.map(({ price, priceBasis, ...line }) => ({
     price,
@@ -35,7 +45,12 @@ function billCharges(charges: readonly Charge[], deposits: readonly Deposit[]): 
     const [first] = group;
     if (!first) return [];
     const price = sumCents(group, (each) => each.price);
-    const totals = priceTotals(price, first.priceBasis, first.line.vatRate);
+    // A price equal to its deposits takes their rounding, so no cent of net or VAT is left over.
+    const depositTotals = sumDeposits(deposits, first.line);
+    const totals =
+      depositTotals?.[first.priceBasis] === price
+        ? depositTotals
+        : priceTotals(price, first.priceBasis, first.line.vatRate);
     for (const [{ line }, net] of spread(totals.net, group, (each) => each.price)) line.net = net;
     return totals;
   });

@@ -1,17 +1,5 @@
 import { difference, intersection, isSubset } from 'es-toolkit';
-import { placeWords } from './place-words';
-
-const STREET_WORDS = [
-  'rue',
-  'avenue',
-  'boulevard',
-  'place',
-  'allee',
-  'impasse',
-  'chemin',
-  'quai',
-  'route',
-];
+import { placeWords, STREET_WORDS } from './place-words';
 
 /**
  * Whether a geocoder's `resultLabel` is the place that `query` names. The search is fuzzy and covers

@@ -52,7 +52,11 @@ test.each([
   [{ status: 'cancelled' }, RIDE_TIME, 'order_status_forbids'],
   [{ status: 'draft' }, RIDE_TIME, 'order_status_forbids'],
   [{ status: 'handed_pending' }, RIDE_TIME, 'order_status_forbids'],
-  [{ status: 'handed_accepted' }, RIDE_TIME, 'order_status_forbids'],
+  [
+    { status: 'handed_accepted', handover: { ...SUBCONTRACTED, subcontracted: false } },
+    RIDE_TIME,
+    'order_status_forbids',
+  ],
   [{ status: 'handed_accepted', handover: SUBCONTRACTED }, BEFORE, 'ride_not_done'],
   [{ status: 'handed_accepted', handover: SUBCONTRACTED }, RIDE_TIME, 'allowed'],
   [{ status: 'invoiced' }, RIDE_TIME, 'order_already_invoiced'],
@@ -88,6 +92,14 @@ test('a sender cannot add a fee to a cancelled ride that the partner bills', () 
     status: 'handed_accepted',
     handover: { side: 'sender', subcontracted: false },
   });
+
+  expect(
+    after(order, { type: 'cancel' }, { type: 'cancel', fee: 20_00 }).cancellationFee,
+  ).toBeNull();
+});
+
+test('a partner cannot add a fee to a ride that they have returned', () => {
+  const order = anOrder({ handover: { side: 'partner', subcontracted: false } });
 
   expect(
     after(order, { type: 'cancel' }, { type: 'cancel', fee: 20_00 }).cancellationFee,

@@ -32,11 +32,14 @@ export const isBookedAhead = ({ bookedAt, scheduledAt }: Timing): boolean => boo
 export const statusOnceBooked = (timing: Timing): OrderStatus =>
   isBookedAhead(timing) ? 'confirmed' : 'done';
 
-/** False while a partner bills the client, including after a cancellation that keeps `handover`. */
-export function isOwnToBill({ status, handover }: BookingOrder): boolean {
-  const isWithPartner =
-    status === 'handed_accepted' || (status === 'cancelled' && handover?.side === 'sender');
-  return !isWithPartner || Boolean(handover?.subcontracted);
+/**
+ * Only one side of a handover bills the client: the partner, until a cancellation without a fee
+ * returns the ride to the sender. In a subcontract, each side bills its own client.
+ */
+export function isOwnToBill({ status, handover, cancellationFee }: BookingOrder): boolean {
+  if (!handover || handover.subcontracted) return true;
+  if (handover.side === 'partner') return status !== 'cancelled' || cancellationFee !== null;
+  return status !== 'handed_accepted' && status !== 'cancelled';
 }
 
 /** Also true once the cancellation fee is billed, when `status` is `invoiced`. */

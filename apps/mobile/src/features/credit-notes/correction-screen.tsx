@@ -29,7 +29,12 @@ const Reason = Correction.pick({ reason: true });
 function openRidesOf({ clientId, orderIds, lines }: Invoice): void {
   const [orderId] = orderIds;
   if (orderId && orderIds.length === 1) replaceScreen('Order', { orderId });
-  else replaceScreen('MonthlyInvoice', { clientId, month: lines[0]?.servedOn });
+  else
+    replaceScreen('MonthlyInvoice', {
+      clientId,
+      month: lines[0]?.servedOn,
+      correctedOrderIds: orderIds,
+    });
 }
 
 function whatReopens({ kind, orderIds }: Invoice): string {
@@ -98,6 +103,11 @@ function CorrectionEditor({ initialInvoice }: { initialInvoice: Invoice }): Reac
         </Notice>
       )}
       <Consequences invoice={invoice} />
+      {invoice.credited > 0 && (
+        <Notice tone="warning">
+          {`Les ${formatMoney(invoice.credited)} déjà accordés par avoir ne passent pas sur la nouvelle facture. Pour les maintenir, baissez le prix avant de facturer.`}
+        </Notice>
+      )}
       <ReasonField suggestions={USUAL_REASONS} />
     </FormScreen>
   );

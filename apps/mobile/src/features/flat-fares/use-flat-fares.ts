@@ -6,7 +6,6 @@ import { rideVatRate } from '@vtc/core/vat/ride-vat-rate';
 import type { VatRate } from '@vtc/core/vat/vat-rate';
 import { and, eq, isNull, or } from 'drizzle-orm';
 import { compact, isEqual } from 'es-toolkit';
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { type LocalList, useLocalList } from '../../data/use-local-list';
 import { useLocalQuery } from '../../data/use-local-query';
@@ -16,6 +15,8 @@ import { clients } from '../clients/tables';
 import type { OrderForm } from '../orders/editor/order-form';
 import { useProfile } from '../profile/use-profile';
 import { flatFares } from './tables';
+
+const MATCHED_FIELDS = ['clientId', 'kind', 'pickup', 'stops', 'dropoff'] as const;
 
 /** General fares first, then each client's. Those of a client deleted offline are already gone. */
 export function useFlatFareList(
@@ -49,11 +50,18 @@ export function useFlatFaresOf(clientId: Id): FlatFare[] {
 }
 
 /** None until the client or the route is changed, so that opening a ride never reprices it. */
-export function useMatchingFlatFare({ control }: OrderForm): FlatFare | undefined {
-  const [clientId, kind, pickup, stops, dropoff] = useWatch({
-    control,
-    name: ['clientId', 'kind', 'pickup', 'stops', 'dropoff'],
-  });
+export function useMatchingFlatFare({ control, initialValues }: OrderForm): FlatFare | undefined {
+  const values = useWatch({ control, name: MATCHED_FIELDS });
+  const [clientId, kind, pickup, stops, dropoff] = values;
+  const candidates = useFlatFaresOf(clientId);
+  if (
+    isEqual(
+      values,
+      MATCHED_FIELDS.map((name) => initialValues[name]),
+    )
+  )
+    return undefined;
+
   const ride = {
     clientId,
     kind,
@@ -61,9 +69,7 @@ export function useMatchingFlatFare({ control }: OrderForm): FlatFare | undefine
     stops: compact(stops.map(({ place }) => place.address)),
     dropoff: dropoff.address,
   };
-  const [opened] = useState(ride);
-  const candidates = useFlatFaresOf(clientId);
-  return isEqual(ride, opened) ? undefined : matchFlatFare(ride, candidates);
+  return matchFlatFare(ride, candidates);
 }
 
 /** The rate of a transfer made today. */

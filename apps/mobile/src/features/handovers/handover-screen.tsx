@@ -67,7 +67,7 @@ function HandoverEditor({
           name="subcontractPrice"
           kind="money"
           label="Prix du partenaire (TTC)"
-          hint={`Il ne verra pas le prix du client, ${clientPrice}.`}
+          hint={`Il ne verra pas le prix du client, ${clientPrice}. Il recevra le nom et le téléphone du passager ou, à défaut, ceux du client.`}
         />
       ) : (
         <Notice tone="muted">

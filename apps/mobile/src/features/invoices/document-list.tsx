@@ -18,7 +18,9 @@ export function DocumentList({ header, empty, ...criteria }: DocumentListProps):
       scrollResetKey={`${criteria.filter} ${criteria.search}`}
       keyOf={({ document }) => document.id}
       groupOf={({ document }) => formatMonth(document.issuedOn)}
-      renderItem={({ document }) => <DocumentRow document={document} />}
+      renderItem={({ document }) => (
+        <DocumentRow document={document} hidesClient={Boolean(criteria.clientId)} />
+      )}
       header={header}
       empty={empty}
     />

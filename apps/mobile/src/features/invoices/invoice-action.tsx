@@ -1,6 +1,6 @@
 import { invoiceRoutes, type PaymentAtIssue } from '@vtc/core/contract/features/invoices';
 import type { Invoice } from '@vtc/core/invoices/invoice';
-import { type Cents, cents } from '@vtc/core/money/cents';
+import { type Cents, cents, sumCents } from '@vtc/core/money/cents';
 import { formatMoney } from '@vtc/core/money/format-money';
 import type { BookingOrder } from '@vtc/core/orders/order';
 import type { ReactNode } from 'react';
@@ -9,7 +9,7 @@ import { navigate } from '../../navigation/navigate';
 import { Notice, ProblemNotice } from '../../ui/notice';
 import { IssueControls } from './issue-controls';
 import { useCarriedAmount } from './use-carried-amount';
-import { useLeftToBill } from './use-left-to-bill';
+import { useDeposits, useLeftToBill } from './use-left-to-bill';
 
 interface InvoiceOrdersProps {
   /** Of one client. */
@@ -27,6 +27,8 @@ function describeCarriedAmount(carriedAmount: Cents, gross: Cents): string {
 export function InvoiceOrders({ orders, isBrief, onIssued }: InvoiceOrdersProps): ReactNode {
   const bill = useLeftToBill(orders);
   const carriedAmount = useCarriedAmount(orders);
+  const deposits = useDeposits(orders.map(({ id }) => id)) ?? [];
+  const unpaidDeposits = sumCents(deposits, ({ balance }) => cents(Math.max(balance, 0)));
   const expectedGross = bill?.unwrapOr(undefined)?.gross;
   const issue = useServerAction(
     invoiceRoutes.issueInvoice,
@@ -42,6 +44,9 @@ export function InvoiceOrders({ orders, isBrief, onIssued }: InvoiceOrdersProps)
   return (
     <>
       {carriedAmount > 0 && <Notice>{describeCarriedAmount(carriedAmount, gross)}</Notice>}
+      {unpaidDeposits > 0 && (
+        <Notice tone="warning">{`${formatMoney(unpaidDeposits)} d’acompte restent à encaisser.`}</Notice>
+      )}
       <IssueControls
         label="Facturer"
         bill={bill.value}

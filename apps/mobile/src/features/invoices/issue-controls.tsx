@@ -7,7 +7,7 @@ import type { Id } from '@vtc/core/identifiers/id';
 import type { Bill } from '@vtc/core/invoices/invoice';
 import { formatMoney } from '@vtc/core/money/format-money';
 import { compact } from 'es-toolkit';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useRecord } from '../../data/use-local-query';
 import type { ServerAction } from '../../data/use-server-action';
 import { navigate } from '../../navigation/navigate';
@@ -17,9 +17,12 @@ import { Stack } from '../../ui/layout';
 import { Notice, ProblemNotice } from '../../ui/notice';
 import { Text } from '../../ui/text';
 import { clientCollection } from '../clients/tables';
+import { verificationBadge } from '../clients/verification-badge';
+import { VerificationNotice } from '../clients/verification-notice';
 import { useProfile } from '../profile/use-profile';
 import { FreeInvoicesLeft } from './free-invoices-left';
 import { PaymentChoice } from './payment-choice';
+import { usePaymentAtIssue } from './use-payment-at-issue';
 
 /** « 60,00 € TTC » */
 function amountInWords(bill: Bill): string {
@@ -52,14 +55,12 @@ export function IssueControls({
 }: IssueControlsProps): ReactNode {
   const { insurance } = useProfile();
   const client = useRecord(clientCollection, clientId).data;
-  const [{ paidWith, paidOn }, setPayment] = useState<PaymentAtIssue>({ paidWith: null });
-  // `rideDay` can change after it was selected, for example when more rides are ticked.
-  const payment = { paidWith, paidOn: paidOn === rideDay ? paidOn : undefined };
+  const selection = usePaymentAtIssue(rideDay);
   const missing = client && missingMention(client);
 
   function issue(): void {
     if (missing) navigate('ClientEditor', { clientId });
-    else if (insurance) action.run(payment);
+    else if (insurance) action.run(selection.payment);
     else navigate('Insurance');
   }
 
@@ -70,9 +71,10 @@ export function IssueControls({
       {missing && (
         <Notice tone="warning">{toProblem({ code: 'client_incomplete', missing }).detail}</Notice>
       )}
-      {!hidesPaymentChoice && (
-        <PaymentChoice value={payment} onChange={setPayment} rideDay={rideDay} />
+      {client && verificationBadge(client)?.tone === 'danger' && (
+        <VerificationNotice client={client} />
       )}
+      {!hidesPaymentChoice && <PaymentChoice {...selection} />}
       <Stack gap="none">
         <Text variant="label" align="center" numberOfLines={2}>
           {compact([bill && amountInWords(bill), client?.name]).join(' · ')}

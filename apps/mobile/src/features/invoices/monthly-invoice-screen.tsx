@@ -9,15 +9,24 @@ import { useMonthToInvoice } from './use-rides-to-invoice';
 interface MonthlyInvoiceProps {
   clientId?: Id;
   month?: CalendarDay;
+  correctedOrderIds?: Id[];
 }
 
 /** Asks for the client, unless it is given, then for the rides. */
-export function MonthlyInvoiceScreen({ clientId, month }: MonthlyInvoiceProps): ReactNode {
+export function MonthlyInvoiceScreen({
+  clientId,
+  month,
+  correctedOrderIds,
+}: MonthlyInvoiceProps): ReactNode {
   return (
     <Loaded query={useMonthToInvoice(clientId)} screenTitle="Facture mensuelle">
       {(latest) =>
         clientId ? (
-          <MonthlyRides clientId={clientId} initialMonth={month ?? latest} />
+          <MonthlyRides
+            clientId={clientId}
+            initialMonth={month ?? latest}
+            correctedOrderIds={correctedOrderIds}
+          />
         ) : (
           <MonthlyClients initialMonth={month ?? latest} />
         )

@@ -1,4 +1,4 @@
-import { formatNumericDay } from '@vtc/core/calendar/format-dates';
+import { formatDayAndMonth } from '@vtc/core/calendar/format-dates';
 import { wallTimeAt } from '@vtc/core/calendar/time-zone';
 import { billOrders } from '@vtc/core/invoices/bill-orders';
 import type { BookingOrder } from '@vtc/core/orders/order';
@@ -32,7 +32,7 @@ export function MonthlyRideRow({ order, ...checkbox }: MonthlyRideRowProps): Rea
       <RowFrame {...checkbox}>
         <Stack gap="none" grow>
           <Inline gap="none" spread wrap>
-            <Text variant="strong" tabular>{`${formatNumericDay(day).slice(0, 5)} ${time}`}</Text>
+            <Text variant="strong" tabular>{`${formatDayAndMonth(day)} ${time}`}</Text>
             <Amount amount={billOrders([order], profile).gross} />
           </Inline>
           {compact([bookingLabel, routeInWords(order)]).map((detail) => (

@@ -2,7 +2,6 @@ import { type CalendarDay, periodOf } from '@vtc/core/calendar/calendar-day';
 import { formatDay } from '@vtc/core/calendar/format-dates';
 import type { Id } from '@vtc/core/identifiers/id';
 import { countOf } from '@vtc/core/text/count-of';
-import { xor } from 'es-toolkit';
 import UserPen from 'lucide-react-native/icons/user-pen';
 import { type ReactNode, useState } from 'react';
 import { navigate, replaceScreen } from '../../navigation/navigate';
@@ -34,20 +33,32 @@ function LateWarning({ month }: { month: CalendarDay }): ReactNode {
 interface MonthlyRidesProps {
   clientId: Id;
   initialMonth: CalendarDay;
+  /** The orders of the invoice being corrected. If set, only these are ticked by default. */
+  correctedOrderIds?: Id[];
 }
 
-export function MonthlyRides({ clientId, initialMonth }: MonthlyRidesProps): ReactNode {
+export function MonthlyRides({
+  clientId,
+  initialMonth,
+  correctedOrderIds,
+}: MonthlyRidesProps): ReactNode {
   const [month, setMonth] = useState(initialMonth);
-  const [untickedIds, setUntickedIds] = useState<Id[]>([]);
+  const [tickOverrides, setTickOverrides] = useState<Record<Id, boolean>>({});
   const rides = useRidesToInvoice(month, clientId);
   const upcomingCount = useUpcomingRideCount(month, clientId);
   const orders = rides.data?.map(({ order }) => order) ?? [];
-  const ticked = orders.filter(({ id }) => !untickedIds.includes(id));
+  const isTicked = (id: Id): boolean =>
+    tickOverrides[id] ?? correctedOrderIds?.includes(id) ?? true;
+  const ticked = orders.filter(({ id }) => isTicked(id));
   const isAllTicked = ticked.length === orders.length;
+
+  function toggleAll(): void {
+    setTickOverrides(Object.fromEntries(orders.map(({ id }) => [id, !isAllTicked])));
+  }
 
   const header = (
     <Stack gap="xs">
-      <LateWarning month={month} />
+      {!correctedOrderIds && <LateWarning month={month} />}
       {upcomingCount > 0 && (
         <Notice>{`Ce client a encore ${countOf(upcomingCount, 'course prévue', 'courses prévues')} ce mois-ci.`}</Notice>
       )}
@@ -56,7 +67,7 @@ export function MonthlyRides({ clientId, initialMonth }: MonthlyRidesProps): Rea
         <Button
           variant="link"
           label={isAllTicked ? 'Tout décocher' : 'Tout cocher'}
-          onPress={() => setUntickedIds(isAllTicked ? orders.map(({ id }) => id) : [])}
+          onPress={toggleAll}
         />
       </Inline>
     </Stack>
@@ -93,8 +104,10 @@ export function MonthlyRides({ clientId, initialMonth }: MonthlyRidesProps): Rea
             renderItem={(order) => (
               <MonthlyRideRow
                 order={order}
-                checked={!untickedIds.includes(order.id)}
-                onPress={() => setUntickedIds(xor(untickedIds, [order.id]))}
+                checked={isTicked(order.id)}
+                onPress={() =>
+                  setTickOverrides({ ...tickOverrides, [order.id]: !isTicked(order.id) })
+                }
               />
             )}
           />

@@ -1,10 +1,9 @@
-import type { CalendarDay } from '@vtc/core/calendar/calendar-day';
-import { formatShortDay } from '@vtc/core/calendar/format-dates';
-import type { PaymentAtIssue } from '@vtc/core/contract/features/invoices';
 import type { PaymentMethod } from '@vtc/core/payments/payment';
 import type { ReactNode } from 'react';
+import { DayInput } from '../../forms/date-fields';
 import { Choice, type Option } from '../../ui/choice';
 import { useToday } from '../profile/use-profile';
+import type { PaymentSelection } from './use-payment-at-issue';
 
 const OTHER_METHODS: Option<PaymentMethod>[] = [
   { value: 'cash', label: 'En espèces' },
@@ -12,23 +11,11 @@ const OTHER_METHODS: Option<PaymentMethod>[] = [
   { value: 'cheque', label: 'Par chèque' },
 ];
 
-interface PaymentChoiceProps {
-  value: PaymentAtIssue;
-  onChange(value: PaymentAtIssue): void;
-  /** Set for an invoice of one ride. If it is before today, it is offered as the payment date. */
-  rideDay?: CalendarDay;
-}
-
 /** Whether an invoice is issued as already paid, by which method and on which date. */
-export function PaymentChoice({ value, onChange, rideDay }: PaymentChoiceProps): ReactNode {
+export function PaymentChoice({ payment, selectMethod, selectDay }: PaymentSelection): ReactNode {
   const today = useToday();
-  const pastRideDay = rideDay && rideDay < today ? rideDay : undefined;
-  const otherMethod = value.paidWith === 'card' ? null : value.paidWith;
-
-  function selectMethod(paidWith: PaymentMethod | null): void {
-    const isPaidInCar = paidWith === 'card' || paidWith === 'cash';
-    onChange({ paidWith, paidOn: isPaidInCar ? pastRideDay : undefined });
-  }
+  const { paidWith, paidOn = today } = payment;
+  const otherMethod = paidWith === 'card' ? null : paidWith;
 
   return (
     <>
@@ -39,7 +26,7 @@ export function PaymentChoice({ value, onChange, rideDay }: PaymentChoiceProps):
           { value: 'card', label: 'Payée par carte' },
           { value: otherMethod ?? 'cash', label: 'Payée autrement' },
         ]}
-        value={value.paidWith}
+        value={paidWith}
         onChange={selectMethod}
         scrolls
       />
@@ -52,17 +39,8 @@ export function PaymentChoice({ value, onChange, rideDay }: PaymentChoiceProps):
           scrolls
         />
       )}
-      {value.paidWith && pastRideDay && (
-        <Choice<CalendarDay | undefined>
-          label="Date du paiement"
-          options={[
-            { value: pastRideDay, label: `Le ${formatShortDay(pastRideDay)}` },
-            { value: undefined, label: 'Aujourd’hui' },
-          ]}
-          value={value.paidOn}
-          onChange={(paidOn) => onChange({ ...value, paidOn })}
-          scrolls
-        />
+      {paidWith && (
+        <DayInput label="Date du paiement" prefix="Payée le" value={paidOn} onChange={selectDay} />
       )}
     </>
   );

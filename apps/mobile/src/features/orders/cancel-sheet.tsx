@@ -1,4 +1,5 @@
 import { formatInstant } from '@vtc/core/calendar/format-dates';
+import { sumDeposits } from '@vtc/core/invoices/bill-orders';
 import type { Cents } from '@vtc/core/money/cents';
 import { PriceOrZero } from '@vtc/core/money/price';
 import type { BookingOrder } from '@vtc/core/orders/order';
@@ -15,9 +16,12 @@ import { amountAsTyped, typedAmount } from '../../forms/typed-values';
 import { useCheckedForm } from '../../forms/use-draft-form';
 import { Button } from '../../ui/button';
 import { Rows } from '../../ui/card';
+import { Chip } from '../../ui/choice';
+import { Inline } from '../../ui/layout';
 import { Notice, ProblemNotice } from '../../ui/notice';
 import { Row } from '../../ui/row';
 import { Sheet } from '../../ui/sheet';
+import { useDeposits } from '../invoices/use-left-to-bill';
 import { useProfile } from '../profile/use-profile';
 import { useClientAgenda } from '../repeated-rides/use-client-agenda';
 import { advanceOrderCommand } from './commands';
@@ -40,9 +44,11 @@ interface CancelSheetProps {
 
 export function CancelSheet({ order, title, onClose }: CancelSheetProps): ReactNode {
   const profile = useProfile();
-  const { control, handleSubmit } = useCheckedForm(CancellationForm, {
+  const { control, handleSubmit, setValue } = useCheckedForm(CancellationForm, {
     fee: amountAsTyped(order.cancellationFee),
   });
+  const vatRate = rideVatRate(order, profile);
+  const depositTotals = sumDeposits(useDeposits([order.id]) ?? [], { orderId: order.id, vatRate });
   const agenda = useClientAgenda(order.clientId);
   const repeats = agenda ? findLaterRepeats(order, agenda) : [];
   const lastRepeat = repeats.at(-1);
@@ -71,10 +77,18 @@ export function CancelSheet({ order, title, onClose }: CancelSheetProps): ReactN
           control={control}
           name="fee"
           kind="money"
-          unit={priceUnit(order.priceBasis, rideVatRate(order, profile))}
+          unit={priceUnit(order.priceBasis, vatRate)}
           label="Frais d’annulation"
           hint="Laissez vide pour annuler sans frais."
         />
+      )}
+      {depositTotals && (
+        <Inline>
+          <Chip
+            label="Garder l’acompte"
+            onPress={() => setValue('fee', amountAsTyped(depositTotals[order.priceBasis]))}
+          />
+        </Inline>
       )}
       {lastRepeat && (
         <Rows>

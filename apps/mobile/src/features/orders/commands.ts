@@ -17,6 +17,7 @@ export const changeOrderCommand: Command<typeof routes.changeOrder, 'order'> = {
   route: routes.changeOrder,
   kind: 'order',
   label: 'Modification d’une course',
+  validate: (order, { body }) => changeOrder(order, body),
   apply: (order, { body }) => order && changeOrder(order, body).unwrapOr(order),
 };
 
@@ -24,6 +25,7 @@ export const addExtraCommand: Command<typeof routes.addOrderExtra, 'order'> = {
   route: routes.addOrderExtra,
   kind: 'order',
   label: 'Ajout d’un supplément',
+  validate: (order, { body }) => addExtra(order, body),
   apply: (order, { body }) => order && addExtra(order, body).unwrapOr(order),
 };
 
@@ -31,6 +33,7 @@ export const advanceOrderCommand: Command<typeof routes.advanceOrder, 'order'> =
   route: routes.advanceOrder,
   kind: 'order',
   label: 'Changement d’état d’une course',
+  validate: (order, { body }) => applyEvent(order, body),
   apply: (order, { body }) => order && applyEvent(order, body).unwrapOr(order),
 };
 

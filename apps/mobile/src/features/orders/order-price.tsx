@@ -1,5 +1,6 @@
-import { billOrders } from '@vtc/core/invoices/bill-orders';
+import { billCharges } from '@vtc/core/invoices/bill-orders';
 import type { InvoiceLine } from '@vtc/core/invoices/invoice';
+import { orderCharges } from '@vtc/core/invoices/order-charges';
 import type { BookingOrder } from '@vtc/core/orders/order';
 import { allows } from '@vtc/core/orders/order-life';
 import { formatRate } from '@vtc/core/vat/vat-rate';
@@ -7,6 +8,7 @@ import type { ReactNode } from 'react';
 import { Card } from '../../ui/card';
 import { AmountRow } from '../../ui/fact';
 import { Stack } from '../../ui/layout';
+import { useDeposits } from '../invoices/use-left-to-bill';
 import { useProfile } from '../profile/use-profile';
 import { QuickExtras } from './quick-extras';
 
@@ -17,7 +19,8 @@ const SHORT_LABELS: Partial<Record<InvoiceLine['kind'], string>> = {
 };
 
 export function OrderPrice({ order }: { order: BookingOrder }): ReactNode {
-  const { lines, vatBreakdown, vat, gross } = billOrders([order], useProfile());
+  const charges = orderCharges(order, useProfile());
+  const { lines, vatBreakdown, vat, gross } = billCharges(charges, useDeposits([order.id]) ?? []);
   const rows = [
     ...lines.map(({ kind, label, net }) => ({
       label: `${SHORT_LABELS[kind] ?? label}${vat > 0 ? ' HT' : ''}`,

@@ -1,4 +1,4 @@
-import { formatNumericDay } from '@vtc/core/calendar/format-dates';
+import { formatDayAndMonth } from '@vtc/core/calendar/format-dates';
 import { wallTimeAt } from '@vtc/core/calendar/time-zone';
 import { billOrders } from '@vtc/core/invoices/bill-orders';
 import type { BookingOrder } from '@vtc/core/orders/order';
@@ -40,7 +40,7 @@ export const OrderRow = memo(function OrderRow({
           </Text>
           {showsDay && (
             <Text variant="small" color="muted" tabular>
-              {formatNumericDay(day).slice(0, 5)}
+              {formatDayAndMonth(day)}
             </Text>
           )}
         </>

@@ -37,7 +37,9 @@ function useQuoteForm(source: Quote | undefined): DraftForm<TypedOrder, OrderFie
   const tomorrow = likelyPickupTime(addMinutes(now, 24 * 60));
   const scheduledAt = source && source.ride.scheduledAt > now ? source.ride.scheduledAt : tomorrow;
   const initial = asTyped({ priceBasis, ...source?.ride, scheduledAt }, timeZone);
-  return useDraftForm(`newQuote.${source?.id ?? 'blank'}`, getOrderFormSchema(timeZone), initial);
+  return useDraftForm(`newQuote.${source?.id ?? 'blank'}`, getOrderFormSchema(timeZone), initial, {
+    pinnedField: 'scheduledAt',
+  });
 }
 
 function QuoteEditor({ source }: { source?: Quote }): ReactNode {

@@ -1,7 +1,7 @@
 import type { Instant } from '@vtc/core/calendar/instant';
 import { likelyPickupTime } from '@vtc/core/orders/agenda';
 import type { OrderFields } from '@vtc/core/orders/order';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useSave } from '../../../data/use-save';
 import { FormScreen } from '../../../forms/form-screen';
 import { useDraftForm } from '../../../forms/use-draft-form';
@@ -30,21 +30,21 @@ export function NewOrderEditor({
 }: NewOrderEditorProps): ReactNode {
   const { clock, newId } = usePorts();
   const { priceBasis, timeZone } = useProfile();
+  const [orderId] = useState(() => newId());
   const now = clock.now();
   const scheduledAt = likelyPickupTime(notBefore && notBefore > now ? notBefore : now);
   const form = useDraftForm(
     `newOrder.${origin}`,
     getOrderFormSchema(timeZone),
     asTyped({ priceBasis, ...fields, scheduledAt }, timeZone),
+    { pinnedField: 'scheduledAt' },
   );
 
   const book = useSave(
-    async (save, order: OrderFields & { draft?: true }) => {
-      const body = { ...order, id: newId(), bookedAt: clock.now() };
-      return (await save(createOrderCommand, { body })).map(() => body.id);
-    },
+    (save, order: OrderFields & { draft?: true }) =>
+      save(createOrderCommand, { body: { ...order, id: orderId, bookedAt: clock.now() } }),
     {
-      onDone(orderId) {
+      onDone() {
         form.draft.forget();
         replaceScreen('Order', { orderId });
       },
@@ -53,7 +53,7 @@ export function NewOrderEditor({
 
   return (
     <FormScreen title={title} form={form} action={book}>
-      <RideFields form={form} timeNotices={<TimeNotices form={form} />} />
+      <RideFields form={form} timeNotices={<TimeNotices form={form} orderId={orderId} />} />
       <Button
         label="Garder en brouillon"
         variant="secondary"

@@ -11,9 +11,9 @@ import type { Destination } from '@vtc/core/orders/route-link';
 import { orNull } from '@vtc/core/text/text-fields';
 import { compact, memoize } from 'es-toolkit';
 import type { Result } from 'neverthrow';
-import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import { amountAsTyped, pickedMoment, typedAmount, typedNumber } from '../../../forms/typed-values';
+import type { DraftForm } from '../../../forms/use-draft-form';
 
 const rules = OrderFields.shape;
 
@@ -40,7 +40,7 @@ const TypedFields = OrderFields.omit({
   pickupCoordinates: true,
   dropoffCoordinates: true,
 }).extend({
-  copiedValues: z.custom<CopiedValues>(),
+  prefills: z.custom<Record<'distanceMeters' | 'fare', Prefill>>(),
   clientId: z.string().min(1, 'Choisissez un client.'),
   pickup: typedPlace(rules.pickup),
   stops: z.array(z.object({ place: typedPlace(rules.dropoff) })),
@@ -56,15 +56,17 @@ const TypedFields = OrderFields.omit({
   ),
 });
 
-/** The values that the form took from an earlier ride. The schema strips them on submit. */
-export interface CopiedValues {
+/**
+ * The last `value` that the app copied or suggested into a field, and the route that it was for.
+ * It is a form value so that a draft saves it. The schema strips it on submit.
+ */
+interface Prefill {
+  value: string;
   addresses: string[];
-  distance: string;
-  fare: string;
 }
 
 export type TypedOrder = z.input<typeof TypedFields> & { scheduledAt: WallTime };
-export type OrderForm = UseFormReturn<TypedOrder, unknown, OrderFields>;
+export type OrderForm = DraftForm<TypedOrder, OrderFields>;
 
 function buildOrderFormSchema(zone: TimeZone): z.ZodType<OrderFields, TypedOrder> {
   return TypedFields.extend({ scheduledAt: pickedMoment(zone) as z.ZodType<Instant, WallTime> })
@@ -74,7 +76,7 @@ function buildOrderFormSchema(zone: TimeZone): z.ZodType<OrderFields, TypedOrder
       // Said along with the other errors, rather than once they are mended.
       when: () => true,
     })
-    .transform(({ pickup, stops, dropoff, copiedValues: _, ...fields }) => ({
+    .transform(({ pickup, stops, dropoff, prefills: _, ...fields }) => ({
       ...fields,
       pickup: pickup.address,
       pickupCoordinates: pickup.coordinates,
@@ -99,7 +101,7 @@ export function asTyped(order: StartingFields, zone: TimeZone): TypedOrder {
   const distance = distanceMeters ? formatKilometers(distanceMeters) : '';
   const fare = amountAsTyped(order.fare);
   return {
-    copiedValues: { addresses, distance, fare },
+    prefills: { distanceMeters: { value: distance, addresses }, fare: { value: fare, addresses } },
     clientId: order.clientId ?? '',
     kind: order.kind ?? 'transfer',
     pickup: { address: order.pickup ?? '', coordinates: order.pickupCoordinates ?? null },

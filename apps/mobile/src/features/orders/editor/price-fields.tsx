@@ -38,14 +38,13 @@ function describeMeasurement(measured: RoadDistance | null): string {
 
 function DistanceField({ form, isSavedOrder }: PriceFieldsProps): ReactNode {
   const { control } = form;
-  const { places, staleValues } = useTypedRoute(form);
-  const measured = useRoadDistance(places);
+  const measured = useRoadDistance(useTypedRoute(form));
 
   const meters = measured && roundMeters(measured);
   const fallbackValue = measured === null && !isSavedOrder ? '' : undefined;
   useSuggestion(form, 'distanceMeters', {
     value: meters ? formatKilometers(meters) : fallbackValue,
-    staleValue: isSavedOrder ? undefined : staleValues?.distance,
+    replacesStalePrefill: !isSavedOrder,
   });
   const hint = measured === undefined ? undefined : describeMeasurement(measured);
   return (

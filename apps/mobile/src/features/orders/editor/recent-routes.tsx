@@ -30,7 +30,7 @@ const ROUTE_FIELDS = [
   'fare',
   'priceBasis',
   'vatRate',
-  'copiedValues',
+  'prefills',
 ] as const;
 
 /** The chosen client's flat fares and last routes, for as long as no place has been typed. */

@@ -1,13 +1,15 @@
 import type { BookingOrder, OrderFields } from '@vtc/core/orders/order';
 import { orderReference } from '@vtc/core/orders/order-reference';
-import { type ReactNode, useState } from 'react';
+import { isEmptyObject } from 'es-toolkit';
+import { ok } from 'neverthrow';
+import type { ReactNode } from 'react';
 import { useSave } from '../../../data/use-save';
 import { changedFields } from '../../../forms/changed-fields';
 import { FormScreen } from '../../../forms/form-screen';
 import { useDraftForm } from '../../../forms/use-draft-form';
 import { goBack } from '../../../navigation/navigate';
 import { useProfile } from '../../profile/use-profile';
-import { saveChanges } from '../save-changes';
+import { changeOrderCommand } from '../commands';
 import { asTyped, getOrderFormSchema } from './order-form';
 import { RideFields } from './ride-fields';
 import { TimeNotices } from './time-notices';
@@ -15,12 +17,14 @@ import { TimeNotices } from './time-notices';
 export function SavedOrderEditor({ order }: { order: BookingOrder }): ReactNode {
   const { timeZone } = useProfile();
   const schema = getOrderFormSchema(timeZone);
-  // Changes are counted from the form as it opened, not from an order that a sync has since updated.
-  const [opened] = useState(() => asTyped(order, timeZone));
-  const form = useDraftForm(`order.${order.id}`, schema, opened);
+  const form = useDraftForm(`order.${order.id}`, schema, asTyped(order, timeZone));
   const edit = useSave(
-    (save, fields: OrderFields) =>
-      saveChanges(save, order, changedFields(schema.parse(opened), fields)),
+    async (save, fields: OrderFields) => {
+      // Compared with `initialValues`, not with `order`, which a sync may have updated since.
+      const body = changedFields(schema.parse(form.initialValues), fields);
+      if (isEmptyObject(body)) return ok();
+      return save(changeOrderCommand, { params: { id: order.id }, body });
+    },
     {
       onDone() {
         form.draft.forget();
@@ -39,7 +43,7 @@ export function SavedOrderEditor({ order }: { order: BookingOrder }): ReactNode 
       <RideFields
         form={form}
         isSavedOrder
-        timeNotices={<TimeNotices form={form} orderId={order.id} />}
+        timeNotices={<TimeNotices form={form} orderId={order.id} isSavedOrder />}
       />
     </FormScreen>
   );

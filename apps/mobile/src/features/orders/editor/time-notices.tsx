@@ -6,11 +6,16 @@ import { ClashNotice } from '../clash-notice';
 import type { OrderForm } from './order-form';
 import { useTypedRide } from './use-typed-ride';
 
-/** `orderId` is that of the order being edited; a new order has none. */
-export function TimeNotices({ form, orderId }: { form: OrderForm; orderId?: Id }): ReactNode {
+interface TimeNoticesProps {
+  form: OrderForm;
+  orderId: Id;
+  isSavedOrder?: boolean;
+}
+
+export function TimeNotices({ form, orderId, isSavedOrder }: TimeNoticesProps): ReactNode {
   const ride = useTypedRide(form);
   const isPast = ride.scheduledAt <= useNow();
-  if (orderId || !isPast) return <ClashNotice slot={ride} orderId={orderId} />;
+  if (isSavedOrder || !isPast) return <ClashNotice slot={ride} orderId={orderId} />;
   return (
     <Notice tone="warning">
       Cette heure est passée : la course sera enregistrée comme terminée, sans justificatif.

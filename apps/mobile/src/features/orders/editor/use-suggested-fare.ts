@@ -7,7 +7,6 @@ import { useProfile } from '../../profile/use-profile';
 import type { OrderForm } from './order-form';
 import { useSuggestion } from './use-suggestion';
 import { useTypedRide } from './use-typed-ride';
-import { useTypedRoute } from './use-typed-route';
 
 /** Prefills the price: from the route's flat fare if it has one, or else from the driver's rates. */
 export function useSuggestedFare(
@@ -20,12 +19,11 @@ export function useSuggestedFare(
   const metered = fareFromRates && convertToRideBasis(fareFromRates, ride, profile);
   const flatFare = useMatchingFlatFare(form);
 
-  const { staleValues } = useTypedRoute(form);
   const fare = flatFare?.fare ?? metered;
   useSuggestion(form, 'fare', {
     value: isSavedOrder && !fare ? undefined : amountAsTyped(fare),
     priceBasis: flatFare?.priceBasis,
-    staleValue: flatFare && !isSavedOrder ? staleValues?.fare : undefined,
+    replacesStalePrefill: flatFare !== undefined && !isSavedOrder,
   });
   return { flatFare, metered };
 }

@@ -2,30 +2,38 @@ import type { PriceBasis } from '@vtc/core/money/price';
 import { isEqual } from 'es-toolkit';
 import { useEffect, useRef } from 'react';
 import type { OrderForm } from './order-form';
+import { useTypedRoute } from './use-typed-route';
 
 interface Suggestion {
   /** An empty string clears the field. Undefined leaves it unchanged. */
   value: string | undefined;
   priceBasis?: PriceBasis;
-  /** A value copied from another ride, which `value` may replace. */
-  staleValue?: string | null;
+  /** Whether `value` may replace one that was prefilled for another route. */
+  replacesStalePrefill: boolean;
 }
 
 /** Keeps field `name` on the latest suggestion, unless the driver has typed another value. */
 export function useSuggestion(
-  { getValues, setValue, clearErrors }: OrderForm,
+  form: OrderForm,
   name: 'fare' | 'distanceMeters',
-  { value, priceBasis, staleValue }: Suggestion,
+  { value, priceBasis, replacesStalePrefill }: Suggestion,
 ): void {
-  const previous = useRef({ value, priceBasis, staleValue });
+  const addresses = useTypedRoute(form).map(({ address }) => address);
+  const prefill = form.getValues('prefills')[name];
+  const isStale = replacesStalePrefill && !isEqual(addresses, prefill.addresses);
+  const current = { value, priceBasis, isStale };
+  const previous = useRef(current);
+
   useEffect(() => {
-    if (value === undefined || isEqual({ value, priceBasis, staleValue }, previous.current)) return;
-    const fieldValue = getValues(name);
-    if (!fieldValue || fieldValue === previous.current.value || fieldValue === staleValue) {
-      setValue(name, value);
-      if (priceBasis) setValue('priceBasis', priceBasis);
-      clearErrors(name);
-    }
-    previous.current = { value, priceBasis, staleValue };
-  }, [value, priceBasis, staleValue, name, getValues, setValue, clearErrors]);
+    if (value === undefined || isEqual(current, previous.current)) return;
+    const replaceableValues = ['', previous.current.value, isStale && prefill.value];
+    previous.current = current;
+    if (!replaceableValues.includes(form.getValues(name) ?? '')) return;
+
+    form.setValue(name, value);
+    form.setValue(`prefills.${name}`, { value, addresses });
+    if (priceBasis) form.setValue('priceBasis', priceBasis);
+    form.clearErrors(name);
+    previous.current = { ...current, isStale: false };
+  });
 }
