@@ -160,3 +160,12 @@ test('sales are reported under the VAT option that they were issued with', async
     ['80.00', '5'],
   ]);
 });
+
+test('a payment dated in a period before the opt-in opens no report', async () => {
+  const driver = await aConnectedDriver(server);
+  await succeed(driver.pay(await driver.invoiceRide(), 55_00, { paidOn: '2027-02-28' }));
+
+  const reports = await reportsAt('2027-04-01T08:00:00Z', driver);
+
+  expect(periodsOf(reports)).toEqual(['20270301-20270331']);
+});

@@ -6,13 +6,17 @@ import { owned } from '../../database/owned-records';
 import type { Outcome } from '../../database/write-path';
 import { platformConnections } from './tables';
 
-export async function getPlatformAccess(read: DriverRead, ports: Ports): Outcome<PlatformAccess> {
+export async function findConnection(read: DriverRead): Promise<PlatformAccess['connection']> {
   const { connectedAt, vatReturns } = platformConnections;
   const [connection = null] = await read.db
     .select({ connectedAt, vatReturns })
     .from(platformConnections)
     .where(owned(read, platformConnections));
-  return ok({ platformName: ports.platform?.name ?? null, connection });
+  return connection;
+}
+
+export async function getPlatformAccess(read: DriverRead, ports: Ports): Outcome<PlatformAccess> {
+  return ok({ platformName: ports.platform?.name ?? null, connection: await findConnection(read) });
 }
 
 export async function connectPlatform(
