@@ -53,3 +53,14 @@ test('a micro-entrepreneur whom the register does not know yet is warned, correc
   });
   expect(await driver.invoiceRide()).toMatchObject({ number: 'F-2027-0124' });
 });
+
+test('an account can be deleted before onboarding is finished', async ({ server, phoneOf }) => {
+  const driver = await server.aDriver({ profile: null, premium: false });
+  const phone = await phoneOf(driver);
+
+  await phone.tap('Supprimer mon compte');
+  await phone.tap('Supprimer définitivement');
+
+  await expect(phone.control('Recevoir un code')).toBeVisible();
+  expect((await driver.api.getProfile()).error).toMatchObject({ status: 401 });
+});

@@ -7,6 +7,7 @@ import { Text } from './text';
 interface ConfirmButtonProps {
   label: string;
   icon?: LucideIcon;
+  variant?: 'danger' | 'link';
   question: string;
   /** What will happen, and what cannot be undone. */
   consequence: string;
@@ -32,7 +33,7 @@ export function ConfirmButton({
 
   return (
     <>
-      <Button {...button} variant="danger" onPress={() => setAsking(true)} />
+      <Button variant="danger" {...button} onPress={() => setAsking(true)} />
       {isAsking && (
         <Sheet title={question} onClose={() => setAsking(false)}>
           <Text>{consequence}</Text>

@@ -9,6 +9,7 @@ import { useDraftForm } from '../../forms/use-draft-form';
 import { Notice } from '../../ui/notice';
 import { Sign } from '../../ui/sign';
 import { Text } from '../../ui/text';
+import { DeleteEmptyAccountButton } from '../account/delete-empty-account-button';
 import { type CompanySearch, useCompany } from '../lookups/use-company';
 import { LegalLinks } from '../premium/legal-links';
 import { ReferralCodeEntry } from '../referrals/referral-code-entry';
@@ -92,6 +93,7 @@ export function SiretStep({ onNext, onBack }: SiretStepProps): ReactNode {
         En continuant, vous acceptez nos conditions d’utilisation.
       </Text>
       <LegalLinks />
+      <DeleteEmptyAccountButton />
     </FormScreen>
   );
 }
