@@ -280,3 +280,15 @@ test('a command that the order’s rules refuse is not queued', async () => {
   await expect(saving).rejects.toThrow('Les suppléments ne peuvent pas dépasser');
   expect(await phone.outbox()).toEqual([]);
 });
+
+test('a SIREN change that the server refuses does not hold back a later order', async () => {
+  const { driver, phone } = await aSyncedPhone();
+  await driver.invoiceRide();
+  await phone.save(routes.changeProfile, { body: { siret: UNKNOWN_SIRET } });
+  const { id } = await book(phone);
+
+  await phone.sync();
+
+  expect(await driver.must.getOrder({ params: { id } })).toMatchObject({ status: 'confirmed' });
+  expect(await phone.outbox()).toMatchObject([{ state: 'refused', kind: 'profile' }]);
+});

@@ -86,6 +86,6 @@ export function toProblem(refusal: Refusal): Problem {
 }
 
 /** Whether the very same request may succeed later, so that it is kept and sent again. */
-export function isPassing({ status }: Problem): boolean {
-  return status >= 500 || status === 401 || status === 409 || status === 429;
+export function isPassing({ status, code }: Problem): boolean {
+  return status >= 500 || status === 401 || status === 429 || code === 'busy';
 }

@@ -83,7 +83,7 @@ export const invoiceProblems = {
   }),
   deposit_at_other_rate: problemKind(
     422,
-    'Le taux de TVA de la course a changé depuis son acompte. Annulez d’abord la facture d’acompte par un avoir.',
+    'L’acompte n’a pas les mêmes taux de TVA que cette facture. Annulez-le d’abord par un avoir : son paiement sera repris.',
   ),
   numbering_started: problemKind(
     422,

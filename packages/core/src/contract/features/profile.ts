@@ -44,7 +44,7 @@ export const profileRoutes = {
 export const profileProblems = {
   profile_not_found: problemKind(404, 'Complétez d’abord votre profil.'),
   siren_fixed_by_invoices: problemKind(
-    409,
+    422,
     'Vos factures portent un autre SIREN. Pour une nouvelle entreprise, créez un autre compte. Pour une erreur de saisie, annulez-les d’abord par un avoir.',
   ),
 };

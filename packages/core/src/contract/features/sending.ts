@@ -43,5 +43,5 @@ export const sendingProblems = {
     422,
     'Ce client n’a pas d’adresse e-mail\u00a0: indiquez-en une.',
   ),
-  nothing_to_remind: problemKind(409, 'Il ne reste rien à régler\u00a0: la relance est inutile.'),
+  nothing_to_remind: problemKind(422, 'Il ne reste rien à régler\u00a0: la relance est inutile.'),
 };
