@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { anyCut, anyRide, anyRides, aRide, aSeller, invoiceOf } from '../../test/billing-examples';
 import { splitCredit } from '../credit-notes/split-credit';
 import { negated, sumByRate } from '../vat/vat-breakdown';
-import { billDeposit, leftToBill, takesDeposit } from './bill-deposit';
+import { billDeposit, getFeeKeepingDeposits, leftToBill, takesDeposit } from './bill-deposit';
 import { billOrders } from './bill-orders';
 
 test('deposits, less their credits, and the final invoice equal the ride at each rate', () => {
@@ -66,9 +66,9 @@ function billKeptDeposit(ride, gross) {
   const order = { ...ride, id: 'ride', extras: [] };
   const left = billOrders([order], aSeller());
   const deposit = billDeposit(order, aSeller(), { gross, left })._unsafeUnwrap();
-  const cancelledOrder = { ...order, cancellationFee: deposit[order.priceBasis] };
   const deposits = [{ ...invoiceOf(deposit), orderIds: [order.id] }];
-  return leftToBill([cancelledOrder], aSeller(), deposits)._unsafeUnwrap();
+  const cancellationFee = getFeeKeepingDeposits(order, aSeller(), deposits);
+  return leftToBill([{ ...order, cancellationFee }], aSeller(), deposits)._unsafeUnwrap();
 }
 
 test.each([
@@ -88,6 +88,15 @@ test('any deposit kept as the cancellation fee leaves nothing to bill', () => {
       expect(bill).toMatchObject({ net: 0, vat: 0, gross: 0 });
     }),
   );
+});
+
+test('no single fee equals a deposit that has two VAT rates', () => {
+  const ride = aRide({
+    extras: [{ label: 'Accueil', quantity: 1, unitPrice: 30_00, vatRate: 20_00 }],
+  });
+  const deposit = invoiceOf(billOrders([ride], aSeller()));
+
+  expect(getFeeKeepingDeposits(ride, aSeller(), [deposit])).toBeUndefined();
 });
 
 test.each([

@@ -1,11 +1,12 @@
 import { err, ok, type Result } from 'neverthrow';
 import { dayAt } from '../calendar/time-zone';
 import type { Refusal } from '../contract/problems';
+import { creditableByRate } from '../credit-notes/split-credit';
 import { type Cents, cents } from '../money/cents';
 import type { BookingOrder } from '../orders/order';
 import { allows } from '../orders/order-life';
-import type { VatProfile } from '../vat/ride-vat-rate';
-import { sliceOf } from '../vat/vat-breakdown';
+import { rideVatRate, type VatProfile } from '../vat/ride-vat-rate';
+import { sliceOf, sumByRate } from '../vat/vat-breakdown';
 import { lumpSumBill } from './bill';
 import { billOrders, type Deposit } from './bill-orders';
 import type { Bill } from './invoice';
@@ -13,6 +14,20 @@ import { rideWording } from './order-charges';
 
 /** A ride that its driver can close is booked, not yet invoiced, and theirs to bill. */
 export const takesDeposit = (order: BookingOrder): boolean => allows(order, 'complete');
+
+/**
+ * The cancellation fee, on the order's price basis, that equals its `deposits`. Undefined if there
+ * are none, or if part of them is at another VAT rate, since a fee has only the ride's rate.
+ */
+export function getFeeKeepingDeposits(
+  order: BookingOrder,
+  profile: VatProfile,
+  deposits: readonly Deposit[],
+): Cents | undefined {
+  const [totals, ...otherRates] = sumByRate(deposits.flatMap(creditableByRate));
+  const isAtRideRate = otherRates.length === 0 && totals?.vatRate === rideVatRate(order, profile);
+  return isAtRideRate ? totals[order.priceBasis] : undefined;
+}
 
 /** Refused once an order's price or rate has changed so that its deposits no longer fit in it. */
 export function leftToBill(

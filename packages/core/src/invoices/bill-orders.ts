@@ -19,7 +19,7 @@ export type Deposit = Pick<
 >;
 
 /** What the deposit invoices of `orderId` still carry at `vatRate`. Undefined if nothing. */
-export function sumDeposits(
+function sumDeposits(
   deposits: readonly Deposit[],
   { orderId, vatRate }: Pick<InvoiceLine, 'orderId' | 'vatRate'>,
 ): TotalsAtRate | undefined {
@@ -31,7 +31,7 @@ export function sumDeposits(
  * VAT is computed once per rate and basis, on the sum, whose net is then shared among the lines.
  * An order in `deposits` is rounded separately, as it was when its deposit was invoiced.
  */
-export function billCharges(charges: readonly Charge[], deposits: readonly Deposit[]): Bill {
+function billCharges(charges: readonly Charge[], deposits: readonly Deposit[]): Bill {
   const depositOrderIds = new Set<Id | null>(deposits.flatMap(({ orderIds }) => orderIds));
   const priced = charges.map(({ price, priceBasis, ...line }) => ({
     price,
@@ -58,6 +58,15 @@ export function billCharges(charges: readonly Charge[], deposits: readonly Depos
     priced.map(({ line }) => line),
     parts,
   );
+}
+
+/** The full price of one order, rounded as on its invoice. `deposits` are not deducted. */
+export function priceOrder(
+  order: BillableOrder,
+  profile: VatProfile,
+  deposits: readonly Deposit[],
+): Bill {
+  return billCharges(orderCharges(order, profile), deposits);
 }
 
 function deduction(deposit: Deposit): Bill {

@@ -103,9 +103,9 @@ function CorrectionEditor({ initialInvoice }: { initialInvoice: Invoice }): Reac
         </Notice>
       )}
       <Consequences invoice={invoice} />
-      {invoice.credited > 0 && (
+      {invoice.kind === 'invoice' && invoice.credited > 0 && (
         <Notice tone="warning">
-          {`Les ${formatMoney(invoice.credited)} déjà accordés par avoir ne passent pas sur la nouvelle facture. Pour les maintenir, baissez le prix avant de facturer.`}
+          {`Les ${formatMoney(invoice.credited)} déjà accordés par avoir ne passent pas sur la nouvelle facture. Pour les maintenir, ramenez son total à ${formatMoney(creditable(invoice))} avant de facturer.`}
         </Notice>
       )}
       <ReasonField suggestions={USUAL_REASONS} />

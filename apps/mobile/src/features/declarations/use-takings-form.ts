@@ -36,15 +36,18 @@ export function useTakingsForm(takings: OutsideTakings | null): TakingsEditor {
     path: ['collectedOn'],
     error: 'La date ne peut pas dépasser aujourd’hui.',
   });
-  const form = useDraftForm(`takings.${takings?.id ?? 'new'}`, schema, {
+  const initialValues = {
     source: '',
     collectedOn: today,
     vatRate: vatRegimeOn(vatRegimes, today).vatRate,
-    method: 'transfer',
+    method: 'transfer' as const,
     alreadyDeclared: false,
     ...takings,
     reference: takings?.reference ?? '',
     gross: amountAsTyped(takings?.gross),
+  };
+  const form = useDraftForm(`takings.${takings?.id ?? 'new'}`, schema, initialValues, {
+    pinnedField: 'collectedOn',
   });
 
   function onDone(): void {

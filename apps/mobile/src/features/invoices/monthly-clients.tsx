@@ -1,6 +1,7 @@
 import type { CalendarDay } from '@vtc/core/calendar/calendar-day';
 import type { Client } from '@vtc/core/clients/client';
 import { billOrders } from '@vtc/core/invoices/bill-orders';
+import type { Cents } from '@vtc/core/money/cents';
 import type { BookingOrder } from '@vtc/core/orders/order';
 import { countOf } from '@vtc/core/text/count-of';
 import { groupBy, sortBy } from 'es-toolkit';
@@ -15,6 +16,7 @@ import { Screen } from '../../ui/screen';
 import type { Ride } from '../orders/rides';
 import { useProfile } from '../profile/use-profile';
 import { NoRidesToInvoice } from './no-rides-to-invoice';
+import { useDeposits } from './use-left-to-bill';
 import { useRidesToInvoice } from './use-rides-to-invoice';
 
 /** The client with the most rides comes first. */
@@ -28,10 +30,20 @@ function byClient(rides: Ride[]): { client: Client; orders: BookingOrder[] }[] {
 export function MonthlyClients({ initialMonth }: { initialMonth: CalendarDay }): ReactNode {
   const profile = useProfile();
   const [month, setMonth] = useState(initialMonth);
+  const ridesQuery = useRidesToInvoice(month);
+  const deposits = useDeposits(ridesQuery.data?.map(({ order }) => order.id) ?? []) ?? [];
+
+  function getAmountToBill(orders: BookingOrder[]): Cents {
+    const orderDeposits = deposits.filter(({ orderIds }) =>
+      orders.some(({ id }) => orderIds.includes(id)),
+    );
+    return billOrders(orders, profile, orderDeposits).gross;
+  }
+
   return (
     <Screen title="Facture mensuelle" subtitle="Choisissez le client" scrolls={false}>
       <MonthStepper month={month} onChange={setMonth} />
-      <Loaded query={useRidesToInvoice(month)}>
+      <Loaded query={ridesQuery}>
         {(rides) => (
           <List
             items={byClient(rides)}
@@ -41,7 +53,7 @@ export function MonthlyClients({ initialMonth }: { initialMonth: CalendarDay }):
               <Row
                 title={client.name}
                 detail={countOf(orders.length, 'course')}
-                trailing={<Amount amount={billOrders(orders, profile).gross} />}
+                trailing={<Amount amount={getAmountToBill(orders)} />}
                 onPress={() => navigate('MonthlyInvoice', { clientId: client.id, month })}
               />
             )}

@@ -1,16 +1,15 @@
 import { formatDayAndMonth } from '@vtc/core/calendar/format-dates';
 import { wallTimeAt } from '@vtc/core/calendar/time-zone';
-import { billOrders } from '@vtc/core/invoices/bill-orders';
 import type { BookingOrder } from '@vtc/core/orders/order';
 import { compact } from 'es-toolkit';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { navigate } from '../../navigation/navigate';
-import { Amount } from '../../ui/amount';
 import { IconButton } from '../../ui/button';
 import { Inline, Stack } from '../../ui/layout';
 import { RowFrame, RowWithAction } from '../../ui/row';
 import { Text } from '../../ui/text';
+import { OrderAmount } from '../orders/order-amount';
 import { routeInWords } from '../orders/rides';
 import { useProfile } from '../profile/use-profile';
 
@@ -33,7 +32,7 @@ export function MonthlyRideRow({ order, ...checkbox }: MonthlyRideRowProps): Rea
         <Stack gap="none" grow>
           <Inline gap="none" spread wrap>
             <Text variant="strong" tabular>{`${formatDayAndMonth(day)} ${time}`}</Text>
-            <Amount amount={billOrders([order], profile).gross} />
+            <OrderAmount order={order} />
           </Inline>
           {compact([bookingLabel, routeInWords(order)]).map((detail) => (
             <Text key={detail} variant="caption" color="muted" numberOfLines={1}>

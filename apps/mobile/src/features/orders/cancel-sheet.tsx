@@ -1,5 +1,5 @@
 import { formatInstant } from '@vtc/core/calendar/format-dates';
-import { sumDeposits } from '@vtc/core/invoices/bill-orders';
+import { getFeeKeepingDeposits } from '@vtc/core/invoices/bill-deposit';
 import type { Cents } from '@vtc/core/money/cents';
 import { PriceOrZero } from '@vtc/core/money/price';
 import type { BookingOrder } from '@vtc/core/orders/order';
@@ -47,8 +47,7 @@ export function CancelSheet({ order, title, onClose }: CancelSheetProps): ReactN
   const { control, handleSubmit, setValue } = useCheckedForm(CancellationForm, {
     fee: amountAsTyped(order.cancellationFee),
   });
-  const vatRate = rideVatRate(order, profile);
-  const depositTotals = sumDeposits(useDeposits([order.id]) ?? [], { orderId: order.id, vatRate });
+  const depositFee = getFeeKeepingDeposits(order, profile, useDeposits([order.id]) ?? []);
   const agenda = useClientAgenda(order.clientId);
   const repeats = agenda ? findLaterRepeats(order, agenda) : [];
   const lastRepeat = repeats.at(-1);
@@ -77,16 +76,16 @@ export function CancelSheet({ order, title, onClose }: CancelSheetProps): ReactN
           control={control}
           name="fee"
           kind="money"
-          unit={priceUnit(order.priceBasis, vatRate)}
+          unit={priceUnit(order.priceBasis, rideVatRate(order, profile))}
           label="Frais d’annulation"
           hint="Laissez vide pour annuler sans frais."
         />
       )}
-      {depositTotals && (
+      {depositFee !== undefined && (
         <Inline>
           <Chip
             label="Garder l’acompte"
-            onPress={() => setValue('fee', amountAsTyped(depositTotals[order.priceBasis]))}
+            onPress={() => setValue('fee', amountAsTyped(depositFee))}
           />
         </Inline>
       )}

@@ -1,6 +1,5 @@
-import { billCharges } from '@vtc/core/invoices/bill-orders';
+import { priceOrder } from '@vtc/core/invoices/bill-orders';
 import type { InvoiceLine } from '@vtc/core/invoices/invoice';
-import { orderCharges } from '@vtc/core/invoices/order-charges';
 import type { BookingOrder } from '@vtc/core/orders/order';
 import { allows } from '@vtc/core/orders/order-life';
 import { formatRate } from '@vtc/core/vat/vat-rate';
@@ -19,8 +18,8 @@ const SHORT_LABELS: Partial<Record<InvoiceLine['kind'], string>> = {
 };
 
 export function OrderPrice({ order }: { order: BookingOrder }): ReactNode {
-  const charges = orderCharges(order, useProfile());
-  const { lines, vatBreakdown, vat, gross } = billCharges(charges, useDeposits([order.id]) ?? []);
+  const deposits = useDeposits([order.id]) ?? [];
+  const { lines, vatBreakdown, vat, gross } = priceOrder(order, useProfile(), deposits);
   const rows = [
     ...lines.map(({ kind, label, net }) => ({
       label: `${SHORT_LABELS[kind] ?? label}${vat > 0 ? ' HT' : ''}`,

@@ -1,14 +1,13 @@
 import { formatDayAndMonth } from '@vtc/core/calendar/format-dates';
 import { wallTimeAt } from '@vtc/core/calendar/time-zone';
-import { billOrders } from '@vtc/core/invoices/bill-orders';
 import type { BookingOrder } from '@vtc/core/orders/order';
 import { memo, type ReactNode } from 'react';
 import { navigate } from '../../navigation/navigate';
-import { Amount } from '../../ui/amount';
 import { Badge } from '../../ui/badge';
 import { RouteRow } from '../../ui/route-row';
 import { Text } from '../../ui/text';
 import { useProfile } from '../profile/use-profile';
+import { OrderAmount } from './order-amount';
 import { orderBadge } from './order-badge';
 import { hasPrice, placesOf } from './rides';
 
@@ -45,9 +44,7 @@ export const OrderRow = memo(function OrderRow({
           )}
         </>
       }
-      amount={
-        !hidesPrice && hasPrice(order) && <Amount amount={billOrders([order], profile).gross} />
-      }
+      amount={!hidesPrice && hasPrice(order) && <OrderAmount order={order} />}
       badge={order.status !== 'confirmed' && <Badge {...orderBadge(order)} />}
     />
   );

@@ -49,11 +49,14 @@ export function usePaymentForm(kind: EntryKind, invoices: Invoice[]): PaymentFor
 
   // The key includes the balance, so a draft whose payment was recorded is not resumed.
   const draftKey = `${kind}.${invoiceIds.join()}.${totalOf(dues)}`;
-  const form = useDraftForm(draftKey, typedPayment(dues, today), {
+  const initialValues = {
     invoiceIds,
     amount: amountAsTyped(totalOf(dues)),
     paidOn: today,
-    method: 'transfer',
+    method: 'transfer' as const,
+  };
+  const form = useDraftForm(draftKey, typedPayment(dues, today), initialValues, {
+    pinnedField: 'paidOn',
   });
   const record = useServerAction(
     route,

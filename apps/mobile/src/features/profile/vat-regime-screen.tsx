@@ -20,10 +20,13 @@ const RegimeForm = z.object({ vatRate: VatRate, since: CalendarDay, isCorrection
 export function VatRegimeScreen({ since }: { since?: CalendarDay }): ReactNode {
   const { address, vatRate } = useProfile();
   const today = useToday();
-  const form = useDraftForm('profile.vatRegime', RegimeForm, {
+  const initialValues = {
     vatRate: vatRate || territoryRatesOn(address.postcode, today).transport,
     since: since ?? today,
     isCorrection: false,
+  };
+  const form = useDraftForm(`profile.vatRegime${since ?? ''}`, RegimeForm, initialValues, {
+    pinnedField: 'since',
   });
   const action = useSave(
     (save, regime: z.infer<typeof RegimeForm>) =>

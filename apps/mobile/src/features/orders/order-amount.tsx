@@ -1,0 +1,18 @@
+import { priceOrder } from '@vtc/core/invoices/bill-orders';
+import type { BookingOrder } from '@vtc/core/orders/order';
+import type { ReactNode } from 'react';
+import { Amount } from '../../ui/amount';
+import { useDeposits } from '../invoices/use-left-to-bill';
+import { useProfile } from '../profile/use-profile';
+
+function CancellationFeeAmount({ order }: { order: BookingOrder }): ReactNode {
+  const deposits = useDeposits([order.id]) ?? [];
+  return <Amount amount={priceOrder(order, useProfile(), deposits).gross} />;
+}
+
+/** An order's gross price in a list. Only a fee can take a deposit's rounding, so only it queries. */
+export function OrderAmount({ order }: { order: BookingOrder }): ReactNode {
+  const profile = useProfile();
+  if (order.cancellationFee) return <CancellationFeeAmount order={order} />;
+  return <Amount amount={priceOrder(order, profile, []).gross} />;
+}
