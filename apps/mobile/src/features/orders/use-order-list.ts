@@ -2,7 +2,7 @@ import { shiftDay } from '@vtc/core/calendar/calendar-day';
 import type { Instant } from '@vtc/core/calendar/instant';
 import { startOfDay } from '@vtc/core/calendar/time-zone';
 import type { OrderStatus } from '@vtc/core/orders/order';
-import { and, asc, desc, gte, inArray, or, type SQL, sql } from 'drizzle-orm';
+import { and, asc, desc, exists, gte, inArray, or, type SQL, sql } from 'drizzle-orm';
 import { type LocalList, useLocalList } from '../../data/use-local-list';
 import { useLocalQuery } from '../../data/use-local-query';
 import { useNow } from '../../data/use-now';
@@ -46,7 +46,9 @@ function matchesRide(db: Db, search: string): SQL | undefined {
       .select({ id: clients.id })
       .from(clients)
       .where(holdsWord(clients.search, word));
-    return or(holdsWord(orders.search, word), inArray(orders.clientId, clientIds));
+    // `exists` is evaluated once, and spares a lookup per ride when no client matches.
+    const matchesClient = and(exists(clientIds), inArray(orders.clientId, clientIds));
+    return or(holdsWord(orders.search, word), matchesClient);
   });
 }
 
