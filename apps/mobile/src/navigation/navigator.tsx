@@ -15,6 +15,7 @@ import { usePorts } from '../session/contexts';
 import { useColors } from '../ui/theme';
 import { size, space, typography } from '../ui/tokens';
 import { navigation, TABS } from './navigate';
+import { usePreloadedTabCount } from './use-preloaded-tab-count';
 
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
@@ -39,6 +40,7 @@ const STACK_ROUTES = Object.entries(mapValues(screens, withParamsAsProps));
 
 function Tabs(): ReactNode {
   const colors = useColors();
+  const preloadedTabCount = usePreloadedTabCount(TAB_BAR.length);
   const height = size.control + space.xs + useSafeAreaInsets().bottom;
   return (
     <Tab.Navigator
@@ -52,12 +54,13 @@ function Tabs(): ReactNode {
         tabBarStyle: { height },
       }}
     >
-      {TAB_BAR.map(({ name, title, icon: Glyph }) => (
+      {TAB_BAR.map(({ name, title, icon: Glyph }, index) => (
         <Tab.Screen
           key={name}
           name={name}
           options={{
             title,
+            lazy: index >= preloadedTabCount,
             tabBarAccessibilityLabel: title,
             tabBarIcon: ({ color }) => <Glyph color={color} size={size.icon} />,
           }}
