@@ -1,3 +1,4 @@
+import { routes } from '@vtc/core/contract/routes';
 import { expect, test } from './support/fixtures';
 
 test('a micro-entrepreneur whom the register does not know yet is warned, corrected and let in', async ({
@@ -56,11 +57,13 @@ test('a micro-entrepreneur whom the register does not know yet is warned, correc
 
 test('an account can be deleted before onboarding is finished', async ({ server, phoneOf }) => {
   const driver = await server.aDriver({ profile: null, premium: false });
+  const { accessToken } = await driver.newSession();
   const phone = await phoneOf(driver);
 
   await phone.tap('Supprimer mon compte');
   await phone.tap('Supprimer définitivement');
 
   await expect(phone.control('Recevoir un code')).toBeVisible();
-  expect((await driver.api.getProfile()).error).toMatchObject({ status: 401 });
+  const profile = await server.call(routes.getProfile, {}, { accessToken });
+  expect(profile.error).toMatchObject({ status: 401 });
 });
