@@ -122,3 +122,21 @@ test('a resumed draft takes the flat fare of its new route', async ({ server, ph
 
   await expect(phone.field('Prix')).toHaveValue('390,00');
 });
+
+test('discarding a draft keeps a saved ride at its flat fare', async ({ server, phoneOf }) => {
+  const driver = await server.aDriver();
+  await driver.must.createFlatFare(aFlatFare());
+  await driver.addOrder({ fare: 60_00, priceBasis: 'gross', distanceMeters: 20_000 });
+  const phone = await phoneOf(driver);
+  await phone.tap(/Gare de Lyon/);
+  await phone.tap(/^Modifier/);
+  await phone.fill({ 'Prise en charge': '3 rue Fictive, 75001 Paris' });
+  await phone.tap('Retour');
+  await phone.tap(/^Modifier/);
+  await phone.sees(/Forfait Paris – Aéroport d’Orly/);
+
+  await phone.tap('Effacer cette saisie');
+
+  await expect(phone.field('Prise en charge')).toHaveValue('Gare de Lyon, Paris');
+  await expect(phone.field('Prix')).toHaveValue('60,00');
+});

@@ -184,6 +184,7 @@ test('importing twice adds nothing, and imported companies are verified afterwar
 
 test.each([
   ['a category that starts like « particulier »', 'Société;Catégorie\nHôtel Exemple;Partenaire'],
+  ['a private status', 'Nom;Statut;Type\nHôtel Exemple;Privé;Entreprise'],
   ['its type in a second column', 'Nom;Statut;Type\nHôtel Exemple;Actif;Entreprise'],
 ])('a company with %s is imported as a company', async (_, file) => {
   expect((await preview(file)).clients).toMatchObject([{ type: 'company', name: 'Hôtel Exemple' }]);

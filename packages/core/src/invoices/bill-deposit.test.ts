@@ -90,6 +90,17 @@ test('any deposit kept as the cancellation fee leaves nothing to bill', () => {
   );
 });
 
+test('a fully credited deposit does not change a bill', () => {
+  const orders = ['first', 'second'].map((id) => ({
+    ...aRide({ fare: 45_55, priceBasis: 'net' }),
+    id,
+  }));
+  const bill = billOrders([orders[0]], aSeller());
+  const deposit = { ...invoiceOf(bill), orderIds: ['first'], credited: bill.gross };
+
+  expect(billOrders(orders, aSeller(), [deposit])).toEqual(billOrders(orders, aSeller()));
+});
+
 test('no single fee equals a deposit that has two VAT rates', () => {
   const ride = aRide({
     extras: [{ label: 'Accueil', quantity: 1, unitPrice: 30_00, vatRate: 20_00 }],

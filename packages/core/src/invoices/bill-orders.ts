@@ -1,6 +1,6 @@
 import { groupBy, sortBy } from 'es-toolkit';
 import { formatNumericDay } from '../calendar/format-dates';
-import { creditableByRate } from '../credit-notes/split-credit';
+import { creditable, creditableByRate } from '../credit-notes/split-credit';
 import type { Id } from '../identifiers/id';
 import { sumCents } from '../money/cents';
 import { spread } from '../money/spread';
@@ -29,10 +29,11 @@ function sumDeposits(
 
 /**
  * VAT is computed once per rate and basis, on the sum, whose net is then shared among the lines.
- * An order in `deposits` is rounded separately, as it was when its deposit was invoiced.
+ * An order with a live deposit is rounded separately, as it was when its deposit was invoiced.
  */
 function billCharges(charges: readonly Charge[], deposits: readonly Deposit[]): Bill {
-  const depositOrderIds = new Set<Id | null>(deposits.flatMap(({ orderIds }) => orderIds));
+  const liveDeposits = deposits.filter((deposit) => creditable(deposit) > 0);
+  const depositOrderIds = new Set<Id | null>(liveDeposits.flatMap(({ orderIds }) => orderIds));
   const priced = charges.map(({ price, priceBasis, ...line }) => ({
     price,
     priceBasis,

@@ -9,6 +9,7 @@ import { compact, isEqual } from 'es-toolkit';
 import { useWatch } from 'react-hook-form';
 import { type LocalList, useLocalList } from '../../data/use-local-list';
 import { useLocalQuery } from '../../data/use-local-query';
+import { amountAsTyped } from '../../forms/typed-values';
 import { usePorts } from '../../session/contexts';
 import { matchesSearch } from '../../sync/search';
 import { clients } from '../clients/tables';
@@ -49,19 +50,10 @@ export function useFlatFaresOf(clientId: Id): FlatFare[] {
   return data;
 }
 
-/** None until the client or the route is changed, so that opening a ride never reprices it. */
+/** On the initial client and route, only a flat fare equal to the initial price matches. */
 export function useMatchingFlatFare({ control, initialValues }: OrderForm): FlatFare | undefined {
-  const values = useWatch({ control, name: MATCHED_FIELDS });
-  const [clientId, kind, pickup, stops, dropoff] = values;
-  const candidates = useFlatFaresOf(clientId);
-  if (
-    isEqual(
-      values,
-      MATCHED_FIELDS.map((name) => initialValues[name]),
-    )
-  )
-    return undefined;
-
+  const routeValues = useWatch({ control, name: MATCHED_FIELDS });
+  const [clientId, kind, pickup, stops, dropoff] = routeValues;
   const ride = {
     clientId,
     kind,
@@ -69,7 +61,13 @@ export function useMatchingFlatFare({ control, initialValues }: OrderForm): Flat
     stops: compact(stops.map(({ place }) => place.address)),
     dropoff: dropoff.address,
   };
-  return matchFlatFare(ride, candidates);
+  const flatFare = matchFlatFare(ride, useFlatFaresOf(clientId));
+
+  const initialRouteValues = MATCHED_FIELDS.map((name) => initialValues[name]);
+  const isInitialPrice =
+    flatFare?.priceBasis === initialValues.priceBasis &&
+    amountAsTyped(flatFare.fare) === initialValues.fare;
+  return isInitialPrice || !isEqual(routeValues, initialRouteValues) ? flatFare : undefined;
 }
 
 /** The rate of a transfer made today. */

@@ -2,7 +2,6 @@ import { type Problem, toProblem } from '@vtc/core/contract/problems';
 import type { Id } from '@vtc/core/identifiers/id';
 import { leftToBill } from '@vtc/core/invoices/bill-deposit';
 import type { Bill, Invoice } from '@vtc/core/invoices/invoice';
-import { isLiveDeposit } from '@vtc/core/invoices/standing';
 import type { BookingOrder } from '@vtc/core/orders/order';
 import type { Result } from 'neverthrow';
 import { useLocalQuery } from '../../data/use-local-query';
@@ -18,5 +17,5 @@ export function useDeposits(orderIds: Id[]): Invoice[] | undefined {
 export function useLeftToBill(orders: BookingOrder[]): Result<Bill, Problem> | undefined {
   const profile = useProfile();
   const deposits = useDeposits(orders.map(({ id }) => id));
-  return deposits && leftToBill(orders, profile, deposits.filter(isLiveDeposit)).mapErr(toProblem);
+  return deposits && leftToBill(orders, profile, deposits).mapErr(toProblem);
 }

@@ -30,7 +30,8 @@ function identityOf(cells: Cells): Identity {
   const [company, contact] = [cells.company?.[0], cells.contactName?.join(' ')];
 
   const looksLikeCompany = company || cells.siret || cells.vatNumber || hasType(COMPANY_TYPE);
-  if (hasType(PRIVATE_TYPE) || !looksLikeCompany) {
+  const isStatedPrivate = hasType(PRIVATE_TYPE) && !hasType(COMPANY_TYPE);
+  if (isStatedPrivate || !looksLikeCompany) {
     return { type: 'private', name: person || company || contact };
   }
   const name = company || person || contact;
