@@ -66,7 +66,34 @@ test('a sender who changes the fare keeps the toll that the partner added', asyn
   expect(await partner.must.getOrder(copy)).toMatchObject({ fare: 66_00, extras: [toll] });
 });
 
+test('the partner’s notice lists every change that they have not acknowledged', async () => {
+  const { sender, partner, acceptedRide } = await twoPartners(server);
+  const { ride } = await acceptedRide();
+
+  for (const body of [{ fare: 30_00 }, { pickup: 'Gare du Nord' }]) {
+    await sender.must.changeOrder({ ...ride, body });
+    await server.runJobs();
+  }
+
+  const [{ changeSummary }] = await partner.records('handover');
+  expect(changeSummary.replaceAll('\u00a0', ' ').split('\n')).toEqual([
+    'Prix TTC : 33,00 € (avant : 55,00 €)',
+    'Prise en charge : Gare du Nord (avant : Gare de Lyon, Paris)',
+  ]);
+});
+
 describe('a partner who edits an accepted ride', () => {
+  test('shows the sender the old and the new value', async () => {
+    const { sender, partner, acceptedRide } = await twoPartners(server);
+    const { copy } = await acceptedRide();
+
+    await partner.must.changeOrder({ ...copy, body: { fare: 90_00 } });
+    await server.runJobs();
+
+    const [{ changeSummary }] = await sender.records('handover');
+    expect(changeSummary.replaceAll('\u00a0', ' ')).toBe('Prix TTC : 90,00 € (avant : 55,00 €)');
+  });
+
   test('notifies the sender of the new time and price', async () => {
     const { sender, partner, acceptedRide } = await twoPartners(server);
     const { copy } = await acceptedRide();

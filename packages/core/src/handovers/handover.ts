@@ -63,6 +63,8 @@ export const Handover = HandoverRole.extend({
   expiresAt: Instant,
   /** The driver's plans have been upset, and they have not yet said that they know. */
   needsAttention: z.boolean(),
+  /** While `needsAttention`: what the other driver changed in the accepted ride, one term per line. */
+  changeSummary: z.string().nullable(),
 });
 export type Handover = z.infer<typeof Handover>;
 

@@ -4,6 +4,7 @@ import type { Handover } from '@vtc/core/handovers/handover';
 import { handoverNews } from '@vtc/core/handovers/handover-news';
 import { formatMoney } from '@vtc/core/money/format-money';
 import type { BookingOrder } from '@vtc/core/orders/order';
+import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useSave } from '../../data/use-save';
 import { useServerAction } from '../../data/use-server-action';
@@ -47,7 +48,7 @@ function Upset({ handover }: { handover: Handover }): ReactNode {
   const acknowledge = useSave((save) => save(acknowledgeCommand, { params: { id: handover.id } }));
   return (
     <Notice tone="warning" action={{ label: 'C’est noté', onPress: acknowledge.run }}>
-      {body}
+      {compact([body, handover.changeSummary]).join('\n')}
     </Notice>
   );
 }

@@ -1,3 +1,4 @@
+import { describeChanges } from '@vtc/core/handovers/describe-changes';
 import { type Handover, handoverExpiry, OfferedRide } from '@vtc/core/handovers/handover';
 import { partnerTerms } from '@vtc/core/handovers/partner-terms';
 import { billOrders } from '@vtc/core/invoices/bill-orders';
@@ -20,6 +21,8 @@ import { settle, tell } from './settle';
 export type OrderField = keyof OrderFields;
 
 const PRICE_FIELDS: OrderField[] = ['fare', 'extras', 'priceBasis', 'vatRate'];
+
+const MAX_SUMMARY_LINES = 20;
 
 function currentOffer(
   { handover, now }: Side,
@@ -49,6 +52,16 @@ function changedCopy(
   return changeOrder(copy, changes).unwrapOr(copy);
 }
 
+/** Keeps the lines that the partner has not acknowledged, so a second edit does not hide the first. */
+function summarizeChanges(
+  { handover, driver }: Side,
+  offer: Pick<Handover, 'ride' | 'price'>,
+): string {
+  const unreadLines = (handover.needsAttention && handover.changeSummary?.split('\n')) || [];
+  const newLines = describeChanges(handover, offer, driver.timeZone);
+  return [...unreadLines, ...newLines].slice(-MAX_SUMMARY_LINES).join('\n');
+}
+
 async function passOnChanges(
   { sender, partner }: BothSides,
   copy: BookingOrder | null,
@@ -63,7 +76,8 @@ async function passOnChanges(
 
   if (changed) await orderRecords.update(partner, changed.id, changed);
   await updateSide(sender, offer);
-  await tell(partner, await updateSide(partner, { ...offer, needsAttention: copy !== null }));
+  const notice = copy && { needsAttention: true, changeSummary: summarizeChanges(partner, offer) };
+  await tell(partner, await updateSide(partner, { ...offer, ...notice }));
 }
 
 /** A past ride can stay `confirmed` until it is invoiced, so its status alone is not enough. */

@@ -68,6 +68,7 @@ export async function handOver(
     sentAt: sender.now,
     expiresAt: handoverExpiry(sender.now, order.value.scheduledAt),
     needsAttention: false,
+    changeSummary: null,
   });
   const received = await handoverRecords.insert(partner, {
     ...sent,

@@ -1,4 +1,5 @@
 import { formatInstant } from '@vtc/core/calendar/format-dates';
+import { describeChanges } from '@vtc/core/handovers/describe-changes';
 import { handoverNews } from '@vtc/core/handovers/handover-news';
 import { billOrders } from '@vtc/core/invoices/bill-orders';
 import { formatMoney } from '@vtc/core/money/format-money';
@@ -29,10 +30,14 @@ export async function reportPartnerChanges(
   const { timeZone } = sender.driver;
   const { order, profile } = await recordsOf(partner);
   const pickupTime = formatInstant(order.scheduledAt, timeZone);
-  const price = formatMoney(billOrders([order], profile).gross);
-  const notification = handoverNews(await updateSide(sender, { needsAttention: true }), timeZone);
+  const price = billOrders([order], profile).gross;
+  const changeSummary = describeChanges(sender.handover, { ride: order, price }, timeZone).join(
+    '\n',
+  );
+  const handover = await updateSide(sender, { needsAttention: true, changeSummary });
+  const notification = handoverNews(handover, timeZone);
   await notify(sender, {
     ...notification,
-    body: `${notification.body} Prise en charge le ${pickupTime}, ${price} TTC.`,
+    body: `${notification.body} Prise en charge le ${pickupTime}, ${formatMoney(price)} TTC.`,
   });
 }

@@ -42,6 +42,7 @@ export async function settle(
     updateSide(sides[side], {
       status,
       needsAttention: side === notifiedSide && requiresAcknowledgement,
+      changeSummary: null,
     });
   const records = { sender: await record('sender'), partner: await record('partner') };
   await tell(sides[notifiedSide], records[notifiedSide]);

@@ -38,6 +38,7 @@ export const handovers = pgTable(
     sentAt: instantColumn().notNull(),
     expiresAt: instantColumn().notNull(),
     needsAttention: boolean().notNull(),
+    changeSummary: text(),
   },
   (table) => [
     primaryKey({ columns: [table.ownerId, table.id] }),

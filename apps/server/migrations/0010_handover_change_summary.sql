@@ -1,0 +1,1 @@
+ALTER TABLE "handovers" ADD COLUMN "change_summary" text;

@@ -1,0 +1,27 @@
+import { formatInstant } from '../calendar/format-dates';
+import type { TimeZone } from '../calendar/time-zone';
+import { formatMoney } from '../money/format-money';
+import { formatDuration } from '../orders/duration';
+import type { Handover } from './handover';
+
+type Terms = Pick<Handover, 'ride' | 'price'>;
+
+function formatTerms({ ride, price }: Terms, zone: TimeZone): Record<string, string> {
+  return {
+    Horaire: formatInstant(ride.scheduledAt, zone),
+    'Prise en charge': ride.pickup,
+    Étapes: ride.stops.join(' – ') || 'aucune',
+    Destination: ride.dropoff ?? 'aucune',
+    Durée: ride.durationMinutes ? formatDuration(ride.durationMinutes) : 'aucune',
+    Passagers: String(ride.passengers),
+    'Prix TTC': formatMoney(price),
+  };
+}
+
+/** One French line for each term that differs between `before` and `after`. */
+export function describeChanges(before: Terms, after: Terms, zone: TimeZone): string[] {
+  const previousValues = formatTerms(before, zone);
+  return Object.entries(formatTerms(after, zone))
+    .filter(([label, value]) => value !== previousValues[label])
+    .map(([label, value]) => `${label}\u00a0: ${value} (avant\u00a0: ${previousValues[label]})`);
+}
