@@ -7,7 +7,7 @@ import { A_MONDAY_MORNING as NOW } from '@vtc/server/test/support/examples';
 import { testServer } from '@vtc/server/test/support/test-server';
 import { expect, test } from 'vitest';
 import { readAgenda } from '../src/features/home/read-agenda';
-import { leftToInvoice, selectRides } from '../src/features/orders/rides';
+import { IS_CANCELLED, leftToInvoice, selectRides } from '../src/features/orders/rides';
 import { orders } from '../src/features/orders/tables';
 import { testPhone } from './support/test-phone';
 
@@ -98,4 +98,21 @@ test('Accueil finds its rides through indexes, and never reads through the past'
   for (const statement of searches) {
     expect(String(await db.values(`explain query plan ${statement}`))).not.toContain('SCAN');
   }
+});
+
+const INVOICED_FEE = { status: 'invoiced', cancellationFee: 20_00, inMinutes: 300 };
+const INVOICED_RIDE = { status: 'invoiced', inMinutes: 360 };
+
+test('a cancelled ride stays off the agenda once its fee is invoiced', async () => {
+  const { db, held } = await phoneHolding([INVOICED_FEE, INVOICED_RIDE]);
+
+  const agenda = JSON.stringify(await readAgenda(db, NOW, 'Europe/Paris'));
+
+  expect(held.map(({ id }) => agenda.includes(id))).toEqual([false, true]);
+});
+
+test('a cancelled ride is listed as cancelled once its fee is invoiced', async () => {
+  const { db, held } = await phoneHolding([INVOICED_FEE, INVOICED_RIDE]);
+
+  expect(await selectRides(db, IS_CANCELLED)).toMatchObject([{ order: held[0] }]);
 });

@@ -37,9 +37,10 @@ export const statusOnceBooked = (timing: Timing): OrderStatus =>
  * returns the ride to the sender. In a subcontract, each side bills its own client.
  */
 export function isOwnToBill({ status, handover, cancellationFee }: BookingOrder): boolean {
-  if (!handover || handover.subcontracted) return true;
-  if (handover.side === 'partner') return status !== 'cancelled' || cancellationFee !== null;
-  return status !== 'handed_accepted' && status !== 'cancelled';
+  if (handover?.subcontracted) return true;
+  if (handover && status === 'cancelled')
+    return handover.side === 'partner' && cancellationFee !== null;
+  return status !== 'handed_accepted';
 }
 
 /** Also true once the cancellation fee is billed, when `status` is `invoiced`. */

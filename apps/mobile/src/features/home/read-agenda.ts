@@ -1,10 +1,10 @@
 import { addMinutes, type Instant } from '@vtc/core/calendar/instant';
 import { dayAt, startOfDay, type TimeZone } from '@vtc/core/calendar/time-zone';
 import { currentRide, expectedEnd } from '@vtc/core/orders/agenda';
-import { and, between, desc, eq, gte, notInArray, or } from 'drizzle-orm';
+import { and, between, desc, eq, gte, ne, not, or } from 'drizzle-orm';
 import { compact, differenceBy, partition } from 'es-toolkit';
 import type { Db } from '../../sync/local-database';
-import { leftToInvoice, mayRunOn, type Ride, selectRides } from '../orders/rides';
+import { IS_CANCELLED, leftToInvoice, mayRunOn, type Ride, selectRides } from '../orders/rides';
 import { orders } from '../orders/tables';
 
 const MOST_READ = 60;
@@ -26,7 +26,8 @@ export async function readAgenda(db: Db, now: Instant, zone: TimeZone): Promise<
   const day = dayAt(now, zone);
   const isPlanned = and(
     gte(orders.scheduledAt, startOfDay(day, zone)),
-    notInArray(orders.status, ['draft', 'cancelled']),
+    ne(orders.status, 'draft'),
+    not(IS_CANCELLED),
   );
   // A ride invoiced in the car can still be under way after midnight.
   const isRecentlyInvoiced = and(

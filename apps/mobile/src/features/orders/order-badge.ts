@@ -1,4 +1,5 @@
 import type { BookingOrder, OrderStatus } from '@vtc/core/orders/order';
+import { isCancelled } from '@vtc/core/orders/order-life';
 import type { BadgeProps } from '../../ui/badge';
 
 const BADGES: Record<OrderStatus, BadgeProps> = {
@@ -12,7 +13,9 @@ const BADGES: Record<OrderStatus, BadgeProps> = {
   cancelled: { label: 'Annulée', tone: 'danger' },
 };
 
-export function orderBadge({ status, handover }: BookingOrder): BadgeProps {
+export function orderBadge(order: BookingOrder): BadgeProps {
+  if (isCancelled(order)) return BADGES.cancelled;
+  const { status, handover } = order;
   const isSubcontracted = status === 'handed_accepted' && handover?.subcontracted;
   return isSubcontracted ? { label: 'Sous-traitée', tone: 'muted' } : BADGES[status];
 }

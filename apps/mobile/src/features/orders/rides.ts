@@ -6,7 +6,7 @@ import { LIMITS } from '@vtc/core/contract/limits';
 import { TO_DRIVE } from '@vtc/core/orders/agenda';
 import type { BookingOrder } from '@vtc/core/orders/order';
 import { BOOKED } from '@vtc/core/orders/order-life';
-import { and, eq, gt, gte, inArray, lt, lte, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gt, gte, inArray, isNotNull, lt, lte, or, type SQL, sql } from 'drizzle-orm';
 import { compact } from 'es-toolkit';
 import type { Db } from '../../sync/local-database';
 import { clients } from '../clients/tables';
@@ -17,6 +17,9 @@ export interface Ride {
   order: BookingOrder;
   client: Client;
 }
+
+// The zero is a literal, so that SQLite matches the partial index `orders_with_fee`.
+const HAS_FEE = sql`${orders.cancellationFee} > 0`;
 
 type Rows = PromiseLike<Ride[]>;
 
@@ -39,7 +42,7 @@ export function leftToInvoice(now: Instant): SQL | undefined {
   return or(
     eq(orders.status, 'done'),
     and(inArray(orders.status, BOOKED), hasStarted),
-    and(eq(orders.status, 'cancelled'), sql`${orders.cancellationFee} > 0`),
+    and(eq(orders.status, 'cancelled'), HAS_FEE),
     and(
       eq(orders.status, 'handed_accepted'),
       hasStarted,
@@ -47,6 +50,12 @@ export function leftToInvoice(now: Instant): SQL | undefined {
     ),
   );
 }
+
+/** `isCancelled` in SQL. `isNotNull` keeps the result boolean, so that it can be negated. */
+export const IS_CANCELLED = sql`${or(
+  eq(orders.status, 'cancelled'),
+  and(eq(orders.status, 'invoiced'), isNotNull(orders.cancellationFee), HAS_FEE),
+)}`;
 
 export function isUpcoming(now: Instant): SQL | undefined {
   return and(inArray(orders.status, [...TO_DRIVE, 'handed_accepted']), gt(orders.scheduledAt, now));

@@ -10,7 +10,7 @@ import type { Db } from '../../sync/local-database';
 import { forEachWord, holdsWord } from '../../sync/search';
 import { clients } from '../clients/tables';
 import { useProfile, useToday } from '../profile/use-profile';
-import { isUpcoming, leftToInvoice, type Ride, selectRides } from './rides';
+import { IS_CANCELLED, isUpcoming, leftToInvoice, type Ride, selectRides } from './rides';
 import { orders } from './tables';
 
 export const ORDER_FILTERS = [
@@ -36,7 +36,7 @@ const CONDITIONS: Record<OrderFilter, (now: Instant) => SQL | undefined> = {
   invoiced: () => hasStatus('invoiced'),
   handedOver: () => hasStatus('handed_pending', 'handed_accepted'),
   draft: () => hasStatus('draft'),
-  cancelled: () => hasStatus('cancelled'),
+  cancelled: () => IS_CANCELLED,
 };
 
 /** Clients are searched once for each word, rather than once for each of their rides. */

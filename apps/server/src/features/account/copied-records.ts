@@ -3,6 +3,7 @@ import type { TimeZone } from '@vtc/core/calendar/time-zone';
 import type { Client } from '@vtc/core/clients/client';
 import { formatPhone } from '@vtc/core/identifiers/phone';
 import type { BookingOrder } from '@vtc/core/orders/order';
+import { isCancelled } from '@vtc/core/orders/order-life';
 import { orderReference } from '@vtc/core/orders/order-reference';
 import type { RecordKind } from '@vtc/core/sync/records';
 import { eq } from 'drizzle-orm';
@@ -46,7 +47,7 @@ const orderColumns = (zone: TimeZone): Columns<NamedOrder> => ({
   Dépose: (order) => order.dropoff,
   'Prix hors suppléments': (order) => order.fare,
   'HT ou TTC': (order) => (order.priceBasis === 'net' ? 'HT' : 'TTC'),
-  Annulée: (order) => (order.status === 'cancelled' ? 'Oui' : 'Non'),
+  Annulée: (order) => (isCancelled(order) ? 'Oui' : 'Non'),
   Facturée: (order) => (order.invoiceId ? 'Oui' : 'Non'),
   Notes: (order) => order.notes,
 });
