@@ -150,3 +150,14 @@ test('a company sees only its VAT, by payment or by invoice, and shares its book
   expect(csvRows(csv.bytes).map((row) => row.Montant)).toEqual(['55,00', '120,00']);
   expect(csvRows(unzipped(archive.bytes)['registre.csv'])).toHaveLength(5);
 });
+
+test('the figures warn of the period’s uninvoiced rides', async ({ server, phoneOf }) => {
+  const driver = await server.aDriver(A_MICRO_ENTREPRENEUR);
+  await driver.addOrder();
+  const phone = await phoneOf(driver);
+
+  await openDeclarations(phone);
+
+  await phone.sees(/Il reste 1\scourse à facturer sur cette période/);
+  await phone.review('declarations-uninvoiced');
+});

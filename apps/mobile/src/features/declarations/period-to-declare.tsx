@@ -14,6 +14,7 @@ import { Text } from '../../ui/text';
 import { useToday } from '../profile/use-profile';
 import { changeTaxSettingsCommand } from './commands';
 import { readRevenue } from './read-revenue';
+import { UninvoicedRidesNotice } from './uninvoiced-rides-notice';
 import { UrssafFigures } from './urssaf-figures';
 import { VatFigures } from './vat-figures';
 
@@ -98,6 +99,7 @@ export function PeriodToDeclare({
                 Cette période n’est pas terminée.
               </Text>
             )}
+            <UninvoicedRidesNotice period={periodOf(day, settings.declaresBy)} />
             {showsUrssaf && <UrssafFigures figures={figures} settings={settings} day={day} />}
             {showsVat && <VatFigures byRate={figures.vatByRate} leads={!showsUrssaf} />}
           </>

@@ -1,5 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { type CalendarDay, periodOf, shiftDay } from '@vtc/core/calendar/calendar-day';
+import {
+  type CalendarDay,
+  type DayRange,
+  periodOf,
+  shiftDay,
+} from '@vtc/core/calendar/calendar-day';
 import type { Instant } from '@vtc/core/calendar/instant';
 import { dayAt, startOfDay, type TimeZone } from '@vtc/core/calendar/time-zone';
 import type { Id } from '@vtc/core/identifiers/id';
@@ -12,13 +17,15 @@ import { useProfile } from '../profile/use-profile';
 
 const DAYS_TO_CLOSE_A_MONTH = 10;
 
-function isInMonth(day: CalendarDay, zone: TimeZone): SQL | undefined {
-  const { from } = periodOf(day, 'month');
+function isInPeriod({ from, to }: DayRange, zone: TimeZone): SQL | undefined {
   return and(
     gte(orders.scheduledAt, startOfDay(from, zone)),
-    lt(orders.scheduledAt, startOfDay(shiftDay(from, { months: 1 }), zone)),
+    lt(orders.scheduledAt, startOfDay(shiftDay(to, { days: 1 }), zone)),
   );
 }
+
+const isInMonth = (day: CalendarDay, zone: TimeZone): SQL | undefined =>
+  isInPeriod(periodOf(day, 'month'), zone);
 
 function isLeftFor(clientId: Id | undefined, now: Instant): SQL | undefined {
   return and(leftToInvoice(now), clientId ? eq(orders.clientId, clientId) : undefined);
@@ -60,6 +67,15 @@ export function useUpcomingRideCount(month: CalendarDay, clientId: Id): number {
       orders,
       and(eq(orders.clientId, clientId), isUpcoming(now), isInMonth(month, timeZone)),
     ),
+  );
+  return count;
+}
+
+export function useUninvoicedRideCount(period: DayRange): number {
+  const now = useNow();
+  const { timeZone } = useProfile();
+  const { data: count = 0 } = useLocalQuery(['uninvoiced-ride-count', period, now], (db) =>
+    db.$count(orders, and(leftToInvoice(now), isInPeriod(period, timeZone))),
   );
   return count;
 }
