@@ -6,6 +6,9 @@ import { type ExpoProject, folderOf, QUIET_EXPO } from './expo';
 
 const DEV_ONLY = /\/(apps\/(dev-web|dev-phone|server)|(apps\/mobile|packages\/core)\/test)\//;
 
+/** About 10 % above the release bundles, so that a large new dependency is a deliberate choice. */
+const MAX_BUNDLE_BYTES = 5_800_000;
+
 /** Compiles one entry for one platform, and lists the dev-only files that went into the bundle. */
 async function devFilesIn(project: ExpoProject, platform: 'ios' | 'android'): Promise<string[]> {
   const output = await mkdtemp(join(tmpdir(), 'vtc-bundle-'));
@@ -28,6 +31,10 @@ async function devFilesIn(project: ExpoProject, platform: 'ios' | 'android'): Pr
   await rm(output, { recursive: true });
 
   console.log(`${project}, ${platform}: ${sources.length} modules, ${(size / 1e6).toFixed(1)} MB`);
+  if (size > MAX_BUNDLE_BYTES)
+    throw new Error(
+      `The ${platform} bundle of ${project} has ${size} bytes, above ${MAX_BUNDLE_BYTES}`,
+    );
   return sources.filter((source) => DEV_ONLY.test(source));
 }
 
