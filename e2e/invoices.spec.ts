@@ -322,7 +322,7 @@ test('a deposit is issued as paid on the selected date', async ({ server, phoneO
   await phone.tap('30 %');
 
   await phone.tap('Payée autrement');
-  await phone.tap('Par virement');
+  await phone.tap('Virement');
   await phone.fill({ 'Date du paiement': '2027-02-27' });
   await phone.review('deposit-paid');
   await phone.tap('Facturer l’acompte');
@@ -401,4 +401,20 @@ test('a SIRET that the register rejects is shown above « Facturer »', async ({
 
   await phone.sees('Corrigez-le avant de facturer.');
   await phone.review('invoice-unknown-siret');
+});
+
+test('a fee below the deposit opens a credit note for the excess', async ({ server, phoneOf }) => {
+  const driver = await aBillingDriver(server);
+  const order = await driver.addOrder({ fare: 300_00, priceBasis: 'gross' });
+  await driver.deposit(order, 90_00);
+  await driver.must.advanceOrder({
+    params: { id: order.id },
+    body: { type: 'cancel', fee: 50_00 },
+  });
+  const phone = await phoneOf(driver);
+  await openRide(phone);
+
+  await phone.tap('Émettre un avoir');
+
+  await expect(phone.field('Montant TTC')).toHaveValue('40,00');
 });

@@ -2,6 +2,7 @@ import { creditable } from '@vtc/core/credit-notes/split-credit';
 import { chargesVat } from '@vtc/core/documents/legal-mentions';
 import type { Id } from '@vtc/core/identifiers/id';
 import type { Invoice } from '@vtc/core/invoices/invoice';
+import type { Cents } from '@vtc/core/money/cents';
 import { formatMoney } from '@vtc/core/money/format-money';
 import type { ReactNode } from 'react';
 import { useRecord } from '../../data/use-local-query';
@@ -19,8 +20,8 @@ import { useCreditNoteForm } from './use-credit-note-form';
 const TITLE = 'Nouvel avoir';
 const USUAL_REASONS = ['Geste commercial', 'Course annulée', 'Erreur de prix', 'Retard'];
 
-function CreditNoteEditor({ invoice }: { invoice: Invoice }): ReactNode {
-  const { form, preview, issue } = useCreditNoteForm(invoice);
+function CreditNoteEditor({ invoice, gross }: { invoice: Invoice; gross?: Cents }): ReactNode {
+  const { form, preview, issue } = useCreditNoteForm(invoice, gross);
   return (
     <FormScreen
       title={TITLE}
@@ -50,10 +51,17 @@ function CreditNoteEditor({ invoice }: { invoice: Invoice }): ReactNode {
   );
 }
 
-export function CreditNoteEditorScreen({ invoiceId }: { invoiceId: Id }): ReactNode {
+/** `gross` prefills the amount. The default is all that is left to credit. */
+export function CreditNoteEditorScreen({
+  invoiceId,
+  gross,
+}: {
+  invoiceId: Id;
+  gross?: Cents;
+}): ReactNode {
   return (
     <Loaded query={useRecord(invoiceCollection, invoiceId)} screenTitle={TITLE}>
-      {(invoice) => <CreditNoteEditor invoice={invoice} />}
+      {(invoice) => <CreditNoteEditor invoice={invoice} gross={gross} />}
     </Loaded>
   );
 }

@@ -2,6 +2,7 @@ import { creditNoteRoutes, NewCreditNote } from '@vtc/core/contract/features/cre
 import { billCredit } from '@vtc/core/credit-notes/bill-credit';
 import { creditable } from '@vtc/core/credit-notes/split-credit';
 import type { Bill, Invoice } from '@vtc/core/invoices/invoice';
+import type { Cents } from '@vtc/core/money/cents';
 import { type ServerAction, useServerAction } from '../../data/use-server-action';
 import { amountAsTyped } from '../../forms/typed-values';
 import { type DraftForm, useDraftForm } from '../../forms/use-draft-form';
@@ -20,13 +21,16 @@ interface CreditNoteForm {
   issue: ServerAction<Checked>;
 }
 
-export function useCreditNoteForm(invoice: Invoice): CreditNoteForm {
+export function useCreditNoteForm(
+  invoice: Invoice,
+  initialGross: Cents = creditable(invoice),
+): CreditNoteForm {
   const credit = typedBill((gross) => billCredit(invoice, gross));
   const form = useDraftForm(
     // The key includes `credited`, so a draft whose credit note was issued is not resumed.
     `credit-note.${invoice.id}.${invoice.credited}`,
     NewCreditNote.pick({ reason: true }).extend({ credit }),
-    { credit: amountAsTyped(creditable(invoice)), reason: '' },
+    { credit: amountAsTyped(initialGross), reason: '' },
   );
   const issue = useServerAction(
     creditNoteRoutes.issueCreditNote,

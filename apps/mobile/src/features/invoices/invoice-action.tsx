@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { useServerAction } from '../../data/use-server-action';
 import { navigate } from '../../navigation/navigate';
 import { Notice, ProblemNotice } from '../../ui/notice';
+import { DepositMismatchNotice } from './deposit-mismatch-notice';
 import { IssueControls } from './issue-controls';
 import { useCarriedAmount } from './use-carried-amount';
 import { useDeposits, useLeftToBill } from './use-left-to-bill';
@@ -39,6 +40,8 @@ export function InvoiceOrders({ orders, isBrief, onIssued }: InvoiceOrdersProps)
   );
 
   if (!bill) return null;
+  if (bill.isErr() && orders.length === 1)
+    return <DepositMismatchNotice problem={bill.error} deposits={deposits} />;
   if (bill.isErr()) return <ProblemNotice problem={bill.error} />;
   const { gross, lines } = bill.value;
   return (

@@ -1,15 +1,14 @@
 import type { PaymentMethod } from '@vtc/core/payments/payment';
+import { PAYMENT_METHOD_LABELS } from '@vtc/core/payments/payment-method-labels';
 import type { ReactNode } from 'react';
 import { DayInput } from '../../forms/date-fields';
 import { Choice, type Option } from '../../ui/choice';
 import { useToday } from '../profile/use-profile';
 import type { PaymentSelection } from './use-payment-at-issue';
 
-const OTHER_METHODS: Option<PaymentMethod>[] = [
-  { value: 'cash', label: 'En espèces' },
-  { value: 'transfer', label: 'Par virement' },
-  { value: 'cheque', label: 'Par chèque' },
-];
+const OTHER_METHODS = (['cash', 'transfer', 'cheque'] as const).map(
+  (value): Option<PaymentMethod> => ({ value, label: PAYMENT_METHOD_LABELS[value] }),
+);
 
 /** Whether an invoice is issued as already paid, by which method and on which date. */
 export function PaymentChoice({ payment, selectMethod, selectDay }: PaymentSelection): ReactNode {

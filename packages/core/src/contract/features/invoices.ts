@@ -79,7 +79,7 @@ export const invoiceProblems = {
     return `L’acompte ne peut pas dépasser ce qui reste à facturer, soit ${formatMoney(limit)} TTC.`;
   }),
   deposits_above_price: problemKind(422, ({ excess }: { excess: Cents }) => {
-    return `Les acomptes dépassent le prix de ${formatMoney(excess)}. Émettez d’abord un avoir de ce montant sur la facture d’acompte.`;
+    return `Les acomptes sont trop élevés de ${formatMoney(excess)}. Émettez d’abord un avoir de ce montant sur la facture d’acompte.`;
   }),
   deposit_at_other_rate: problemKind(
     422,
