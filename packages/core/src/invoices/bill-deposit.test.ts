@@ -90,6 +90,17 @@ test('any deposit kept as the cancellation fee leaves nothing to bill', () => {
   );
 });
 
+test('a deposit credited down to the cancellation fee leaves nothing to bill', () => {
+  const order = { ...aRide({ fare: 123_45, priceBasis: 'net' }), id: 'ride' };
+  const left = billOrders([order], aSeller());
+  const bill = billDeposit(order, aSeller(), { gross: 70_00, left })._unsafeUnwrap();
+  const deposit = { ...invoiceOf(bill), orderIds: [order.id], credited: 9_50 };
+
+  const finalBill = billOrders([{ ...order, cancellationFee: 55_00 }], aSeller(), [deposit]);
+
+  expect(finalBill).toMatchObject({ net: 0, vat: 0, gross: 0 });
+});
+
 test('a fully credited deposit does not change a bill', () => {
   const orders = ['first', 'second'].map((id) => ({
     ...aRide({ fare: 45_55, priceBasis: 'net' }),

@@ -46,12 +46,12 @@ function billCharges(charges: readonly Charge[], deposits: readonly Deposit[]): 
     const [first] = group;
     if (!first) return [];
     const price = sumCents(group, (each) => each.price);
+    const ownTotals = priceTotals(price, first.priceBasis, first.line.vatRate);
     // A price equal to its deposits takes their rounding, so no cent of net or VAT is left over.
     const depositTotals = sumDeposits(deposits, first.line);
-    const totals =
-      depositTotals?.[first.priceBasis] === price
-        ? depositTotals
-        : priceTotals(price, first.priceBasis, first.line.vatRate);
+    const isCovered =
+      depositTotals?.[first.priceBasis] === price || depositTotals?.gross === ownTotals.gross;
+    const totals = depositTotals && isCovered ? depositTotals : ownTotals;
     for (const [{ line }, net] of spread(totals.net, group, (each) => each.price)) line.net = net;
     return totals;
   });
