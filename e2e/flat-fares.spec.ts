@@ -140,3 +140,21 @@ test('discarding a draft keeps a saved ride at its flat fare', async ({ server, 
   await expect(phone.field('Prise en charge')).toHaveValue('Gare de Lyon, Paris');
   await expect(phone.field('Prix')).toHaveValue('60,00');
 });
+
+test('a saved ride keeps its flat fare when its address no longer matches', async ({
+  server,
+  phoneOf,
+}) => {
+  const driver = await server.aDriver();
+  await driver.must.createFlatFare(aFlatFare());
+  await driver.addOrder({ fare: 60_00, priceBasis: 'gross', distanceMeters: 20_000 });
+  const phone = await phoneOf(driver);
+  await phone.tap(/Gare de Lyon/);
+  await phone.tap(/^Modifier/);
+  await phone.sees(/Forfait Paris – Aéroport d’Orly/);
+
+  await phone.fill({ 'Prise en charge': '3 rue Fictive' });
+
+  await phone.sees('À votre tarif');
+  await expect(phone.field('Prix')).toHaveValue('60,00');
+});

@@ -1,5 +1,6 @@
 import { isLiveDeposit } from '@vtc/core/invoices/standing';
 import type { BookingOrder } from '@vtc/core/orders/order';
+import { isOwnToBill } from '@vtc/core/orders/order-life';
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useRecord } from '../../data/use-local-query';
@@ -17,9 +18,12 @@ export function CancelledDepositNotice({ order }: { order: BookingOrder }): Reac
   const deposit = useDeposits([order.id])?.find(isLiveDeposit);
   if (!deposit || hasPrice(order)) return null;
   const openCreditNoteEditor = (): void => navigate('CreditNoteEditor', { invoiceId: deposit.id });
+  const feeAdvice = isOwnToBill(order)
+    ? ', ou indiquez des frais d’annulation pour garder l’acompte'
+    : '';
   return (
     <Notice tone="warning" action={{ label: 'Émettre un avoir', onPress: openCreditNoteEditor }}>
-      {`La facture d’acompte ${deposit.number} reste valable. Annulez-la par un avoir, ou indiquez des frais d’annulation pour garder l’acompte.`}
+      {`La facture d’acompte ${deposit.number} reste valable. Annulez-la par un avoir${feeAdvice}.`}
     </Notice>
   );
 }

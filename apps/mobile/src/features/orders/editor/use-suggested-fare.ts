@@ -1,6 +1,7 @@
 import type { FlatFare } from '@vtc/core/flat-fares/flat-fare';
 import type { Cents } from '@vtc/core/money/cents';
 import { convertToRideBasis, suggestedFare } from '@vtc/core/orders/suggested-fare';
+import { useState } from 'react';
 import { amountAsTyped } from '../../../forms/typed-values';
 import { useMatchingFlatFare } from '../../flat-fares/use-flat-fares';
 import { useProfile } from '../../profile/use-profile';
@@ -19,7 +20,11 @@ export function useSuggestedFare(
   const metered = fareFromRates && convertToRideBasis(fareFromRates, ride, profile);
   const flatFare = useMatchingFlatFare(form);
 
-  const fare = flatFare?.fare ?? metered;
+  // A saved order's price was agreed with the client: it follows the rates only if it came from them.
+  const [followsRates] = useState(
+    () => !isSavedOrder || amountAsTyped(metered) === form.getValues('fare'),
+  );
+  const fare = flatFare?.fare ?? (followsRates ? metered : null);
   useSuggestion(form, 'fare', {
     value: isSavedOrder && !fare ? undefined : amountAsTyped(fare),
     priceBasis: flatFare?.priceBasis,
