@@ -169,3 +169,17 @@ test('a payment dated in a period before the opt-in opens no report', async () =
 
   expect(periodsOf(reports)).toEqual(['20270301-20270331']);
 });
+
+test('the first report includes the sales of its period made before the opt-in, once', async () => {
+  const driver = await aConnectedDriver(server);
+  const connect = () => server.control('platform/connections', { driverId: driver.id });
+  await driver.must.disconnectPlatform();
+  await driver.invoiceRide();
+  await connect();
+  await driver.must.disconnectPlatform();
+  await connect();
+
+  const [sales] = await reportsAt('2027-04-01T08:00:00Z', driver);
+
+  expect(sales.TransactionsReport.Transactions).toMatchObject([{ TaxExclusiveAmount: '50.00' }]);
+});

@@ -6,6 +6,9 @@ import type { Dated } from './dated';
 /** For small firms and micro-businesses. Loi de finances pour 2024, article 91. */
 export const E_INVOICING_STARTS_ON = calendarDay('2027-09-01');
 
+/** For every business, under the same article. */
+export const E_INVOICE_RECEPTION_STARTS_ON = calendarDay('2026-09-01');
+
 export type Frequency = 'tenDays' | 'month' | 'twoMonths';
 
 /** How often sales and payments are e-reported, by VAT regime. */

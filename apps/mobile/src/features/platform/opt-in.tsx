@@ -9,7 +9,7 @@ import { useServerAction } from '../../data/use-server-action';
 import { navigate } from '../../navigation/navigate';
 import { Button } from '../../ui/button';
 import { Card, Rows } from '../../ui/card';
-import { ProblemNotice } from '../../ui/notice';
+import { Notice, ProblemNotice } from '../../ui/notice';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
@@ -24,11 +24,16 @@ function PastTransmissionsLink(): ReactNode {
   );
   return (
     data?.[0] && (
-      <Button
-        label="Voir mes envois précédents"
-        variant="secondary"
-        onPress={() => navigate('PastTransmissions')}
-      />
+      <>
+        <Notice tone="warning">
+          Ce que vous facturez et encaissez pendant l’arrêt ne sera pas transmis.
+        </Notice>
+        <Button
+          label="Voir mes envois précédents"
+          variant="secondary"
+          onPress={() => navigate('PastTransmissions')}
+        />
+      </>
     )
   );
 }
@@ -59,7 +64,7 @@ export function OptIn({ platformName }: { platformName: string }): ReactNode {
           <Row
             icon={Users}
             title="Particuliers"
-            detail="Les impôts ne reçoivent que vos totaux par jour, sans aucun nom."
+            detail="Les impôts ne reçoivent que vos totaux par jour, sans aucun nom, à partir de la période en cours."
           />
           <Row
             icon={Inbox}

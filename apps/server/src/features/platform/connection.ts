@@ -4,6 +4,7 @@ import type { Ports } from '../../context';
 import type { DriverRead, DriverWrite } from '../../database/driver-scope';
 import { owned } from '../../database/owned-records';
 import type { Outcome } from '../../database/write-path';
+import { backfillArrivals } from './backfill-arrivals';
 import { platformConnections } from './tables';
 
 export async function findConnection(read: DriverRead): Promise<PlatformAccess['connection']> {
@@ -25,6 +26,7 @@ export async function connectPlatform(
   ports: Ports,
 ): Outcome<PlatformAccess> {
   if (!ports.platform) return err({ code: 'platform_not_offered' });
+  if (!(await findConnection(write))) await backfillArrivals(write, vatReturns);
   await write.db
     .insert(platformConnections)
     .values({ ownerId: write.driver.id, connectedAt: write.now, vatReturns })

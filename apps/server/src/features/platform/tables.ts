@@ -38,6 +38,8 @@ export const platformArrivals = pgTable(
     kind: text().$type<'invoice' | 'creditNote' | 'payment'>().notNull(),
     recordId: uuid().notNull(),
     vatReturns: text().$type<VatReturns>().notNull(),
+    /** Recorded before the driver connected: it may be e-reported, but is never e-invoiced. */
+    isBackfill: boolean().notNull().default(false),
   },
   (table) => [primaryKey({ columns: [table.ownerId, table.position] })],
 );

@@ -1,0 +1,1 @@
+ALTER TABLE "platform_arrivals" ADD COLUMN "is_backfill" boolean DEFAULT false NOT NULL;
