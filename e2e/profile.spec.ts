@@ -113,3 +113,25 @@ test('another SIREN is refused beside its field once an invoice exists', async (
   await phone.sees('Vos factures portent un autre SIREN.');
   await phone.review('business-other-siren');
 });
+
+test('a switch to VAT can be moved to a later date', async ({ server, phoneOf }) => {
+  const driver = await server.aDriver({ profile: { vatRate: 0 } });
+  await driver.must.changeVatRegime({ body: { since: '2027-03-10', vatRate: 10_00 } });
+  const phone = await phoneOf(driver);
+  await phone.tap('Plus');
+  await phone.tap(/^Profil/);
+  await phone.tap(/^TVA/);
+  await phone.tap('Changer de régime');
+
+  await phone.fill({ 'À partir des courses du': '2027-04-01' });
+  await phone.tap('Le reporter à la date choisie');
+  await phone.review('vat-regime-moved');
+  await phone.tap('Enregistrer');
+
+  await expect
+    .poll(async () => (await driver.must.getProfile()).vatRegimes)
+    .toEqual([
+      { since: null, vatRate: 0 },
+      { since: '2027-04-01', vatRate: 10_00 },
+    ]);
+});

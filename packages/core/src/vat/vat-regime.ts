@@ -12,3 +12,18 @@ export function vatRegimeOn(history: readonly VatRegime[], day: CalendarDay): Va
   invariant(regime, 'the first VAT regime has no start date');
   return regime;
 }
+
+/**
+ * If `regime` only repeats the rate of an earlier switch in `history`, the change that undoes that
+ * switch. Applying it before `regime` moves the switch to `regime.since`.
+ */
+export function findSwitchReversal(
+  history: readonly VatRegime[],
+  regime: VatRegime & { since: CalendarDay },
+): (VatRegime & { since: CalendarDay }) | undefined {
+  const current = vatRegimeOn(history, regime.since);
+  const previous = history[history.indexOf(current) - 1];
+  if (!previous || !current.since) return undefined;
+  const isRepeated = current.vatRate === regime.vatRate && current.since < regime.since;
+  return isRepeated ? { since: current.since, vatRate: previous.vatRate } : undefined;
+}

@@ -1,4 +1,6 @@
+import { laterOf } from '@vtc/core/calendar/earlier-and-later';
 import { type FranchiseGauge, isUnderFranchise } from '@vtc/core/declarations/franchise-gauge';
+import { vatRegimeOn } from '@vtc/core/vat/vat-regime';
 import type { ReactNode } from 'react';
 import { navigate } from '../../navigation/navigate';
 import { Notice } from '../../ui/notice';
@@ -12,7 +14,9 @@ export function FranchiseWarning({ gauge }: { gauge: FranchiseGauge }): ReactNod
   const warning = franchiseWording(gauge, today);
   if (!gauge.crossing) return gauge.isNear && <Notice tone="warning">{warning}</Notice>;
 
-  const since = gauge.crossing.vatFrom;
+  // A driver who returned to the franchise after `vatFrom` owes VAT from the date of that return.
+  const { vatFrom } = gauge.crossing;
+  const since = laterOf(vatFrom, vatRegimeOn(profile.vatRegimes, today).since ?? vatFrom);
   if (!isUnderFranchise(profile, since)) {
     return <Notice tone="positive">{`${warning} Votre passage à la TVA est enregistré.`}</Notice>;
   }

@@ -1,6 +1,9 @@
 import { CalendarDay } from '@vtc/core/calendar/calendar-day';
+import { formatDay } from '@vtc/core/calendar/format-dates';
 import { territoryRatesOn } from '@vtc/core/vat/territory-rates';
 import { VatRate } from '@vtc/core/vat/vat-rate';
+import { findSwitchReversal } from '@vtc/core/vat/vat-regime';
+import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { useSave } from '../../data/use-save';
@@ -14,25 +17,37 @@ import { changeVatRegimeCommand } from './commands';
 import { useProfile, useToday } from './use-profile';
 import { VAT_HINT, vatOptions } from './vat-options';
 
-const RegimeForm = z.object({ vatRate: VatRate, since: CalendarDay, isCorrection: z.boolean() });
+const RegimeForm = z.object({
+  vatRate: VatRate,
+  since: CalendarDay,
+  isCorrection: z.boolean(),
+  movesSwitch: z.boolean(),
+});
 
 /** `since` is the day to suggest, when the law sets one. */
 export function VatRegimeScreen({ since }: { since?: CalendarDay }): ReactNode {
-  const { address, vatRate } = useProfile();
+  const { address, vatRate, vatRegimes } = useProfile();
   const today = useToday();
   const initialValues = {
     vatRate: vatRate || territoryRatesOn(address.postcode, today).transport,
     since: since ?? today,
     isCorrection: false,
+    movesSwitch: false,
   };
   const form = useDraftForm(`profile.vatRegime${since ?? ''}`, RegimeForm, initialValues, {
     pinnedField: 'since',
   });
+  const values = RegimeForm.safeParse(form.watch()).data;
+  const reversal =
+    values && !values.isCorrection ? findSwitchReversal(vatRegimes, values) : undefined;
   const action = useSave(
-    (save, regime: z.infer<typeof RegimeForm>) =>
-      save(changeVatRegimeCommand, {
-        body: { vatRate: regime.vatRate, since: regime.isCorrection ? null : regime.since },
-      }),
+    (save, regime: z.infer<typeof RegimeForm>) => {
+      const change = { vatRate: regime.vatRate, since: regime.isCorrection ? null : regime.since };
+      return save(
+        changeVatRegimeCommand,
+        ...compact([regime.movesSwitch && reversal, change]).map((body) => ({ body })),
+      );
+    },
     {
       onDone() {
         form.draft.forget();
@@ -58,6 +73,12 @@ export function VatRegimeScreen({ since }: { since?: CalendarDay }): ReactNode {
           label="À partir des courses du"
           hint="Les courses d’avant gardent leur régime, même facturées plus tard."
         />
+      )}
+      {reversal && (
+        <>
+          <Notice tone="warning">{`Ce régime s’applique déjà à partir du ${formatDay(reversal.since)}.`}</Notice>
+          <CheckField control={control} name="movesSwitch" label="Le reporter à la date choisie" />
+        </>
       )}
       <CheckField
         control={control}
