@@ -66,6 +66,21 @@ test('a sender who changes the fare keeps the toll that the partner added', asyn
   expect(await partner.must.getOrder(copy)).toMatchObject({ fare: 66_00, extras: [toll] });
 });
 
+test('a sender who adds an extra keeps the fare that the partner set', async () => {
+  const { sender, partner, acceptedRide } = await twoPartners(server);
+  const { ride, copy } = await acceptedRide();
+  await partner.must.changeOrder({ ...copy, body: { fare: 90_00 } });
+  const childSeat = { id: randomUUID(), label: 'Siège bébé', quantity: 1, unitPrice: 10_00 };
+
+  await sender.must.addOrderExtra({ ...ride, body: childSeat });
+  await server.runJobs();
+
+  expect(await partner.must.getOrder(copy)).toMatchObject({
+    fare: 90_00,
+    extras: [{ unitPrice: 11_00 }],
+  });
+});
+
 test('the partner’s notice lists every change that they have not acknowledged', async () => {
   const { sender, partner, acceptedRide } = await twoPartners(server);
   const { ride } = await acceptedRide();

@@ -2,6 +2,7 @@ import { describeChanges } from '@vtc/core/handovers/describe-changes';
 import { type Handover, handoverExpiry, OfferedRide } from '@vtc/core/handovers/handover';
 import { partnerTerms } from '@vtc/core/handovers/partner-terms';
 import { billOrders } from '@vtc/core/invoices/bill-orders';
+import { sumCents } from '@vtc/core/money/cents';
 import { expectedEnd } from '@vtc/core/orders/agenda';
 import { changeOrder } from '@vtc/core/orders/change-order';
 import type { BookingOrder, OrderFields } from '@vtc/core/orders/order';
@@ -36,6 +37,20 @@ function currentOffer(
   };
 }
 
+/** The price fields move together, except that a change of extras leaves a partner's own fare. */
+function getCarriedPriceFields(
+  handover: Handover,
+  copy: BookingOrder,
+  fields: OrderField[],
+): OrderField[] {
+  const changedFields = intersection(fields, PRICE_FIELDS);
+  if (handover.subcontracted || changedFields.length === 0) return [];
+  const senderExtras = copy.extras.filter(({ id }) => id === undefined);
+  const agreedFare = handover.price - sumCents(senderExtras, ({ unitPrice }) => unitPrice);
+  const hasOwnFare = copy.priceBasis === 'gross' && copy.fare !== agreedFare;
+  return hasOwnFare && isEqual(changedFields, ['extras']) ? changedFields : PRICE_FIELDS;
+}
+
 /** Only what the sender changed is carried over, so the partner's own edits survive. */
 function changedCopy(
   { handover }: Side,
@@ -43,8 +58,10 @@ function changedCopy(
   records: OrderRecords,
   fields: OrderField[],
 ): BookingOrder {
-  const isRepriced = !handover.subcontracted && intersection(fields, PRICE_FIELDS).length > 0;
-  const carried = isRepriced ? union(fields, PRICE_FIELDS) : difference(fields, PRICE_FIELDS);
+  const carried = union(
+    difference(fields, PRICE_FIELDS),
+    getCarriedPriceFields(handover, copy, fields),
+  );
   const terms = partnerTerms(handover, records);
   // Extras copied from the sender have no `id`.
   const extras = [...terms.extras, ...copy.extras.filter(({ id }) => id !== undefined)];
