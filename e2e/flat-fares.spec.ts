@@ -158,3 +158,22 @@ test('a saved ride keeps its flat fare when its address no longer matches', asyn
   await phone.sees('À votre tarif');
   await expect(phone.field('Prix')).toHaveValue('60,00');
 });
+
+test('an extra keeps its value when a flat fare switches the ride to TTC', async ({
+  server,
+  phoneOf,
+}) => {
+  const driver = await server.aDriver();
+  await driver.must.createFlatFare(aFlatFare({ dropoff: 'Deauville' }));
+  const extras = [{ label: 'Siège bébé', quantity: 1, unitPrice: 10_00 }];
+  await driver.addOrder({ fare: 40_00, distanceMeters: 20_000, extras });
+  const phone = await phoneOf(driver);
+  await phone.tap(/Gare de Lyon/);
+  await phone.tap(/^Modifier/);
+
+  await phone.fill({ Destination: 'Deauville' });
+  await expect(phone.field('Prix')).toHaveValue('60,00');
+  await phone.tap('Enregistrer');
+
+  await expect(phone.field('Total TTC')).toContainText('71,00');
+});

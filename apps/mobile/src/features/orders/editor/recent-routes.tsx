@@ -17,6 +17,7 @@ import { useProfile } from '../../profile/use-profile';
 import { placesOf, routeInWords, selectRides } from '../rides';
 import { orders } from '../tables';
 import { asTyped, type OrderForm, type StartingFields } from './order-form';
+import { usePriceBasisSetter } from './use-price-basis-setter';
 
 const RIDES_READ = 30;
 const ROUTES_OFFERED = 3;
@@ -28,7 +29,6 @@ const ROUTE_FIELDS = [
   'distanceMeters',
   'durationMinutes',
   'fare',
-  'priceBasis',
   'vatRate',
   'prefills',
 ] as const;
@@ -37,6 +37,7 @@ const ROUTE_FIELDS = [
 export function RecentRoutes({ form }: { form: OrderForm }): ReactNode {
   const profile = useProfile();
   const { clock } = usePorts();
+  const setPriceBasis = usePriceBasisSetter(form);
   const [clientId, pickup] = useWatch({ control: form.control, name: ['clientId', 'pickup'] });
   const { data: routes = [] } = useLocalQuery(['recent routes', clientId], async (db) => {
     const rides = await selectRides(
@@ -53,6 +54,7 @@ export function RecentRoutes({ form }: { form: OrderForm }): ReactNode {
   function take(route: Omit<StartingFields, 'clientId' | 'scheduledAt'>): void {
     const typed = asTyped({ ...route, scheduledAt: clock.now() }, profile.timeZone);
     for (const name of ROUTE_FIELDS) form.setValue(name, typed[name]);
+    setPriceBasis(typed.priceBasis);
     form.clearErrors(ROUTE_FIELDS);
   }
 

@@ -2,6 +2,7 @@ import type { PriceBasis } from '@vtc/core/money/price';
 import { isEqual } from 'es-toolkit';
 import { useEffect, useRef } from 'react';
 import type { OrderForm } from './order-form';
+import { usePriceBasisSetter } from './use-price-basis-setter';
 import { useTypedRoute } from './use-typed-route';
 
 interface Suggestion {
@@ -18,6 +19,7 @@ export function useSuggestion(
   name: 'fare' | 'distanceMeters',
   { value, priceBasis, replacesStalePrefill }: Suggestion,
 ): void {
+  const setPriceBasis = usePriceBasisSetter(form);
   const addresses = useTypedRoute(form).map(({ address }) => address);
   const prefill = form.getValues('prefills')[name];
   const isStale = replacesStalePrefill && !isEqual(addresses, prefill.addresses);
@@ -32,7 +34,7 @@ export function useSuggestion(
 
     form.setValue(name, value);
     form.setValue(`prefills.${name}`, { value, addresses });
-    if (priceBasis) form.setValue('priceBasis', priceBasis);
+    if (priceBasis) setPriceBasis(priceBasis);
     form.clearErrors(name);
     previous.current = { ...current, isStale: false };
   });
