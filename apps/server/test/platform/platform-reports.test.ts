@@ -183,3 +183,14 @@ test('the first report includes the sales of its period made before the opt-in, 
 
   expect(sales.TransactionsReport.Transactions).toMatchObject([{ TaxExclusiveAmount: '50.00' }]);
 });
+
+test('a driver who opts out before the first sweep reports none of their earlier sales', async () => {
+  const driver = await aConnectedDriver(server);
+  await driver.must.disconnectPlatform();
+  await driver.invoiceRide();
+  await server.control('platform/connections', { driverId: driver.id });
+
+  await driver.must.disconnectPlatform();
+
+  expect(await reportsAt('2027-04-01T08:00:00Z', driver)).toEqual([]);
+});
