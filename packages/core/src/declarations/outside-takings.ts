@@ -7,6 +7,7 @@ import { PaymentMethod } from '../payments/payment';
 import { line, orNull } from '../text/text-fields';
 import { priceTotals } from '../vat/price-totals';
 import { VatRate } from '../vat/vat-rate';
+import { type VatRegime, vatRegimeOn } from '../vat/vat-regime';
 import type { DayTotals } from './turnover';
 
 export const TakingsFields = z.object({
@@ -32,3 +33,15 @@ export const takingsTotals = ({ collectedOn, gross, vatRate }: TakingsFields): D
 });
 
 export const isToDeclare = ({ alreadyDeclared }: TakingsFields): boolean => !alreadyDeclared;
+
+/** The rate of `takings` once the VAT history changes. A rate that the driver chose is kept. */
+export function getRateAfterRegimeChange(
+  { collectedOn, vatRate }: OutsideTakings,
+  previousRegimes: readonly VatRegime[],
+  regimes: readonly VatRegime[],
+): VatRate {
+  const previousRate = vatRegimeOn(previousRegimes, collectedOn).vatRate;
+  const newRate = vatRegimeOn(regimes, collectedOn).vatRate;
+  if (newRate === previousRate) return vatRate;
+  return newRate === 0 || vatRate === previousRate ? newRate : vatRate;
+}

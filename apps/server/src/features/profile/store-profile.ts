@@ -8,6 +8,7 @@ import type { DriverWrite } from '../../database/driver-scope';
 import { owned } from '../../database/owned-records';
 import { drivers } from '../../database/tables';
 import type { Outcome } from '../../database/write-path';
+import { updateTakingsRates } from '../declarations/update-takings-rates';
 import { invoices } from '../invoices/tables';
 import { getProfile } from './get-profile';
 import { profileRecords, profiles } from './tables';
@@ -37,6 +38,7 @@ export async function storeProfile(write: DriverWrite, profile: Profile): Outcom
     .insert(profiles)
     .values({ ...profile, ownerId: driver.id })
     .onConflictDoUpdate({ target: [profiles.ownerId, profiles.id], set: profile });
+  if (previous) await updateTakingsRates(write, previous.vatRegimes, profile.vatRegimes);
   return complete;
 }
 
