@@ -1,10 +1,7 @@
-import { pick } from 'es-toolkit';
+import { omit, pick } from 'es-toolkit';
 import type { Client } from '../clients/client';
-import { billOrders } from '../invoices/bill-orders';
-import { orderCharges } from '../invoices/order-charges';
-import { cents, sumCents } from '../money/cents';
-import type { BookingOrder, Extra, OrderFields } from '../orders/order';
-import { priceTotals } from '../vat/price-totals';
+import { convertToGross } from '../orders/convert-price-basis';
+import type { BookingOrder, OrderFields } from '../orders/order';
 import type { VatProfile } from '../vat/ride-vat-rate';
 import { type Handover, OfferedRide } from './handover';
 
@@ -19,19 +16,12 @@ export interface SenderRecords {
 
 /** In TTC, so that the client pays what was agreed whatever the partner's VAT regime. */
 function grossPrices({ order, profile }: SenderRecords): Pick<PartnerTerms, 'fare' | 'extras'> {
-  const extras = orderCharges(order, profile)
-    .filter(({ kind }) => kind === 'extra')
-    .map(
-      ({ label, price, priceBasis, vatRate }, index): Extra => ({
-        label,
-        // No TTC unit price gives the same total for every quantity.
-        quantity: 1,
-        unitPrice: priceTotals(price, priceBasis, vatRate).gross,
-        vatRate: order.extras[index]?.vatRate || null,
-      }),
-    );
-  const { gross } = billOrders([order], profile);
-  return { extras, fare: cents(gross - sumCents(extras, ({ unitPrice }) => unitPrice)) };
+  const { fare, extras } = convertToGross(order, profile);
+  // Without an `id`, the sender's extras can be told from the partner's own.
+  return {
+    fare,
+    extras: extras.map((extra) => ({ ...omit(extra, ['id']), vatRate: extra.vatRate || null })),
+  };
 }
 
 /** What the partner's copy takes from the sender's order. */

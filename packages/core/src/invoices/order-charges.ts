@@ -5,7 +5,7 @@ import type { Cents } from '../money/cents';
 import type { PriceBasis } from '../money/price';
 import { prorate } from '../money/prorate';
 import { formatDuration } from '../orders/duration';
-import type { BookingOrder } from '../orders/order';
+import type { BookingOrder, Extra } from '../orders/order';
 import { rideVatRate, type VatProfile } from '../vat/ride-vat-rate';
 import type { InvoiceLine } from './invoice';
 
@@ -32,6 +32,17 @@ export function rideWording(order: BillableOrder, servedOn: CalendarDay): string
   return `du ${formatNumericDay(servedOn)}\u00a0: ${places.join(' – ')}`;
 }
 
+export function priceExtra(
+  { quantity, unitPrice, vatRate }: Extra,
+  ride: Pick<BookingOrder, 'kind' | 'scheduledAt' | 'vatRate'>,
+  profile: VatProfile,
+): Pick<Charge, 'price' | 'vatRate'> {
+  return {
+    vatRate: rideVatRate({ ...ride, vatRate: vatRate ?? ride.vatRate }, profile),
+    price: prorate(unitPrice, { part: Math.round(quantity * 100), whole: 100 }),
+  };
+}
+
 /** The ride and its extras or, once it is cancelled, its fee alone. */
 export function orderCharges(order: BillableOrder, profile: VatProfile): Charge[] {
   const servedOn = dayAt(order.scheduledAt, profile.timeZone);
@@ -54,15 +65,14 @@ export function orderCharges(order: BillableOrder, profile: VatProfile): Charge[
   }
 
   const extras = order.extras.map(
-    ({ label, quantity, unitPrice, vatRate }): Charge => ({
+    (extra): Charge => ({
       ...ride,
+      ...priceExtra(extra, order, profile),
       kind: 'extra',
-      label,
+      label: extra.label,
       passengerName: null,
       clientReference: null,
-      quantity,
-      vatRate: rideVatRate({ ...order, vatRate: vatRate ?? order.vatRate }, profile),
-      price: prorate(unitPrice, { part: Math.round(quantity * 100), whole: 100 }),
+      quantity: extra.quantity,
     }),
   );
   return [ride, ...extras];

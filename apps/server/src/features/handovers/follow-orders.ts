@@ -1,13 +1,11 @@
 import { describeChanges } from '@vtc/core/handovers/describe-changes';
 import { type Handover, handoverExpiry, OfferedRide } from '@vtc/core/handovers/handover';
-import { partnerTerms } from '@vtc/core/handovers/partner-terms';
+import { mergeSenderChanges, type OrderField } from '@vtc/core/handovers/merge-sender-changes';
 import { billOrders } from '@vtc/core/invoices/bill-orders';
-import { sumCents } from '@vtc/core/money/cents';
 import { expectedEnd } from '@vtc/core/orders/agenda';
-import { changeOrder } from '@vtc/core/orders/change-order';
-import type { BookingOrder, OrderFields } from '@vtc/core/orders/order';
+import type { BookingOrder } from '@vtc/core/orders/order';
 import { applyEvent, BOOKED, isCancelled } from '@vtc/core/orders/order-life';
-import { difference, intersection, isEqual, pickBy, union } from 'es-toolkit';
+import { isEqual, union } from 'es-toolkit';
 import { orderRecords } from '../orders/tables';
 import {
   type BothSides,
@@ -18,10 +16,6 @@ import {
   updateSide,
 } from './both-sides';
 import { settle, tell } from './settle';
-
-export type OrderField = keyof OrderFields;
-
-const PRICE_FIELDS: OrderField[] = ['fare', 'extras', 'priceBasis', 'vatRate'];
 
 const MAX_SUMMARY_LINES = 20;
 
@@ -37,64 +31,46 @@ function currentOffer(
   };
 }
 
-/** The price fields move together, except that a change of extras leaves a partner's own fare. */
-function getCarriedPriceFields(
-  handover: Handover,
-  copy: BookingOrder,
-  fields: OrderField[],
-): OrderField[] {
-  const changedFields = intersection(fields, PRICE_FIELDS);
-  if (handover.subcontracted || changedFields.length === 0) return [];
-  const senderExtras = copy.extras.filter(({ id }) => id === undefined);
-  const agreedFare = handover.price - sumCents(senderExtras, ({ unitPrice }) => unitPrice);
-  const hasOwnFare = copy.priceBasis === 'gross' && copy.fare !== agreedFare;
-  return hasOwnFare && isEqual(changedFields, ['extras']) ? changedFields : PRICE_FIELDS;
-}
-
-/** Only what the sender changed is carried over, so the partner's own edits survive. */
-function changedCopy(
-  { handover }: Side,
-  copy: BookingOrder,
-  records: OrderRecords,
-  fields: OrderField[],
-): BookingOrder {
-  const carried = union(
-    difference(fields, PRICE_FIELDS),
-    getCarriedPriceFields(handover, copy, fields),
-  );
-  const terms = partnerTerms(handover, records);
-  // Extras copied from the sender have no `id`.
-  const extras = [...terms.extras, ...copy.extras.filter(({ id }) => id !== undefined)];
-  const changes = pickBy({ ...terms, extras }, (_, field) => carried.includes(field));
-  return changeOrder(copy, changes).unwrapOr(copy);
-}
-
 /** Keeps the lines that the partner has not acknowledged, so a second edit does not hide the first. */
 function summarizeChanges(
   { handover, driver }: Side,
-  offer: Pick<Handover, 'ride' | 'price'>,
+  { order, profile }: OrderRecords,
+  changedOrder: BookingOrder,
 ): string {
   const unreadLines = (handover.needsAttention && handover.changeSummary?.split('\n')) || [];
-  const newLines = describeChanges(handover, offer, driver.timeZone);
+  const newLines = describeChanges(
+    { ride: order, price: billOrders([order], profile).gross },
+    { ride: changedOrder, price: billOrders([changedOrder], profile).gross },
+    driver.timeZone,
+  );
   return [...unreadLines, ...newLines].slice(-MAX_SUMMARY_LINES).join('\n');
 }
 
-async function passOnChanges(
-  { sender, partner }: BothSides,
-  copy: BookingOrder | null,
-  fields: OrderField[],
-): Promise<void> {
-  const { ride, price } = sender.handover;
-  const records = await recordsOf(sender);
-  const offer = currentOffer(sender, records);
-  const moved = OfferedRide.keyof().options.filter((key) => !isEqual(ride[key], offer.ride[key]));
-  const changed = copy && changedCopy(partner, copy, records, union(fields, moved));
-  if (isEqual([offer.ride, offer.price, changed], [ride, price, copy])) return;
+async function passOnChanges({ sender, partner }: BothSides, fields: OrderField[]): Promise<void> {
+  const { handover } = sender;
+  const senderRecords = await recordsOf(sender);
+  const offer = currentOffer(sender, senderRecords);
+  const isSameOffer = isEqual([offer.ride, offer.price], [handover.ride, handover.price]);
+  if (!isSameOffer) await updateSide(sender, offer);
+  if (handover.status === 'pending') {
+    if (!isSameOffer) await tell(partner, await updateSide(partner, offer));
+    return;
+  }
 
-  if (changed) await orderRecords.update(partner, changed.id, changed);
-  await updateSide(sender, offer);
-  const notice = copy && { needsAttention: true, changeSummary: summarizeChanges(partner, offer) };
-  await tell(partner, await updateSide(partner, { ...offer, ...notice }));
+  const partnerRecords = await recordsOf(partner);
+  const rideFields = OfferedRide.keyof().options.filter(
+    (key) => !isEqual(handover.ride[key], offer.ride[key]),
+  );
+  const copy = mergeSenderChanges({
+    handover,
+    sender: senderRecords,
+    partner: partnerRecords,
+    changedFields: union(fields, rideFields),
+  });
+  if (isSameOffer && isEqual(copy, partnerRecords.order)) return;
+  await orderRecords.update(partner, copy.id, copy);
+  const changeSummary = summarizeChanges(partner, partnerRecords, copy);
+  await tell(partner, await updateSide(partner, { ...offer, needsAttention: true, changeSummary }));
 }
 
 /** A past ride can stay `confirmed` until it is invoiced, so its status alone is not enough. */
@@ -140,5 +116,5 @@ export async function followOrders(sides: BothSides, senderFields: OrderField[])
 
   if (isCancelled(order)) await relaySenderCancellation(sides, order, copy);
   else if (copy && isCancelled(copy)) await relayPartnerCancellation(sides, order, copy);
-  else await passOnChanges(sides, copy, senderFields);
+  else await passOnChanges(sides, senderFields);
 }

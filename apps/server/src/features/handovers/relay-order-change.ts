@@ -1,4 +1,5 @@
 import type { Handover } from '@vtc/core/handovers/handover';
+import type { OrderField } from '@vtc/core/handovers/merge-sender-changes';
 import type { Id } from '@vtc/core/identifiers/id';
 import { type BookingOrder, OrderFields } from '@vtc/core/orders/order';
 import { and, eq } from 'drizzle-orm';
@@ -7,7 +8,7 @@ import { ok } from 'neverthrow';
 import type { DriverWrite } from '../../database/driver-scope';
 import { type Job, queueJob } from '../../jobs/job';
 import { withBothSides } from './both-sides';
-import { followOrders, type OrderField } from './follow-orders';
+import { followOrders } from './follow-orders';
 import { reportPartnerChanges } from './report-partner-changes';
 import { handoverRecords, handovers, isLive } from './tables';
 

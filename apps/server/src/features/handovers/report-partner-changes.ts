@@ -1,12 +1,12 @@
 import { formatInstant } from '@vtc/core/calendar/format-dates';
 import { describeChanges } from '@vtc/core/handovers/describe-changes';
 import { handoverNews } from '@vtc/core/handovers/handover-news';
+import type { OrderField } from '@vtc/core/handovers/merge-sender-changes';
 import { billOrders } from '@vtc/core/invoices/bill-orders';
 import { formatMoney } from '@vtc/core/money/format-money';
 import { intersection } from 'es-toolkit';
 import { notify } from '../notifications/notify';
 import { type BothSides, recordsOf, updateSide } from './both-sides';
-import type { OrderField } from './follow-orders';
 
 const AGREED_FIELDS: OrderField[] = [
   'scheduledAt',

@@ -35,6 +35,11 @@ function parseQuantity(typed: string): Result<number, string> {
     .mapErr(() => 'Saisissez une quantité, par exemple 1 ou 1,5.');
 }
 
+export const TypedExtra = Extra.extend({
+  quantity: typedNumber(parseQuantity, Extra.shape.quantity),
+  unitPrice: typedAmount(Price),
+});
+
 const TypedFields = OrderFields.omit({
   scheduledAt: true,
   pickupCoordinates: true,
@@ -48,12 +53,7 @@ const TypedFields = OrderFields.omit({
   distanceMeters: orNull(typedNumber(parseDistance, Distance)),
   durationMinutes: orNull(typedNumber(parseDuration, Duration)),
   fare: typedAmount(Price),
-  extras: z.array(
-    Extra.extend({
-      quantity: typedNumber(parseQuantity, Extra.shape.quantity),
-      unitPrice: typedAmount(Price),
-    }),
-  ),
+  extras: z.array(TypedExtra),
 });
 
 /**

@@ -1,0 +1,59 @@
+import { difference, intersection, partition, pickBy } from 'es-toolkit';
+import { billOrders } from '../invoices/bill-orders';
+import { changeOrder, type OrderChanges } from '../orders/change-order';
+import { convertToGross } from '../orders/convert-price-basis';
+import type { BookingOrder, OrderFields } from '../orders/order';
+import type { VatProfile } from '../vat/ride-vat-rate';
+import type { Handover } from './handover';
+import { partnerTerms, type SenderRecords } from './partner-terms';
+
+export type OrderField = keyof OrderFields;
+
+const FARE_FIELDS: OrderField[] = ['fare', 'priceBasis'];
+const PRICE_FIELDS: OrderField[] = [...FARE_FIELDS, 'extras', 'vatRate'];
+
+interface MergeInput {
+  /** As it was before the sender's change. */
+  handover: Pick<Handover, 'subcontracted' | 'price'>;
+  sender: SenderRecords;
+  partner: { order: BookingOrder; profile: VatProfile };
+  changedFields: OrderField[];
+}
+
+/** The partner's own extras always stay. Their own fare stays unless the sender changed the fare. */
+function mergePrices({ handover, sender, partner, changedFields }: MergeInput): OrderChanges {
+  const isRepriced =
+    intersection(changedFields, PRICE_FIELDS).length > 0 ||
+    billOrders([sender.order], sender.profile).gross !== handover.price;
+  if (handover.subcontracted || !isRepriced) return {};
+
+  const { fare, extras, priceBasis, vatRate } = partnerTerms(handover, sender);
+  const current = convertToGross(partner.order, partner.profile);
+  const [ownExtras, senderExtras] = partition(current.extras, ({ id }) => id !== undefined);
+  const withoutOwnExtras = {
+    ...partner.order,
+    priceBasis,
+    fare: current.fare,
+    extras: senderExtras,
+  };
+  const hasOwnFare = billOrders([withoutOwnExtras], partner.profile).gross !== handover.price;
+  const keepsOwnFare = hasOwnFare && intersection(changedFields, FARE_FIELDS).length === 0;
+  return {
+    priceBasis,
+    vatRate,
+    fare: keepsOwnFare ? current.fare : fare,
+    extras: [...extras, ...ownExtras],
+  };
+}
+
+/** The partner's copy with the sender's `changedFields` applied, so the partner's other edits stay. */
+export function mergeSenderChanges(input: MergeInput): BookingOrder {
+  const { handover, sender, partner, changedFields } = input;
+  const rideFields = difference(changedFields, PRICE_FIELDS);
+  const rideChanges = pickBy(partnerTerms(handover, sender), (_, field) =>
+    rideFields.includes(field),
+  );
+  return changeOrder(partner.order, { ...rideChanges, ...mergePrices(input) }).unwrapOr(
+    partner.order,
+  );
+}
