@@ -85,6 +85,7 @@ test('changes to different tax settings add up, and another driver’s are refus
 test.each([
   ['take VAT after a backdated switch', 0, 0, { since: '2027-03-01', vatRate: 10_00 }, 10_00],
   ['stay exempt before the switch', 0, 0, { since: '2027-03-11', vatRate: 10_00 }, 0],
+  ['stay exempt on the day of the switch', 0, 0, { since: '2027-03-10', vatRate: 10_00 }, 0],
   ['lose their VAT under the franchise', 10_00, 20_00, { since: null, vatRate: 0 }, 0],
   ['keep a rate that the driver chose', 10_00, 0, { since: null, vatRate: 20_00 }, 0],
 ])('outside takings %s', async (_, profileRate, vatRate, regime, expectedRate) => {

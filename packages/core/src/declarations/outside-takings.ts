@@ -41,7 +41,9 @@ export function getRateAfterRegimeChange(
   regimes: readonly VatRegime[],
 ): VatRate {
   const previousRate = vatRegimeOn(previousRegimes, collectedOn).vatRate;
-  const newRate = vatRegimeOn(regimes, collectedOn).vatRate;
-  if (newRate === previousRate) return vatRate;
+  const { vatRate: newRate, since } = vatRegimeOn(regimes, collectedOn);
+  // A total collected on the day that VAT starts pays for earlier, exempt rides.
+  const isOnFirstVatDay = previousRate === 0 && collectedOn === since;
+  if (newRate === previousRate || isOnFirstVatDay) return vatRate;
   return newRate === 0 || vatRate === previousRate ? newRate : vatRate;
 }

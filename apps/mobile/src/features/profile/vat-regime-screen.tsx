@@ -88,7 +88,8 @@ export function VatRegimeScreen({ since }: { since?: CalendarDay }): ReactNode {
       />
       <Notice>
         Une facture déjà émise ne change pas. Si elle porte sur une course concernée, ouvrez-la et
-        choisissez «&nbsp;Corriger&nbsp;».
+        choisissez «&nbsp;Corriger&nbsp;». Vos recettes hors application postérieures à cette date
+        suivent le nouveau régime.
       </Notice>
     </FormScreen>
   );
