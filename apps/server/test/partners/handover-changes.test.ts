@@ -81,6 +81,34 @@ test('a sender who adds an extra keeps the fare that the partner set', async () 
   });
 });
 
+test('a partner who has already invoiced is shown the sender’s new price', async () => {
+  const { sender, partner, acceptedRide } = await twoPartners(server);
+  const { ride, copy } = await acceptedRide();
+  await partner.must.advanceOrder({ ...copy, body: { type: 'complete' } });
+  (await partner.invoice([copy.params]))._unsafeUnwrap();
+
+  await sender.must.changeOrder({ ...ride, body: { fare: 70_00 } });
+  await server.runJobs();
+
+  const [{ changeSummary }] = await partner.records('handover');
+  expect(changeSummary.replaceAll('\u00a0', ' ')).toBe('Prix TTC : 77,00 € (avant : 55,00 €)');
+});
+
+test('a time that the partner moved stays on both handover records after the sender’s next edit', async () => {
+  const { sender, partner, acceptedRide } = await twoPartners(server);
+  const { ride, copy } = await acceptedRide();
+  await partner.must.changeOrder({ ...copy, body: { scheduledAt: NOON } });
+  await server.runJobs();
+
+  await sender.must.changeOrder({ ...ride, body: { dropoff: 'Versailles' } });
+  await server.runJobs();
+
+  expect(await partner.records('handover')).toMatchObject([{ ride: { scheduledAt: NOON } }]);
+  expect(await sender.records('handover')).toMatchObject([
+    { changeSummary: expect.stringMatching(/^Horaire.*12:00.*$/) },
+  ]);
+});
+
 test('the partner’s notice lists every change that they have not acknowledged', async () => {
   const { sender, partner, acceptedRide } = await twoPartners(server);
   const { ride } = await acceptedRide();

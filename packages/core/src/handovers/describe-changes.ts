@@ -1,10 +1,17 @@
 import { formatInstant } from '../calendar/format-dates';
 import type { TimeZone } from '../calendar/time-zone';
+import { billOrders } from '../invoices/bill-orders';
 import { formatMoney } from '../money/format-money';
 import { formatDuration } from '../orders/duration';
+import type { BookingOrder } from '../orders/order';
+import type { VatProfile } from '../vat/ride-vat-rate';
 import type { Handover } from './handover';
 
-type Terms = Pick<Handover, 'ride' | 'price'>;
+export type Terms = Pick<Handover, 'ride' | 'price'>;
+
+export function getTerms(order: BookingOrder, profile: VatProfile): Terms {
+  return { ride: order, price: billOrders([order], profile).gross };
+}
 
 function formatTerms({ ride, price }: Terms, zone: TimeZone): Record<string, string> {
   return {

@@ -63,7 +63,7 @@ export const Handover = HandoverRole.extend({
   expiresAt: Instant,
   /** The driver's plans have been upset, and they have not yet said that they know. */
   needsAttention: z.boolean(),
-  /** While `needsAttention`: what the other driver changed in the accepted ride, one term per line. */
+  /** One line per term. For the partner, the sender's last edits; for the sender, how the copy differs. */
   changeSummary: z.string().nullable(),
 });
 export type Handover = z.infer<typeof Handover>;

@@ -20,7 +20,7 @@ interface MergeInput {
   changedFields: OrderField[];
 }
 
-/** The partner's own extras always stay. Their own fare stays unless the sender changed the fare. */
+/** Replaces the sender's extras. The partner's own stay, as does their fare unless the sender's changed. */
 function mergePrices({ handover, sender, partner, changedFields }: MergeInput): OrderChanges {
   const isRepriced =
     intersection(changedFields, PRICE_FIELDS).length > 0 ||
@@ -40,7 +40,7 @@ function mergePrices({ handover, sender, partner, changedFields }: MergeInput): 
   const keepsOwnFare = hasOwnFare && intersection(changedFields, FARE_FIELDS).length === 0;
   return {
     priceBasis,
-    vatRate,
+    ...(changedFields.includes('vatRate') && { vatRate }),
     fare: keepsOwnFare ? current.fare : fare,
     extras: [...extras, ...ownExtras],
   };

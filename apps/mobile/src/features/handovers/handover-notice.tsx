@@ -53,12 +53,24 @@ function Upset({ handover }: { handover: Handover }): ReactNode {
   );
 }
 
+function AcceptedNotices({ handover }: { handover: Handover }): ReactNode {
+  const { needsAttention, side, changeSummary, partnerName } = handover;
+  const showsDifferences = !needsAttention && side === 'sender' && Boolean(changeSummary);
+  return (
+    <>
+      {needsAttention && <Upset handover={handover} />}
+      {showsDifferences && (
+        <Notice tone="muted">{`Sur le bon de ${partnerName}\n${changeSummary}`}</Notice>
+      )}
+      <Notice tone="positive">{whoBillsWhom(handover)}</Notice>
+    </>
+  );
+}
+
 /** For an order's screen: where the ride stands with a partner, if it has been with one. */
 export function HandoverNotice({ order }: { order: BookingOrder }): ReactNode {
   const handover = useLatestHandover(order.id);
+  if (handover?.status === 'accepted') return <AcceptedNotices handover={handover} />;
   if (handover?.needsAttention) return <Upset handover={handover} />;
-  if (handover?.status === 'pending') return <AwaitedAnswer handover={handover} />;
-  return (
-    handover?.status === 'accepted' && <Notice tone="positive">{whoBillsWhom(handover)}</Notice>
-  );
+  return handover?.status === 'pending' && <AwaitedAnswer handover={handover} />;
 }

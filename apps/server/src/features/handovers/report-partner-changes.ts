@@ -1,8 +1,7 @@
 import { formatInstant } from '@vtc/core/calendar/format-dates';
-import { describeChanges } from '@vtc/core/handovers/describe-changes';
+import { describeChanges, getTerms } from '@vtc/core/handovers/describe-changes';
 import { handoverNews } from '@vtc/core/handovers/handover-news';
 import type { OrderField } from '@vtc/core/handovers/merge-sender-changes';
-import { billOrders } from '@vtc/core/invoices/bill-orders';
 import { formatMoney } from '@vtc/core/money/format-money';
 import { intersection } from 'es-toolkit';
 import { notify } from '../notifications/notify';
@@ -30,14 +29,12 @@ export async function reportPartnerChanges(
   const { timeZone } = sender.driver;
   const { order, profile } = await recordsOf(partner);
   const pickupTime = formatInstant(order.scheduledAt, timeZone);
-  const price = billOrders([order], profile).gross;
-  const changeSummary = describeChanges(sender.handover, { ride: order, price }, timeZone).join(
-    '\n',
-  );
+  const terms = getTerms(order, profile);
+  const changeSummary = describeChanges(sender.handover, terms, timeZone).join('\n');
   const handover = await updateSide(sender, { needsAttention: true, changeSummary });
   const notification = handoverNews(handover, timeZone);
   await notify(sender, {
     ...notification,
-    body: `${notification.body} Prise en charge le ${pickupTime}, ${formatMoney(price)} TTC.`,
+    body: `${notification.body} Prise en charge le ${pickupTime}, ${formatMoney(terms.price)} TTC.`,
   });
 }
