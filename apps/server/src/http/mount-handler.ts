@@ -80,7 +80,7 @@ export function mountHandler(http: FastifyInstance, context: Context, handler: H
       bodyLimit: route.body === Upload ? LIMITS.uploadedFile : LIMITS.jsonBody,
       // Before the body is read, so that a stranger's upload costs nothing.
       async onRequest(request, reply) {
-        const admitted = await admit(context, handler, request);
+        const admitted = await context.bulkThrottle.trackRequest(admit(context, handler, request));
         if (admitted.isErr()) return sendProblem(reply, admitted.error);
         callers.set(request, admitted.value);
       },

@@ -27,7 +27,11 @@ async function* archivedDocuments(
 
 export async function* documentEntries(context: Context, books: Books): AsyncGenerator<ZipEntry> {
   const files: AsyncIterable<DocumentFiles> = Readable.from(archivedDocuments(context, books)).map(
-    (document) => filesOfDocument(context, document),
+    async (document) => {
+      // The stream reads ahead of the archive, so it must pause by itself.
+      await context.bulkThrottle.yieldToRequests();
+      return filesOfDocument(context, document);
+    },
     { concurrency: READ_AT_ONCE },
   );
   for await (const { number, pdf, xml } of files) {
