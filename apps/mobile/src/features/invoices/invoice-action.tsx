@@ -9,7 +9,7 @@ import { navigate } from '../../navigation/navigate';
 import { Notice, ProblemNotice } from '../../ui/notice';
 import { DepositMismatchNotice } from './deposit-mismatch-notice';
 import { IssueControls } from './issue-controls';
-import { useCarriedAmount } from './use-carried-amount';
+import { type CarriedAmount, useCarriedAmount } from './use-carried-amount';
 import { useDeposits, useLeftToBill } from './use-left-to-bill';
 
 interface InvoiceOrdersProps {
@@ -19,15 +19,18 @@ interface InvoiceOrdersProps {
   onIssued(invoice: Invoice): void;
 }
 
-function describeCarriedAmount(carriedAmount: Cents, gross: Cents): string {
-  const receivedText = `${formatMoney(carriedAmount)} déjà reçus`;
-  if (carriedAmount <= gross) return `${receivedText} passent sur cette facture.`;
-  return `${receivedText}\u00a0: il restera ${formatMoney(cents(carriedAmount - gross))} à rembourser.`;
+function describeCarriedAmount({ amount, coversOtherRides }: CarriedAmount, gross: Cents): string {
+  const receivedText = `${formatMoney(amount)} déjà reçus`;
+  if (amount <= gross) return `${receivedText} passent sur cette facture.`;
+  const purpose = coversOtherRides
+    ? 'pour les autres courses à refacturer, ou sinon à rembourser'
+    : 'à rembourser';
+  return `${receivedText}\u00a0: il restera ${formatMoney(cents(amount - gross))} ${purpose}.`;
 }
 
 export function InvoiceOrders({ orders, isBrief, onIssued }: InvoiceOrdersProps): ReactNode {
   const bill = useLeftToBill(orders);
-  const carriedAmount = useCarriedAmount(orders);
+  const carried = useCarriedAmount(orders);
   const deposits = useDeposits(orders.map(({ id }) => id)) ?? [];
   const unpaidDeposits = sumCents(deposits, ({ balance }) => cents(Math.max(balance, 0)));
   const expectedGross = bill?.unwrapOr(undefined)?.gross;
@@ -46,7 +49,7 @@ export function InvoiceOrders({ orders, isBrief, onIssued }: InvoiceOrdersProps)
   const { gross, lines } = bill.value;
   return (
     <>
-      {carriedAmount > 0 && <Notice>{describeCarriedAmount(carriedAmount, gross)}</Notice>}
+      {carried.amount > 0 && <Notice>{describeCarriedAmount(carried, gross)}</Notice>}
       {unpaidDeposits > 0 && (
         <Notice tone="warning">{`${formatMoney(unpaidDeposits)} d’acompte restent à encaisser.`}</Notice>
       )}
@@ -56,7 +59,7 @@ export function InvoiceOrders({ orders, isBrief, onIssued }: InvoiceOrdersProps)
         clientId={orders[0]?.clientId}
         action={issue}
         rideDay={orders.length === 1 ? lines[0]?.servedOn : undefined}
-        hidesPaymentChoice={isBrief || carriedAmount >= gross}
+        hidesPaymentChoice={isBrief || carried.amount >= gross}
       />
     </>
   );

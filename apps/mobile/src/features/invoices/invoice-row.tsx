@@ -1,5 +1,6 @@
 import { formatNumericDay } from '@vtc/core/calendar/format-dates';
 import type { Invoice } from '@vtc/core/invoices/invoice';
+import { cents } from '@vtc/core/money/cents';
 import { formatMoney } from '@vtc/core/money/format-money';
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
@@ -18,7 +19,7 @@ export function InvoiceRow({
   hidesClient?: boolean;
 }): ReactNode {
   const { id, kind, number, clientName, issuedOn, dueOn, gross, balance } = invoice;
-  const isPartlySettled = balance > 0 && balance < gross;
+  const showsBalance = balance !== 0 && Math.abs(balance) < gross;
   const name = compact([number, kind === 'depositInvoice' && 'Acompte']).join(' · ');
   const date =
     balance > 0 ? `Échéance ${formatNumericDay(dueOn)}` : `Du ${formatNumericDay(issuedOn)}`;
@@ -28,8 +29,8 @@ export function InvoiceRow({
       detail={hidesClient ? date : `${name}\n${date}`}
       trailing={
         <>
-          <Amount amount={isPartlySettled ? balance : gross} />
-          {isPartlySettled && (
+          <Amount amount={showsBalance ? cents(Math.abs(balance)) : gross} />
+          {showsBalance && (
             <Text variant="small" color="muted" tabular>
               sur {formatMoney(gross)}
             </Text>

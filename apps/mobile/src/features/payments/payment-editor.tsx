@@ -13,6 +13,7 @@ import { Amount } from '../../ui/amount';
 import { Badge } from '../../ui/badge';
 import { Rows } from '../../ui/card';
 import { ConnectionRequired } from '../../ui/connection-required';
+import { Notice } from '../../ui/notice';
 import { Row } from '../../ui/row';
 import { METHOD_OPTIONS } from './method-options';
 import { type EntryKind, usePaymentForm } from './use-payment-form';
@@ -61,6 +62,12 @@ export function PaymentEditor({ kind, invoices: current }: PaymentEditorProps): 
       submitLabel={`Enregistrer le ${noun}`}
     >
       <ConnectionRequired purpose={`enregistrer le ${noun}`} />
+      {kind === 'refund' && invoices[0]?.status === 'credited_full' && (
+        <Notice>
+          Si vous refaites cette facture, ne remboursez pas encore&nbsp;: la somme reçue passera sur
+          la nouvelle.
+        </Notice>
+      )}
       <TextField
         control={control}
         name="amount"
