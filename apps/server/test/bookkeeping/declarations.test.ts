@@ -96,3 +96,13 @@ test.each([
 
   expect(await driver.records('outsideTakings')).toMatchObject([{ vatRate: expectedRate }]);
 });
+
+test('takings dated on the day of a switch take VAT when it is moved earlier', async () => {
+  const driver = await server.aDriver({ profile: { vatRate: 0 } });
+  await saveTakings(driver, { collectedOn: '2027-03-10', vatRate: 0 });
+
+  for (const since of ['2027-03-10', '2027-03-01'])
+    await driver.must.changeVatRegime({ body: { since, vatRate: 10_00 } });
+
+  expect(await driver.records('outsideTakings')).toMatchObject([{ vatRate: 10_00 }]);
+});

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { CalendarDay } from '../calendar/calendar-day';
+import { CalendarDay, shiftDay } from '../calendar/calendar-day';
 import { LIMITS } from '../contract/limits';
 import { Id } from '../identifiers/id';
 import { Price } from '../money/price';
@@ -34,16 +34,23 @@ export const takingsTotals = ({ collectedOn, gross, vatRate }: TakingsFields): D
 
 export const isToDeclare = ({ alreadyDeclared }: TakingsFields): boolean => !alreadyDeclared;
 
+/** A total pays for earlier rides, so one collected on the first day of VAT is still exempt. */
+export function getDefaultTakingsRate(
+  regimes: readonly VatRegime[],
+  collectedOn: CalendarDay,
+): VatRate {
+  const wasExempt = vatRegimeOn(regimes, shiftDay(collectedOn, { days: -1 })).vatRate === 0;
+  return wasExempt ? 0 : vatRegimeOn(regimes, collectedOn).vatRate;
+}
+
 /** The rate of `takings` once the VAT history changes. A rate that the driver chose is kept. */
 export function getRateAfterRegimeChange(
   { collectedOn, vatRate }: OutsideTakings,
   previousRegimes: readonly VatRegime[],
   regimes: readonly VatRegime[],
 ): VatRate {
-  const previousRate = vatRegimeOn(previousRegimes, collectedOn).vatRate;
-  const { vatRate: newRate, since } = vatRegimeOn(regimes, collectedOn);
-  // A total collected on the day that VAT starts pays for earlier, exempt rides.
-  const isOnFirstVatDay = previousRate === 0 && collectedOn === since;
-  if (newRate === previousRate || isOnFirstVatDay) return vatRate;
+  const previousRate = getDefaultTakingsRate(previousRegimes, collectedOn);
+  const newRate = getDefaultTakingsRate(regimes, collectedOn);
+  if (newRate === previousRate) return vatRate;
   return newRate === 0 || vatRate === previousRate ? newRate : vatRate;
 }

@@ -1,5 +1,9 @@
 import { CalendarDay } from '@vtc/core/calendar/calendar-day';
-import { type OutsideTakings, TakingsFields } from '@vtc/core/declarations/outside-takings';
+import {
+  getDefaultTakingsRate,
+  type OutsideTakings,
+  TakingsFields,
+} from '@vtc/core/declarations/outside-takings';
 import { Price } from '@vtc/core/money/price';
 import { vatRegimeOn } from '@vtc/core/vat/vat-regime';
 import { useState } from 'react';
@@ -39,7 +43,7 @@ export function useTakingsForm(takings: OutsideTakings | null): TakingsEditor {
   const initialValues = {
     source: '',
     collectedOn: today,
-    vatRate: vatRegimeOn(vatRegimes, today).vatRate,
+    vatRate: getDefaultTakingsRate(vatRegimes, today),
     method: 'transfer' as const,
     alreadyDeclared: false,
     ...takings,
