@@ -109,6 +109,20 @@ test('a time that the partner moved stays on both handover records after the sen
   ]);
 });
 
+test('a sender who gets a ride back is shown the time that the partner had moved', async () => {
+  const { sender, partner, acceptedRide } = await twoPartners(server);
+  const { copy } = await acceptedRide();
+  await partner.must.changeOrder({ ...copy, body: { scheduledAt: NOON } });
+  await server.runJobs();
+
+  await partner.must.advanceOrder({ ...copy, body: { type: 'cancel' } });
+  await server.runJobs();
+
+  expect(await sender.records('handover')).toMatchObject([
+    { status: 'returned', changeSummary: expect.stringMatching(/^Horaire.*12:00/) },
+  ]);
+});
+
 test('the partner’s notice lists every change that they have not acknowledged', async () => {
   const { sender, partner, acceptedRide } = await twoPartners(server);
   const { ride } = await acceptedRide();
@@ -134,7 +148,9 @@ describe('a partner who edits an accepted ride', () => {
     await server.runJobs();
 
     const [{ changeSummary }] = await sender.records('handover');
-    expect(changeSummary.replaceAll('\u00a0', ' ')).toBe('Prix TTC : 90,00 € (avant : 55,00 €)');
+    expect(changeSummary.replaceAll('\u00a0', ' ')).toBe(
+      'Prix TTC : 90,00 € (de votre côté : 55,00 €)',
+    );
   });
 
   test('notifies the sender of the new time and price', async () => {

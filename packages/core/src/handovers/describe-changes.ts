@@ -26,9 +26,22 @@ function formatTerms({ ride, price }: Terms, zone: TimeZone): Record<string, str
 }
 
 /** One French line for each term that differs between `before` and `after`. */
-export function describeChanges(before: Terms, after: Terms, zone: TimeZone): string[] {
+export function describeChanges(
+  before: Terms,
+  after: Terms,
+  zone: TimeZone,
+  beforeLabel = 'avant',
+): string[] {
   const previousValues = formatTerms(before, zone);
   return Object.entries(formatTerms(after, zone))
     .filter(([label, value]) => value !== previousValues[label])
-    .map(([label, value]) => `${label}\u00a0: ${value} (avant\u00a0: ${previousValues[label]})`);
+    .map(
+      ([label, value]) =>
+        `${label}\u00a0: ${value} (${beforeLabel}\u00a0: ${previousValues[label]})`,
+    );
+}
+
+/** For the sender: how the partner's `copy` differs from the `offer`. */
+export function describeCopyDifferences(offer: Terms, copy: Terms, zone: TimeZone): string {
+  return describeChanges(offer, copy, zone, 'de votre côté').join('\n');
 }

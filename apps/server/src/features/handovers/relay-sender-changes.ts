@@ -1,4 +1,9 @@
-import { describeChanges, getTerms, type Terms } from '@vtc/core/handovers/describe-changes';
+import {
+  describeChanges,
+  describeCopyDifferences,
+  getTerms,
+  type Terms,
+} from '@vtc/core/handovers/describe-changes';
 import { type Handover, handoverExpiry, OfferedRide } from '@vtc/core/handovers/handover';
 import { mergeSenderChanges, type OrderField } from '@vtc/core/handovers/merge-sender-changes';
 import { billOrders } from '@vtc/core/invoices/bill-orders';
@@ -48,8 +53,8 @@ async function updatePartnerCopy(
   await orderRecords.update(partner, copy.id, copy);
 
   const copyTerms = getTerms(copy, profile);
-  const remainingDifferences = describeChanges(offer, copyTerms, sender.driver.timeZone);
-  await updateSide(sender, { ...offer, changeSummary: remainingDifferences.join('\n') });
+  const remainingDifferences = describeCopyDifferences(offer, copyTerms, sender.driver.timeZone);
+  await updateSide(sender, { ...offer, changeSummary: remainingDifferences });
   // An invoiced copy cannot change, so the summary shows what the partner would have to correct.
   const changeSummary = isEditable(order)
     ? summarizeChanges(partner, getTerms(order, profile), copyTerms)

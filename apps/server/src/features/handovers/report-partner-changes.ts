@@ -1,5 +1,5 @@
 import { formatInstant } from '@vtc/core/calendar/format-dates';
-import { describeChanges, getTerms } from '@vtc/core/handovers/describe-changes';
+import { describeCopyDifferences, getTerms } from '@vtc/core/handovers/describe-changes';
 import { handoverNews } from '@vtc/core/handovers/handover-news';
 import type { OrderField } from '@vtc/core/handovers/merge-sender-changes';
 import { formatMoney } from '@vtc/core/money/format-money';
@@ -30,7 +30,7 @@ export async function reportPartnerChanges(
   const { order, profile } = await recordsOf(partner);
   const pickupTime = formatInstant(order.scheduledAt, timeZone);
   const terms = getTerms(order, profile);
-  const changeSummary = describeChanges(sender.handover, terms, timeZone).join('\n');
+  const changeSummary = describeCopyDifferences(sender.handover, terms, timeZone);
   const handover = await updateSide(sender, { needsAttention: true, changeSummary });
   const notification = handoverNews(handover, timeZone);
   await notify(sender, {

@@ -42,7 +42,8 @@ export async function settle(
     updateSide(sides[side], {
       status,
       needsAttention: side === notifiedSide && requiresAcknowledgement,
-      changeSummary: null,
+      // A sender who gets the ride back must know if the partner had moved its time or route.
+      ...(status !== 'returned' && { changeSummary: null }),
     });
   const records = { sender: await record('sender'), partner: await record('partner') };
   await tell(sides[notifiedSide], records[notifiedSide]);
