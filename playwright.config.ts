@@ -2,6 +2,12 @@ import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { CHROMIUM_ARGS, chromiumPath, PHONE } from './e2e/support/chromium';
 
+// A test's page lives for seconds, so optimizing its code costs more CPU than it saves.
+const SHORT_LIVED_PAGE_ARGS = [
+  '--js-flags=--no-opt --no-maglev --liftoff-only',
+  '--disable-software-rasterizer',
+];
+
 export default defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/global-setup.ts',
@@ -16,6 +22,9 @@ export default defineConfig({
     ...PHONE,
     baseURL: `http://localhost:${process.env.APP_PORT}`,
     actionTimeout: 25_000,
-    launchOptions: { executablePath: chromiumPath(), args: CHROMIUM_ARGS },
+    launchOptions: {
+      executablePath: chromiumPath(),
+      args: [...CHROMIUM_ARGS, ...SHORT_LIVED_PAGE_ARGS],
+    },
   },
 });
