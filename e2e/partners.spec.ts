@@ -126,3 +126,21 @@ test('a driver keeps the client, and the partner sees only the price set for the
   await partnerPhone.sees('Anaïs Exemple');
   await senderPhone.sees(/cette course pour 85,50.€ TTC/);
 });
+
+test('the time that a partner moved stays on the sender’s ride once acknowledged', async ({
+  server,
+  phoneOf,
+}) => {
+  const { sender, partner, acceptedRide } = await twoPartners(server);
+  const { copy } = await acceptedRide();
+  await partner.must.changeOrder({ ...copy, body: { scheduledAt: '2027-03-16T11:00:00Z' } });
+  await server.runJobs();
+  const phone = await phoneOf(sender);
+  await phone.tap('Courses');
+  await phone.tap(/Gare de Lyon/);
+
+  await phone.tap('C’est noté');
+
+  await phone.sees(/Sur le bon de .+\sHoraire.+12:00/);
+  await phone.review('handover-copy-differences');
+});

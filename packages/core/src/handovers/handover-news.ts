@@ -23,6 +23,7 @@ function describeAccepted({ side, needsAttention, partnerName }: Handover, when:
 export function handoverNews(handover: Handover, zone: TimeZone): Notification {
   const { status, orderId, partnerName: name } = handover;
   const when = formatInstant(handover.ride.scheduledAt, zone);
+  const editWarning = handover.changeSummary ? ' Elle avait été modifiée\u00a0: vérifiez-la.' : '';
   const news: Record<HandoverStatus, Message> = {
     pending: ['Course proposée', `${name} vous propose une course le ${when}.`],
     accepted: describeAccepted(handover, when),
@@ -33,7 +34,10 @@ export function handoverNews(handover: Handover, zone: TimeZone): Notification {
       `${name} n’a pas répondu pour la course du ${when}. ${YOURS_AGAIN}`,
     ],
     cancelled: ['Course annulée', `${name} a annulé la course du ${when}.`],
-    returned: ['Course rendue', `${name} n’assure plus la course du ${when}. ${YOURS_AGAIN}`],
+    returned: [
+      'Course rendue',
+      `${name} n’assure plus la course du ${when}. ${YOURS_AGAIN}${editWarning}`,
+    ],
   };
   const [title, body] = news[status];
   return { title, body, opens: orderId ? { kind: 'order', id: orderId } : { kind: 'inbox' } };

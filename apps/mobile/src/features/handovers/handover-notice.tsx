@@ -1,10 +1,10 @@
 import { formatInstant } from '@vtc/core/calendar/format-dates';
 import { routes } from '@vtc/core/contract/routes';
-import type { Handover } from '@vtc/core/handovers/handover';
+import { type Handover, OfferedRide } from '@vtc/core/handovers/handover';
 import { handoverNews } from '@vtc/core/handovers/handover-news';
 import { formatMoney } from '@vtc/core/money/format-money';
 import type { BookingOrder } from '@vtc/core/orders/order';
-import { compact } from 'es-toolkit';
+import { compact, isEqual } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useSave } from '../../data/use-save';
 import { useServerAction } from '../../data/use-server-action';
@@ -53,24 +53,32 @@ function Upset({ handover }: { handover: Handover }): ReactNode {
   );
 }
 
-function AcceptedNotices({ handover }: { handover: Handover }): ReactNode {
-  const { needsAttention, side, changeSummary, partnerName } = handover;
-  const showsDifferences = !needsAttention && side === 'sender' && Boolean(changeSummary);
-  return (
-    <>
-      {needsAttention && <Upset handover={handover} />}
-      {showsDifferences && (
-        <Notice tone="muted">{`Sur le bon de ${partnerName}\n${changeSummary}`}</Notice>
-      )}
-      <Notice tone="positive">{whoBillsWhom(handover)}</Notice>
-    </>
-  );
+/** How the partner's copy differs from `order`, until the sender edits the ride. */
+function CopyDifferences({
+  handover,
+  order,
+}: {
+  handover: Handover;
+  order: BookingOrder;
+}): ReactNode {
+  const { side, changeSummary, partnerName, ride } = handover;
+  if (side !== 'sender' || !changeSummary || !isEqual(ride, OfferedRide.parse(order))) return null;
+  return <Notice tone="muted">{`Sur le bon de ${partnerName}\n${changeSummary}`}</Notice>;
 }
 
 /** For an order's screen: where the ride stands with a partner, if it has been with one. */
 export function HandoverNotice({ order }: { order: BookingOrder }): ReactNode {
   const handover = useLatestHandover(order.id);
-  if (handover?.status === 'accepted') return <AcceptedNotices handover={handover} />;
-  if (handover?.needsAttention) return <Upset handover={handover} />;
-  return handover?.status === 'pending' && <AwaitedAnswer handover={handover} />;
+  if (!handover) return null;
+  return (
+    <>
+      {handover.needsAttention ? (
+        <Upset handover={handover} />
+      ) : (
+        <CopyDifferences handover={handover} order={order} />
+      )}
+      {handover.status === 'pending' && <AwaitedAnswer handover={handover} />}
+      {handover.status === 'accepted' && <Notice tone="positive">{whoBillsWhom(handover)}</Notice>}
+    </>
+  );
 }
