@@ -106,3 +106,25 @@ test('takings dated on the day of a switch take VAT when it is moved earlier', a
 
   expect(await driver.records('outsideTakings')).toMatchObject([{ vatRate: 10_00 }]);
 });
+
+test('postponing a switch keeps a rate that the driver chose for later takings', async () => {
+  const driver = await server.aDriver({ profile: { vatRate: 0 } });
+  await driver.must.changeVatRegime({ body: { since: '2027-03-01', vatRate: 10_00 } });
+  await saveTakings(driver, { collectedOn: '2027-03-10', vatRate: 20_00 });
+
+  await driver.must.changeVatRegime({
+    body: { since: '2027-03-05', vatRate: 10_00, movesSwitch: true },
+  });
+
+  expect(await driver.records('outsideTakings')).toMatchObject([{ vatRate: 20_00 }]);
+});
+
+test('undoing a switch removes the VAT of takings dated on its first day', async () => {
+  const driver = await server.aDriver({ profile: { vatRate: 0 } });
+  await driver.must.changeVatRegime({ body: { since: '2027-03-10', vatRate: 10_00 } });
+  await saveTakings(driver, { collectedOn: '2027-03-10', vatRate: 10_00 });
+
+  await driver.must.changeVatRegime({ body: { since: null, vatRate: 0 } });
+
+  expect(await driver.records('outsideTakings')).toMatchObject([{ vatRate: 0 }]);
+});

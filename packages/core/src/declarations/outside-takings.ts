@@ -49,8 +49,7 @@ export function getRateAfterRegimeChange(
   previousRegimes: readonly VatRegime[],
   regimes: readonly VatRegime[],
 ): VatRate {
+  if (vatRegimeOn(regimes, collectedOn).vatRate === 0) return 0;
   const previousRate = getDefaultTakingsRate(previousRegimes, collectedOn);
-  const newRate = getDefaultTakingsRate(regimes, collectedOn);
-  if (newRate === previousRate) return vatRate;
-  return newRate === 0 || vatRate === previousRate ? newRate : vatRate;
+  return vatRate === previousRate ? getDefaultTakingsRate(regimes, collectedOn) : vatRate;
 }

@@ -2,7 +2,7 @@ import { timeZoneOfPostcode } from '../calendar/time-zone';
 import { sirenOf } from '../identifiers/siret';
 import { frenchVatNumberOf } from '../identifiers/vat-number';
 import { DEFAULT_CARRIAGE_TERMS } from '../law/default-carriage-terms';
-import type { VatRegime } from '../vat/vat-regime';
+import { findEarlierSwitchDay, type VatRegimeChange } from '../vat/vat-regime';
 import type { Profile, ProfileChanges, ProfileInput } from './profile';
 
 const vatNumberOf = (siret: string): string => frenchVatNumberOf(sirenOf(siret));
@@ -28,8 +28,13 @@ export function changedProfile(profile: Profile, changes: ProfileChanges): Profi
 }
 
 /** Rides before `regime.since` keep the regime that they had. */
-export function withVatRegime(profile: Profile, regime: VatRegime): Profile {
-  const earlier = profile.vatRegimes.filter(({ since }) => (since ?? '') < (regime.since ?? ''));
+export function withVatRegime(
+  profile: Profile,
+  { movesSwitch, ...regime }: VatRegimeChange,
+): Profile {
+  const movedSwitchDay = movesSwitch ? findEarlierSwitchDay(profile.vatRegimes, regime) : undefined;
+  const replacedFrom = movedSwitchDay ?? regime.since ?? '';
+  const earlier = profile.vatRegimes.filter(({ since }) => (since ?? '') < replacedFrom);
   const vatRegimes = earlier.at(-1)?.vatRate === regime.vatRate ? earlier : [...earlier, regime];
   return changedProfile({ ...profile, vatRegimes, vatRate: regime.vatRate }, {});
 }

@@ -7,23 +7,26 @@ import { VatRate } from './vat-rate';
 export const VatRegime = z.object({ since: CalendarDay.nullable(), vatRate: VatRate });
 export type VatRegime = z.infer<typeof VatRegime>;
 
+export const VatRegimeChange = VatRegime.extend({
+  /** Moves an earlier switch to the same `vatRate` to `since`. Without it, that switch stays. */
+  movesSwitch: z.boolean().optional(),
+});
+export type VatRegimeChange = z.infer<typeof VatRegimeChange>;
+
 export function vatRegimeOn(history: readonly VatRegime[], day: CalendarDay): VatRegime {
   const regime = history.findLast(({ since }) => since === null || since <= day);
   invariant(regime, 'the first VAT regime has no start date');
   return regime;
 }
 
-/**
- * If `regime` only repeats the rate of an earlier switch in `history`, the change that undoes that
- * switch. Applying it before `regime` moves the switch to `regime.since`.
- */
-export function findSwitchReversal(
+/** The date of the switch in `history` that has already set `vatRate` before `since`, if any. */
+export function findEarlierSwitchDay(
   history: readonly VatRegime[],
-  regime: VatRegime & { since: CalendarDay },
-): (VatRegime & { since: CalendarDay }) | undefined {
-  const current = vatRegimeOn(history, regime.since);
-  const previous = history[history.indexOf(current) - 1];
-  if (!previous || !current.since) return undefined;
-  const isRepeated = current.vatRate === regime.vatRate && current.since < regime.since;
-  return isRepeated ? { since: current.since, vatRate: previous.vatRate } : undefined;
+  { since, vatRate }: VatRegime,
+): CalendarDay | undefined {
+  if (!since) return undefined;
+  const current = vatRegimeOn(history, since);
+  return current.since && current.since < since && current.vatRate === vatRate
+    ? current.since
+    : undefined;
 }

@@ -6,7 +6,7 @@ import {
 } from '@vtc/core/declarations/outside-takings';
 import { Price } from '@vtc/core/money/price';
 import { vatRegimeOn } from '@vtc/core/vat/vat-regime';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 import type { Action } from '../../data/use-action';
@@ -54,13 +54,26 @@ export function useTakingsForm(takings: OutsideTakings | null): TakingsEditor {
     pinnedField: 'collectedOn',
   });
 
+  const collectedOn = CalendarDay.catch(today).parse(
+    useWatch({ control: form.control, name: 'collectedOn' }),
+  );
+  const defaultRate = getDefaultTakingsRate(vatRegimes, collectedOn);
+  const previousDefaultRate = useRef(defaultRate);
+  const { getValues, setValue } = form;
+  // The rate follows `collectedOn`, unless the driver has chosen another.
+  useEffect(() => {
+    if (defaultRate === previousDefaultRate.current) return;
+    if (getValues('vatRate') === previousDefaultRate.current) setValue('vatRate', defaultRate);
+    previousDefaultRate.current = defaultRate;
+  }, [defaultRate, getValues, setValue]);
+
   function onDone(): void {
     form.draft.forget();
     goBack();
   }
   return {
     form,
-    hasVat: chargesVatOn(useWatch({ control: form.control, name: 'collectedOn' })),
+    hasVat: chargesVatOn(collectedOn),
     submit: useSave(
       (save, fields: TakingsFields) => {
         const vatRate = chargesVatOn(fields.collectedOn) ? fields.vatRate : 0;

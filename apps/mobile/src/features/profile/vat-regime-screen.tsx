@@ -2,8 +2,7 @@ import { CalendarDay } from '@vtc/core/calendar/calendar-day';
 import { formatDay } from '@vtc/core/calendar/format-dates';
 import { territoryRatesOn } from '@vtc/core/vat/territory-rates';
 import { VatRate } from '@vtc/core/vat/vat-rate';
-import { findSwitchReversal } from '@vtc/core/vat/vat-regime';
-import { compact } from 'es-toolkit';
+import { findEarlierSwitchDay } from '@vtc/core/vat/vat-regime';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { useSave } from '../../data/use-save';
@@ -38,16 +37,13 @@ export function VatRegimeScreen({ since }: { since?: CalendarDay }): ReactNode {
     pinnedField: 'since',
   });
   const values = RegimeForm.safeParse(form.watch()).data;
-  const reversal =
-    values && !values.isCorrection ? findSwitchReversal(vatRegimes, values) : undefined;
+  const earlierSwitchDay =
+    values && !values.isCorrection ? findEarlierSwitchDay(vatRegimes, values) : undefined;
   const action = useSave(
-    (save, regime: z.infer<typeof RegimeForm>) => {
-      const change = { vatRate: regime.vatRate, since: regime.isCorrection ? null : regime.since };
-      return save(
-        changeVatRegimeCommand,
-        ...compact([regime.movesSwitch && reversal, change]).map((body) => ({ body })),
-      );
-    },
+    (save, { isCorrection, ...change }: z.infer<typeof RegimeForm>) =>
+      save(changeVatRegimeCommand, {
+        body: { ...change, since: isCorrection ? null : change.since },
+      }),
     {
       onDone() {
         form.draft.forget();
@@ -74,9 +70,9 @@ export function VatRegimeScreen({ since }: { since?: CalendarDay }): ReactNode {
           hint="Les courses d’avant gardent leur régime, même facturées plus tard."
         />
       )}
-      {reversal && (
+      {earlierSwitchDay && (
         <>
-          <Notice tone="warning">{`Ce régime s’applique déjà à partir du ${formatDay(reversal.since)}.`}</Notice>
+          <Notice tone="warning">{`Ce régime s’applique déjà à partir du ${formatDay(earlierSwitchDay)}.`}</Notice>
           <CheckField control={control} name="movesSwitch" label="Le reporter à la date choisie" />
         </>
       )}

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { NextInvoiceNumber, Profile, ProfileChanges, ProfileInput } from '../../profile/profile';
-import { VatRegime } from '../../vat/vat-regime';
+import { VatRegimeChange } from '../../vat/vat-regime';
 import { problemKind } from '../problem-kind';
 import { Done, type Routes } from '../route';
 
@@ -29,7 +29,7 @@ export const profileRoutes = {
     method: 'POST',
     path: '/v1/profile/vat-regimes',
     summary: 'Set the usual VAT rate of rides from a day on, or of all rides if the day is null.',
-    body: VatRegime,
+    body: VatRegimeChange,
     answer: Profile,
   },
   setNextInvoiceNumber: {
