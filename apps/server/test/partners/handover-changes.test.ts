@@ -149,7 +149,7 @@ describe('a partner who edits an accepted ride', () => {
 
     const [{ changeSummary }] = await sender.records('handover');
     expect(changeSummary.replaceAll('\u00a0', ' ')).toBe(
-      'Prix TTC : 90,00 € (de votre côté : 55,00 €)',
+      'Prix TTC : 90,00 € (votre proposition : 55,00 €)',
     );
   });
 

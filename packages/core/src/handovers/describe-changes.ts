@@ -43,5 +43,5 @@ export function describeChanges(
 
 /** For the sender: how the partner's `copy` differs from the `offer`. */
 export function describeCopyDifferences(offer: Terms, copy: Terms, zone: TimeZone): string {
-  return describeChanges(offer, copy, zone, 'de votre côté').join('\n');
+  return describeChanges(offer, copy, zone, 'votre proposition').join('\n');
 }

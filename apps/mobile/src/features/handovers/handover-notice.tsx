@@ -1,10 +1,10 @@
 import { formatInstant } from '@vtc/core/calendar/format-dates';
 import { routes } from '@vtc/core/contract/routes';
-import { type Handover, OfferedRide } from '@vtc/core/handovers/handover';
+import type { Handover } from '@vtc/core/handovers/handover';
 import { handoverNews } from '@vtc/core/handovers/handover-news';
 import { formatMoney } from '@vtc/core/money/format-money';
 import type { BookingOrder } from '@vtc/core/orders/order';
-import { compact, isEqual } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useSave } from '../../data/use-save';
 import { useServerAction } from '../../data/use-server-action';
@@ -53,16 +53,10 @@ function Upset({ handover }: { handover: Handover }): ReactNode {
   );
 }
 
-/** How the partner's copy differs from `order`, until the sender edits the ride. */
-function CopyDifferences({
-  handover,
-  order,
-}: {
-  handover: Handover;
-  order: BookingOrder;
-}): ReactNode {
-  const { side, changeSummary, partnerName, ride } = handover;
-  if (side !== 'sender' || !changeSummary || !isEqual(ride, OfferedRide.parse(order))) return null;
+/** For the sender: how the partner's copy differs from what was offered. */
+function CopyDifferences({ handover }: { handover: Handover }): ReactNode {
+  const { side, changeSummary, partnerName } = handover;
+  if (side !== 'sender' || !changeSummary) return null;
   return <Notice tone="muted">{`Sur le bon de ${partnerName}\n${changeSummary}`}</Notice>;
 }
 
@@ -75,7 +69,7 @@ export function HandoverNotice({ order }: { order: BookingOrder }): ReactNode {
       {handover.needsAttention ? (
         <Upset handover={handover} />
       ) : (
-        <CopyDifferences handover={handover} order={order} />
+        <CopyDifferences handover={handover} />
       )}
       {handover.status === 'pending' && <AwaitedAnswer handover={handover} />}
       {handover.status === 'accepted' && <Notice tone="positive">{whoBillsWhom(handover)}</Notice>}

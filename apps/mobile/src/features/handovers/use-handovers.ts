@@ -1,3 +1,4 @@
+import { shiftDay } from '@vtc/core/calendar/calendar-day';
 import { startOfDay } from '@vtc/core/calendar/time-zone';
 import { type Handover, statusAt } from '@vtc/core/handovers/handover';
 import type { Id } from '@vtc/core/identifiers/id';
@@ -10,6 +11,9 @@ import type { Db } from '../../sync/local-database';
 import { useProfile, useToday } from '../profile/use-profile';
 import { handovers } from './tables';
 
+/** A partner may have postponed a ride, so its notice must outlast the date that was offered. */
+const NOTICE_LOOKBACK_DAYS = 60;
+
 async function findHandovers(db: Db, condition: SQL): Promise<Handover[]> {
   const rows = await db
     .select({ record: handovers.record })
@@ -19,10 +23,13 @@ async function findHandovers(db: Db, condition: SQL): Promise<Handover[]> {
   return rows.map(({ record }) => record);
 }
 
-/** What awaits the driver, among the rides of today and after, soonest first. */
+/** What awaits the driver, among recent and future rides, soonest first. */
 export function useOpenHandovers(): { offers: Handover[]; upsets: Handover[] } {
   const now = useNow();
-  const since = startOfDay(useToday(), useProfile().timeZone);
+  const since = startOfDay(
+    shiftDay(useToday(), { days: -NOTICE_LOOKBACK_DAYS }),
+    useProfile().timeZone,
+  );
   const { data = [] } = useLocalQuery(['handovers since', since], (db) =>
     findHandovers(db, gte(handovers.scheduledAt, since)),
   );
