@@ -302,6 +302,17 @@ describe('a deleted account', () => {
     expect(await tablesNaming(partner)).toEqual([]);
   });
 
+  test('of a partner returns a ride that they had postponed past its offered time', async () => {
+    const { sender, partner, acceptedRide } = await twoPartners(server);
+    const { ride, copy } = await acceptedRide({ inMinutes: 30 });
+    await partner.must.changeOrder({ ...copy, body: { scheduledAt: NOON } });
+    await server.setClock('2027-03-15T12:00:00Z');
+
+    await partner.must.deleteAccount();
+
+    expect(await statusOf(sender, ride)).toBe('handed_refused');
+  });
+
   test('of a sender leaves the partner their rides, with a warning', async () => {
     const { sender, partner, offerRide, acceptedRide } = await twoPartners(server);
     await offerRide();

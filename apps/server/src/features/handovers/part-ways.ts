@@ -1,7 +1,7 @@
 import { formatInstant } from '@vtc/core/calendar/format-dates';
 import type { Done } from '@vtc/core/contract/route';
 import type { Id } from '@vtc/core/identifiers/id';
-import { and, eq, type SQL, sql } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 import { ok } from 'neverthrow';
 import type { Context } from '../../context';
 import type { DriverWrite } from '../../database/driver-scope';
@@ -46,16 +46,22 @@ async function warnThatSenderLeft(partner: Side): Promise<void> {
   });
 }
 
+/** Once accepted, the partner's copy holds the pickup time, as the partner may have moved it. */
+async function isUpcoming({ partner }: BothSides): Promise<boolean> {
+  const ride = partner.handover.orderId ? await orderOf(partner) : partner.handover.ride;
+  return ride.scheduledAt > partner.now;
+}
+
 async function leave(leaver: DriverWrite, other?: DriverWrite): Outcome<Done> {
   if (!other) return ok({});
-  const isAhead = sql`${handovers.ride} ->> 'scheduledAt' > ${leaver.now}`;
   // The job for a last-minute change would find the account gone.
-  for await (const sides of handoversBetween(leaver, other, isLive, isAhead)) {
-    await followOrders(sides, []);
+  for await (const sides of handoversBetween(leaver, other, isLive)) {
+    if (await isUpcoming(sides)) await followOrders(sides, []);
   }
   await closeOffersBetween(leaver, other);
   const isAccepted = eq(handovers.status, 'accepted');
-  for await (const sides of handoversBetween(leaver, other, isAccepted, isAhead)) {
+  for await (const sides of handoversBetween(leaver, other, isAccepted)) {
+    if (!(await isUpcoming(sides))) continue;
     if (sides.sender.driver.id === leaver.driver.id) await warnThatSenderLeft(sides.partner);
     else await settle(sides, 'returned');
   }
