@@ -195,3 +195,20 @@ test('a SIRET dropped from a private client is reported', async () => {
 
   expect(problems).toMatchObject([{ message: expect.stringContaining('son SIRET') }]);
 });
+
+test.each([
+  ['the billing one', '5 avenue Fictive;69006;Lyon', { street: '5 avenue Fictive', city: 'Lyon' }],
+  ['the main one if the other is empty', ';;', { street: '1 rue Exemple', city: 'Paris' }],
+])('of two addresses, a client keeps %s', async (_, billingCells, address) => {
+  const header = 'Nom;Adresse;CP;Ville;Adresse de facturation;CP facturation;Ville de facturation';
+
+  const { clients } = await preview(`${header}\nExemple;1 rue Exemple;75001;Paris;${billingCells}`);
+
+  expect(clients).toMatchObject([{ address }]);
+});
+
+test.each(['0199001234', '12'])('a mobile number is preferred to %s', async (landline) => {
+  const { clients } = await preview(`Nom;Téléphone fixe;Portable\nExemple;${landline};0639980012`);
+
+  expect(clients).toMatchObject([{ phone: '+33639980012' }]);
+});

@@ -1,6 +1,6 @@
 import { cleanLine } from '@vtc/core/text/clean-text';
 import { searchWords } from '@vtc/core/text/search-words';
-import { compact, findKey, maxBy, uniq } from 'es-toolkit';
+import { compact, findKey, maxBy, partition, uniq } from 'es-toolkit';
 
 /** How far down the header may sit, under titles and blank rows. */
 export const HEADER_SEARCH_ROWS = 30;
@@ -48,11 +48,15 @@ const NAMING_COLUMNS: (Column | undefined)[] = [
   'contactName',
 ];
 
+const ADDRESS_COLUMNS: (Column | undefined)[] = ['street', 'postcode', 'city', 'country'];
+
 export type Table = string[][];
 
 export interface Header {
   index: number;
   columns: (Column | undefined)[];
+  /** Column indexes of each address. Set only if the file has both a main and a billing address. */
+  addresses?: { main: number[]; billing: number[] };
 }
 
 /** The filled cells of one row. A file may have several columns of a kind, such as two phones. */
@@ -69,13 +73,27 @@ function columnOf(title: string): Column | undefined {
   return findKey(TITLES, (pattern) => pattern.test(key));
 }
 
+function readHeader(titles: string[], index: number): Header {
+  const columns = titles.slice(0, MOST_COLUMNS).map(columnOf);
+  const addressIndexes = [...columns.keys()].filter((each) =>
+    ADDRESS_COLUMNS.includes(columns[each]),
+  );
+  const [billing, main] = partition(addressIndexes, (each) =>
+    /facturation|billing/i.test(titles[each] ?? ''),
+  );
+  const isFirstStreetLine = (each: number): boolean =>
+    columns[each] === 'street' && !/compl/i.test(titles[each] ?? '');
+  const hasTwoAddresses = main.some(isFirstStreetLine) && billing.some(isFirstStreetLine);
+  return { index, columns, addresses: hasTwoAddresses ? { main, billing } : undefined };
+}
+
 const breadthOf = ({ columns }: Header): number => uniq(compact(columns)).length;
 
 /** The row that names the most columns. On a tie, the lower: a title such as « Clients » is above. */
 export function findHeader(table: Table): Header | undefined {
   const candidates = table
     .slice(0, HEADER_SEARCH_ROWS)
-    .map((titles, index) => ({ index, columns: titles.slice(0, MOST_COLUMNS).map(columnOf) }))
+    .map(readHeader)
     .filter(({ columns }) => columns.some((column) => NAMING_COLUMNS.includes(column)));
   return maxBy(candidates.reverse(), breadthOf);
 }
@@ -93,10 +111,21 @@ function plainValue(cell: string): string {
   return BLANK.test(value) ? '' : value;
 }
 
-export function cellsByColumn({ columns }: Header, row: string[]): Cells {
+/** A client has one address, which is printed on invoices: the billing one, if the row has it. */
+function getIgnoredIndexes({ columns, addresses }: Header, row: string[]): number[] {
+  if (!addresses) return [];
+  const hasBillingStreet = addresses.billing.some(
+    (index) => columns[index] === 'street' && plainValue(row[index] ?? ''),
+  );
+  return hasBillingStreet ? addresses.main : addresses.billing;
+}
+
+export function cellsByColumn(header: Header, row: string[]): Cells {
+  const ignoredIndexes = getIgnoredIndexes(header, row);
   const cells: Cells = {};
-  columns.forEach((column, place) => {
-    const value = column && plainValue(row[place] ?? '');
+  header.columns.forEach((column, index) => {
+    if (ignoredIndexes.includes(index)) return;
+    const value = column && plainValue(row[index] ?? '');
     if (column && value) cells[column] = [...(cells[column] ?? []), value];
   });
   return cells;

@@ -1,5 +1,6 @@
 import { ImportedClient } from '@vtc/core/client-imports/import-preview';
 import { IN_FRENCH } from '@vtc/core/contract/check-input';
+import { Phone } from '@vtc/core/identifiers/phone';
 import { countryOfVatNumber } from '@vtc/core/identifiers/vat-number';
 import { compact, deburr, maxBy } from 'es-toolkit';
 import truncate from 'es-toolkit/compat/truncate';
@@ -8,6 +9,7 @@ import type { Cells } from './columns';
 import { addressText, readAddress } from './read-address';
 
 const FIELDS = ImportedClient.shape;
+const MAX_PHONE_CANDIDATES = 5;
 const PRIVATE_TYPE = /^(particuli|part\.?$|prive|private|individu|personne physique|person$|b2c)/i;
 const COMPANY_TYPE =
   /^(pro$|profess|entreprise|societe|company|business|personne morale|b2b|hotel|agence)/i;
@@ -43,7 +45,16 @@ function identityOf(cells: Cells): Identity {
 }
 
 /** `06 39 98 00 12 / 01 99 00 12 34`: a client has one phone and one e-mail. */
-const firstOfList = (cell?: string): string | undefined => cell?.split(/ \/ | ou | ::: |;|, /)[0];
+const splitList = (cells: string[] = []): string[] =>
+  cells.flatMap((cell) => cell.split(/ \/ | ou | ::: |;|, /));
+
+/** Prefers a French mobile number, which takes text messages, then any valid number. */
+function selectPhone(cells: Cells): string | undefined {
+  const candidates = splitList(cells.phone).slice(0, MAX_PHONE_CANDIDATES);
+  if (candidates.length <= 1) return candidates[0];
+  const validNumbers = compact(candidates.map((text) => Phone.safeParse(text).data));
+  return validNumbers.find((phone) => /^\+33[67]/.test(phone)) ?? validNumbers[0] ?? candidates[0];
+}
 
 /** Undoes what a spreadsheet does to a SIRET that it takes for a number, if no digit was lost. */
 function siretDigits(cell: string): string {
@@ -90,8 +101,8 @@ export function readClientRow(cells: Cells): ClientRow {
   const client = {
     type: identity.type,
     name,
-    phone: read('Téléphone', FIELDS.phone, firstOfList(cells.phone?.[0])),
-    email: read('E-mail', FIELDS.email, firstOfList(cells.email?.[0])),
+    phone: read('Téléphone', FIELDS.phone, selectPhone(cells)),
+    email: read('E-mail', FIELDS.email, splitList(cells.email)[0]),
     address: read('Adresse', FIELDS.address, addressText(cells), address),
     siret: read('SIRET', FIELDS.siret, siret, siret && siretDigits(siret)),
     vatNumber,
