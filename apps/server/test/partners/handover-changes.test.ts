@@ -310,7 +310,10 @@ describe('a deleted account', () => {
 
     await partner.must.deleteAccount();
 
-    expect(await statusOf(sender, ride)).toBe('handed_refused');
+    expect(await sender.must.getOrder(ride)).toMatchObject({
+      status: 'handed_refused',
+      scheduledAt: NOON,
+    });
   });
 
   test('of a sender leaves the partner their rides, with a warning', async () => {

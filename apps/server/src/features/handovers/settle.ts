@@ -1,3 +1,4 @@
+import { adoptPartnerEdits } from '@vtc/core/handovers/adopt-partner-edits';
 import type { Handover, HandoverStatus } from '@vtc/core/handovers/handover';
 import { handoverNews } from '@vtc/core/handovers/handover-news';
 import { applyEvent } from '@vtc/core/orders/order-life';
@@ -32,8 +33,12 @@ export async function settle(
   if (event) {
     const order = await orderOf(sides.sender);
     // An order that its driver has since cancelled, closed or billed keeps its status.
-    const next = applyEvent(order, { type: event }).unwrapOr({ handover: null });
-    await orderRecords.update(sides.sender, order.id, next);
+    let next = applyEvent(order, { type: event });
+    if (status === 'returned') {
+      const copy = await orderOf(sides.partner);
+      next = next.map((returned) => adoptPartnerEdits(returned, sides.sender.handover.ride, copy));
+    }
+    await orderRecords.update(sides.sender, order.id, next.unwrapOr({ handover: null }));
   }
 
   const requiresAcknowledgement =
