@@ -212,3 +212,36 @@ test.each(['0199001234', '12'])('a mobile number is preferred to %s', async (lan
 
   expect(clients).toMatchObject([{ phone: '+33639980012' }]);
 });
+
+test.each([
+  [
+    'Adresse;CP;Ville;Adresse de facturation;CP;Ville',
+    '1 rue A;75001;Paris;5 rue B;69006;Lyon',
+    '5 rue B',
+    'Lyon',
+    'FR',
+  ],
+  ['Adresse;Adresse de facturation;CP;Ville', '1 rue A;;75001;Paris', '1 rue A', 'Paris', 'FR'],
+  ['Adresse;CP;Ville;Adresse de facturation', '1 rue A;75001;Paris;idem', '1 rue A', 'Paris', 'FR'],
+  [
+    'Adresse;CP;Ville;Adresse de facturation',
+    '1 rue A;75001;Paris;5 rue B 69006 Lyon',
+    '5 rue B',
+    'Lyon',
+    'FR',
+  ],
+  [
+    'Adresse;Pays;Adresse de facturation;CP;Ville',
+    '1 rue A;Belgique;5 rue B;1000;Bruxelles',
+    '5 rue B',
+    'Bruxelles',
+    'BE',
+  ],
+])(
+  'the columns %s with %s give one whole address',
+  async (titles, cells, street, city, country) => {
+    const { clients } = await preview(`Nom;${titles}\nExemple;${cells}`);
+
+    expect(clients).toMatchObject([{ address: { street, city, country } }]);
+  },
+);

@@ -1,6 +1,6 @@
 import { cleanLine } from '@vtc/core/text/clean-text';
 import { searchWords } from '@vtc/core/text/search-words';
-import { compact, findKey, maxBy, partition, uniq } from 'es-toolkit';
+import { compact, findKey, maxBy, uniq } from 'es-toolkit';
 
 /** How far down the header may sit, under titles and blank rows. */
 export const HEADER_SEARCH_ROWS = 30;
@@ -38,7 +38,15 @@ const TITLES = {
   siret: /^(code)?(sire[nt](ou)?){1,2}$/,
   vatNumber: /^(identifiant)?(tva(intra(com|communautaire)?)?|vat(id)?)$/,
 };
-type Column = keyof typeof TITLES;
+
+const BILLING_COLUMNS = {
+  street: 'billingStreet',
+  postcode: 'billingPostcode',
+  city: 'billingCity',
+  country: 'billingCountry',
+} as const;
+type AddressColumn = keyof typeof BILLING_COLUMNS;
+type Column = keyof typeof TITLES | (typeof BILLING_COLUMNS)[AddressColumn];
 
 const NAMING_COLUMNS: (Column | undefined)[] = [
   'company',
@@ -48,15 +56,11 @@ const NAMING_COLUMNS: (Column | undefined)[] = [
   'contactName',
 ];
 
-const ADDRESS_COLUMNS: (Column | undefined)[] = ['street', 'postcode', 'city', 'country'];
-
 export type Table = string[][];
 
 export interface Header {
   index: number;
   columns: (Column | undefined)[];
-  /** Column indexes of each address. Set only if the file has both a main and a billing address. */
-  addresses?: { main: number[]; billing: number[] };
 }
 
 /** The filled cells of one row. A file may have several columns of a kind, such as two phones. */
@@ -73,18 +77,30 @@ function columnOf(title: string): Column | undefined {
   return findKey(TITLES, (pattern) => pattern.test(key));
 }
 
+const isAddressColumn = (column?: Column): column is AddressColumn =>
+  column !== undefined && column in BILLING_COLUMNS;
+
+/**
+ * In a file with a main and a billing address, gives the billing one its own columns. A postcode,
+ * city or country with a plain title belongs to the nearest street on its left.
+ */
+function markBillingColumns(columns: Header['columns'], titles: string[]): Header['columns'] {
+  const isBilling = (index: number): boolean => /facturation|billing/i.test(titles[index] ?? '');
+  const streetIndexes = [...columns.keys()].filter(
+    (index) => columns[index] === 'street' && !/compl[eé]ment/i.test(titles[index] ?? ''),
+  );
+  if (streetIndexes.every(isBilling) || !streetIndexes.some(isBilling)) return columns;
+
+  return columns.map((column, index) => {
+    const streetIndex = streetIndexes.findLast((candidate) => candidate <= index) ?? index;
+    const isBillingColumn = isBilling(index) || isBilling(streetIndex);
+    return isAddressColumn(column) && isBillingColumn ? BILLING_COLUMNS[column] : column;
+  });
+}
+
 function readHeader(titles: string[], index: number): Header {
   const columns = titles.slice(0, MOST_COLUMNS).map(columnOf);
-  const addressIndexes = [...columns.keys()].filter((each) =>
-    ADDRESS_COLUMNS.includes(columns[each]),
-  );
-  const [billing, main] = partition(addressIndexes, (each) =>
-    /facturation|billing/i.test(titles[each] ?? ''),
-  );
-  const isFirstStreetLine = (each: number): boolean =>
-    columns[each] === 'street' && !/compl/i.test(titles[each] ?? '');
-  const hasTwoAddresses = main.some(isFirstStreetLine) && billing.some(isFirstStreetLine);
-  return { index, columns, addresses: hasTwoAddresses ? { main, billing } : undefined };
+  return { index, columns: markBillingColumns(columns, titles) };
 }
 
 const breadthOf = ({ columns }: Header): number => uniq(compact(columns)).length;
@@ -111,20 +127,9 @@ function plainValue(cell: string): string {
   return BLANK.test(value) ? '' : value;
 }
 
-/** A client has one address, which is printed on invoices: the billing one, if the row has it. */
-function getIgnoredIndexes({ columns, addresses }: Header, row: string[]): number[] {
-  if (!addresses) return [];
-  const hasBillingStreet = addresses.billing.some(
-    (index) => columns[index] === 'street' && plainValue(row[index] ?? ''),
-  );
-  return hasBillingStreet ? addresses.main : addresses.billing;
-}
-
 export function cellsByColumn(header: Header, row: string[]): Cells {
-  const ignoredIndexes = getIgnoredIndexes(header, row);
   const cells: Cells = {};
   header.columns.forEach((column, index) => {
-    if (ignoredIndexes.includes(index)) return;
     const value = column && plainValue(row[index] ?? '');
     if (column && value) cells[column] = [...(cells[column] ?? []), value];
   });

@@ -30,6 +30,26 @@ const COUNTRY_BY_NAME = new Map(
   ),
 );
 
+/** A client has one address, printed on invoices: the billing one if it has its own postcode. */
+export function selectAddressCells(cells: Cells): Cells {
+  const { street, postcode, city, country } = cells;
+  const { billingStreet, billingPostcode, billingCity, billingCountry } = cells;
+  if (billingStreet && (billingPostcode || /\b\d{5}\b/.test(billingStreet.join(' ')))) {
+    return {
+      street: billingStreet,
+      postcode: billingPostcode,
+      city: billingCity,
+      country: billingCountry ?? country,
+    };
+  }
+  return {
+    street: street ?? billingStreet,
+    postcode: postcode ?? billingPostcode,
+    city: city ?? billingCity,
+    country: country ?? billingCountry,
+  };
+}
+
 export const addressText = ({ street = [], postcode = [], city = [] }: Cells): string =>
   [...street, ...postcode, ...city].join(' ');
 

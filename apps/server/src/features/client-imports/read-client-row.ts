@@ -6,10 +6,11 @@ import { compact, deburr, maxBy } from 'es-toolkit';
 import truncate from 'es-toolkit/compat/truncate';
 import type { z } from 'zod';
 import type { Cells } from './columns';
-import { addressText, readAddress } from './read-address';
+import { addressText, readAddress, selectAddressCells } from './read-address';
 
 const FIELDS = ImportedClient.shape;
 const MAX_PHONE_CANDIDATES = 5;
+const FRENCH_MOBILE = /^\+(33|262|590|594|596)[67]/;
 const PRIVATE_TYPE = /^(particuli|part\.?$|prive|private|individu|personne physique|person$|b2c)/i;
 const COMPANY_TYPE =
   /^(pro$|profess|entreprise|societe|company|business|personne morale|b2b|hotel|agence)/i;
@@ -53,7 +54,9 @@ function selectPhone(cells: Cells): string | undefined {
   const candidates = splitList(cells.phone).slice(0, MAX_PHONE_CANDIDATES);
   if (candidates.length <= 1) return candidates[0];
   const validNumbers = compact(candidates.map((text) => Phone.safeParse(text).data));
-  return validNumbers.find((phone) => /^\+33[67]/.test(phone)) ?? validNumbers[0] ?? candidates[0];
+  return (
+    validNumbers.find((phone) => FRENCH_MOBILE.test(phone)) ?? validNumbers[0] ?? candidates[0]
+  );
 }
 
 /** Undoes what a spreadsheet does to a SIRET that it takes for a number, if no digit was lost. */
@@ -97,13 +100,14 @@ export function readClientRow(cells: Cells): ClientRow {
   // A SIREN column maps to the same field, so the longest value is the SIRET.
   const siret = maxBy(business.siret ?? [], (cell) => cell.length);
   const vatNumber = read('Numéro de TVA', FIELDS.vatNumber, business.vatNumber?.[0]);
-  const address = readAddress(cells, vatNumber ? countryOfVatNumber(vatNumber) : 'FR');
+  const addressCells = selectAddressCells(cells);
+  const address = readAddress(addressCells, vatNumber ? countryOfVatNumber(vatNumber) : 'FR');
   const client = {
     type: identity.type,
     name,
     phone: read('Téléphone', FIELDS.phone, selectPhone(cells)),
     email: read('E-mail', FIELDS.email, splitList(cells.email)[0]),
-    address: read('Adresse', FIELDS.address, addressText(cells), address),
+    address: read('Adresse', FIELDS.address, addressText(addressCells), address),
     siret: read('SIRET', FIELDS.siret, siret, siret && siretDigits(siret)),
     vatNumber,
     contactName: read('Contact', FIELDS.contactName, identity.contactName),
