@@ -1,11 +1,11 @@
 import { adoptPartnerEdits } from '@vtc/core/handovers/adopt-partner-edits';
-import type { Handover, HandoverStatus } from '@vtc/core/handovers/handover';
+import { type Handover, type HandoverStatus, OfferedRide } from '@vtc/core/handovers/handover';
 import { handoverNews } from '@vtc/core/handovers/handover-news';
 import { applyEvent } from '@vtc/core/orders/order-life';
 import type { DriverWrite } from '../../database/driver-scope';
 import { notify } from '../notifications/notify';
 import { orderRecords } from '../orders/tables';
-import { type BothRecords, type BothSides, orderOf, updateSide } from './both-sides';
+import { type BothRecords, type BothSides, orderOf, recordsOf, updateSide } from './both-sides';
 
 type Settled = Exclude<HandoverStatus, 'pending'>;
 
@@ -23,6 +23,16 @@ export function tell(write: DriverWrite, handover: Handover): Promise<void> {
   return notify(write, handoverNews(handover, write.driver.timeZone));
 }
 
+async function updateReturnedOrder({ sender, partner }: BothSides): Promise<void> {
+  const order = adoptPartnerEdits(
+    sender.handover,
+    await recordsOf(sender),
+    await recordsOf(partner),
+  );
+  await orderRecords.update(sender, order.id, order);
+  await updateSide(sender, { ride: OfferedRide.parse(order) });
+}
+
 /** Records `status` on both sides. `notifiedSide` is the driver who did not cause it. */
 export async function settle(
   sides: BothSides,
@@ -33,12 +43,9 @@ export async function settle(
   if (event) {
     const order = await orderOf(sides.sender);
     // An order that its driver has since cancelled, closed or billed keeps its status.
-    let next = applyEvent(order, { type: event });
-    if (status === 'returned') {
-      const copy = await orderOf(sides.partner);
-      next = next.map((returned) => adoptPartnerEdits(returned, sides.sender.handover.ride, copy));
-    }
+    const next = applyEvent(order, { type: event });
     await orderRecords.update(sides.sender, order.id, next.unwrapOr({ handover: null }));
+    if (status === 'returned' && next.isOk()) await updateReturnedOrder(sides);
   }
 
   const requiresAcknowledgement =
