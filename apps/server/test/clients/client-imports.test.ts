@@ -245,3 +245,19 @@ test.each([
     expect(clients).toMatchObject([{ address: { street, city, country } }]);
   },
 );
+
+test('a second street line is not taken for another address', async () => {
+  const { clients } = await preview(
+    'Nom;Adresse de facturation;Adresse 2;CP;Ville\nExemple;1 rue A;Bât. B;75001;Paris',
+  );
+
+  expect(clients).toMatchObject([{ address: { street: '1 rue A, Bât. B' } }]);
+});
+
+test('a row with two addresses reports the one that is kept', async () => {
+  const { problems } = await preview(
+    'Nom;Adresse;Adresse de facturation;CP;Ville\nExemple;1 rue A;5 rue B;75001;Paris',
+  );
+
+  expect(problems).toMatchObject([{ message: expect.stringContaining('5 rue B 75001 Paris') }]);
+});

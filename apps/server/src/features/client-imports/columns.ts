@@ -39,6 +39,7 @@ const TITLES = {
   vatNumber: /^(identifiant)?(tva(intra(com|communautaire)?)?|vat(id)?)$/,
 };
 
+const SECOND_STREET_LINE = /compl[eé]ment|suite|[2-9]/i;
 const BILLING_COLUMNS = {
   street: 'billingStreet',
   postcode: 'billingPostcode',
@@ -87,7 +88,7 @@ const isAddressColumn = (column?: Column): column is AddressColumn =>
 function markBillingColumns(columns: Header['columns'], titles: string[]): Header['columns'] {
   const isBilling = (index: number): boolean => /facturation|billing/i.test(titles[index] ?? '');
   const streetIndexes = [...columns.keys()].filter(
-    (index) => columns[index] === 'street' && !/compl[eé]ment/i.test(titles[index] ?? ''),
+    (index) => columns[index] === 'street' && !SECOND_STREET_LINE.test(titles[index] ?? ''),
   );
   if (streetIndexes.every(isBilling) || !streetIndexes.some(isBilling)) return columns;
 

@@ -2,7 +2,7 @@ import { ImportedClient } from '@vtc/core/client-imports/import-preview';
 import { IN_FRENCH } from '@vtc/core/contract/check-input';
 import { Phone } from '@vtc/core/identifiers/phone';
 import { countryOfVatNumber } from '@vtc/core/identifiers/vat-number';
-import { compact, deburr, maxBy } from 'es-toolkit';
+import { compact, deburr, isEqual, maxBy } from 'es-toolkit';
 import truncate from 'es-toolkit/compat/truncate';
 import type { z } from 'zod';
 import type { Cells } from './columns';
@@ -101,6 +101,10 @@ export function readClientRow(cells: Cells): ClientRow {
   const siret = maxBy(business.siret ?? [], (cell) => cell.length);
   const vatNumber = read('Numéro de TVA', FIELDS.vatNumber, business.vatNumber?.[0]);
   const addressCells = selectAddressCells(cells);
+  if (cells.street && cells.billingStreet && !isEqual(cells.street, cells.billingStreet)) {
+    const keptAddress = truncate(addressText(addressCells), { length: 80, omission: '…' });
+    messages.push(`Cette ligne a deux adresses. Seule «\u00a0${keptAddress}\u00a0» est gardée.`);
+  }
   const address = readAddress(addressCells, vatNumber ? countryOfVatNumber(vatNumber) : 'FR');
   const client = {
     type: identity.type,
