@@ -24,11 +24,7 @@ export function tell(write: DriverWrite, handover: Handover): Promise<void> {
 }
 
 async function updateReturnedOrder({ sender, partner }: BothSides): Promise<void> {
-  const order = adoptPartnerEdits(
-    sender.handover,
-    await recordsOf(sender),
-    await recordsOf(partner),
-  );
+  const order = adoptPartnerEdits(sender.handover, await orderOf(sender), await recordsOf(partner));
   await orderRecords.update(sender, order.id, order);
   await updateSide(sender, { ride: OfferedRide.parse(order) });
 }
