@@ -123,6 +123,22 @@ test('a sender who gets a ride back is shown the time that the partner had moved
   ]);
 });
 
+test('a sender who gets a ride back is shown a price that an extra has changed', async () => {
+  const { sender, partner, acceptedRide } = await twoPartners(server);
+  const { copy } = await acceptedRide();
+  const extras = [{ label: 'Parking', quantity: 1, unitPrice: 12_00 }];
+  for (const body of [{ pickup: 'Gare du Nord' }, { extras }]) {
+    await partner.must.changeOrder({ ...copy, body });
+    await server.runJobs();
+  }
+
+  await partner.must.advanceOrder({ ...copy, body: { type: 'cancel' } });
+  await server.runJobs();
+
+  const [{ changeSummary }] = await sender.records('handover');
+  expect(changeSummary).toMatch(/Prix TTC.+67,00.+55,00/);
+});
+
 test('the partner’s notice lists every change that they have not acknowledged', async () => {
   const { sender, partner, acceptedRide } = await twoPartners(server);
   const { ride } = await acceptedRide();

@@ -5,7 +5,8 @@ import type { BookingOrder } from '../orders/order';
 import type { VatProfile } from '../vat/ride-vat-rate';
 import { type Handover, OfferedRide } from './handover';
 
-const SERVICE_FIELDS = ['kind', 'pickup', 'stops', 'dropoff', 'durationMinutes'];
+/** The ride fields that a price depends on. */
+export const SERVICE_FIELDS = ['kind', 'pickup', 'stops', 'dropoff', 'durationMinutes'];
 
 /**
  * The sender's order once it is returned, with the ride fields that the partner changed. If the

@@ -15,6 +15,7 @@ export function getTerms(order: BookingOrder, profile: VatProfile): Terms {
 
 function formatTerms({ ride, price }: Terms, zone: TimeZone): Record<string, string> {
   return {
+    Prestation: ride.kind === 'transfer' ? 'transfert' : 'mise à disposition',
     Horaire: formatInstant(ride.scheduledAt, zone),
     'Prise en charge': ride.pickup,
     Étapes: ride.stops.join(' – ') || 'aucune',

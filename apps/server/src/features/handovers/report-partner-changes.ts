@@ -1,4 +1,5 @@
 import { formatInstant } from '@vtc/core/calendar/format-dates';
+import { SERVICE_FIELDS } from '@vtc/core/handovers/adopt-partner-edits';
 import { describeCopyDifferences, getTerms } from '@vtc/core/handovers/describe-changes';
 import { handoverNews } from '@vtc/core/handovers/handover-news';
 import type { OrderField } from '@vtc/core/handovers/merge-sender-changes';
@@ -7,14 +8,7 @@ import { intersection } from 'es-toolkit';
 import { notify } from '../notifications/notify';
 import { type BothSides, recordsOf, updateSide } from './both-sides';
 
-const AGREED_FIELDS: OrderField[] = [
-  'scheduledAt',
-  'pickup',
-  'stops',
-  'dropoff',
-  'fare',
-  'priceBasis',
-];
+const AGREED_FIELDS = [...SERVICE_FIELDS, 'scheduledAt', 'fare', 'priceBasis'];
 
 /** Notifies the sender if `fields`, changed by the partner, includes the time, route or price. */
 export async function reportPartnerChanges(

@@ -1,4 +1,5 @@
 import { adoptPartnerEdits } from '@vtc/core/handovers/adopt-partner-edits';
+import { describeCopyDifferences, getTerms } from '@vtc/core/handovers/describe-changes';
 import { type Handover, type HandoverStatus, OfferedRide } from '@vtc/core/handovers/handover';
 import { handoverNews } from '@vtc/core/handovers/handover-news';
 import { applyEvent } from '@vtc/core/orders/order-life';
@@ -24,9 +25,18 @@ export function tell(write: DriverWrite, handover: Handover): Promise<void> {
 }
 
 async function updateReturnedOrder({ sender, partner }: BothSides): Promise<void> {
-  const order = adoptPartnerEdits(sender.handover, await orderOf(sender), await recordsOf(partner));
-  await orderRecords.update(sender, order.id, order);
-  await updateSide(sender, { ride: OfferedRide.parse(order) });
+  const { handover, driver } = sender;
+  const { order, profile } = await recordsOf(sender);
+  const returnedOrder = adoptPartnerEdits(handover, order, await recordsOf(partner));
+  await orderRecords.update(sender, order.id, returnedOrder);
+  await updateSide(sender, {
+    ride: OfferedRide.parse(returnedOrder),
+    changeSummary: describeCopyDifferences(
+      getTerms(order, profile),
+      getTerms(returnedOrder, profile),
+      driver.timeZone,
+    ),
+  });
 }
 
 /** Records `status` on both sides. `notifiedSide` is the driver who did not cause it. */
