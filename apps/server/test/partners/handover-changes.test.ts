@@ -139,6 +139,18 @@ test('a sender who gets a ride back is shown a price that an extra has changed',
   expect(changeSummary).toMatch(/Prix TTC.+67,00.+55,00/);
 });
 
+test('a sender who gets a ride back is shown a fare that their order does not take', async () => {
+  const { sender, partner, acceptedRide } = await twoPartners(server);
+  const { copy } = await acceptedRide();
+  await partner.must.changeOrder({ ...copy, body: { fare: 45_00 } });
+
+  await partner.must.advanceOrder({ ...copy, body: { type: 'cancel' } });
+  await server.runJobs();
+
+  const [{ changeSummary }] = await sender.records('handover');
+  expect(changeSummary).toMatch(/Prix TTC.+45,00.+55,00/);
+});
+
 test('the partner’s notice lists every change that they have not acknowledged', async () => {
   const { sender, partner, acceptedRide } = await twoPartners(server);
   const { ride } = await acceptedRide();

@@ -26,16 +26,13 @@ export function tell(write: DriverWrite, handover: Handover): Promise<void> {
 
 async function updateReturnedOrder({ sender, partner }: BothSides): Promise<void> {
   const { handover, driver } = sender;
-  const { order, profile } = await recordsOf(sender);
-  const returnedOrder = adoptPartnerEdits(handover, order, await recordsOf(partner));
-  await orderRecords.update(sender, order.id, returnedOrder);
+  const copy = await recordsOf(partner);
+  const order = adoptPartnerEdits(handover, await orderOf(sender), copy);
+  await orderRecords.update(sender, order.id, order);
+  const copyTerms = getTerms(copy.order, copy.profile);
   await updateSide(sender, {
-    ride: OfferedRide.parse(returnedOrder),
-    changeSummary: describeCopyDifferences(
-      getTerms(order, profile),
-      getTerms(returnedOrder, profile),
-      driver.timeZone,
-    ),
+    ride: OfferedRide.parse(order),
+    changeSummary: describeCopyDifferences(handover, copyTerms, driver.timeZone),
   });
 }
 
