@@ -117,14 +117,18 @@ test('an hourly hire is priced by the hour at the standard rate, and a clash is 
 });
 
 test('a resumed draft keeps the pickup time that was proposed', async ({ server, phoneOf }) => {
-  const phone = await phoneOf(await server.aDriver());
+  const driver = await server.aDriver();
+  const phone = await phoneOf(driver);
   await phone.tap('Nouvelle course');
   await phone.fill({ Prix: '45' });
   const proposedTime = await phone.field('Heure').inputValue();
   await phone.tap('Retour');
 
   await server.setClock('2027-03-15T09:30:00Z');
-  await phone.restart();
+  // The sync that brings this order also sets the phone's clock.
+  await driver.addOrder({ inMinutes: 300 });
+  await phone.goOnline();
+  await phone.sees('Gare de Lyon');
   await phone.tap('Nouvelle course');
 
   await expect(phone.field('Prix')).toHaveValue('45');
