@@ -1,9 +1,9 @@
-import { intersection, isEqual, pick } from 'es-toolkit';
+import { intersection, pick } from 'es-toolkit';
 import { changeOrder, type OrderChanges } from '../orders/change-order';
 import { convertToGross } from '../orders/convert-price-basis';
 import type { BookingOrder } from '../orders/order';
 import type { VatProfile } from '../vat/ride-vat-rate';
-import { type Handover, OfferedRide } from './handover';
+import { getChangedRideFields, type Handover } from './handover';
 
 /** The ride fields that a price depends on. */
 export const SERVICE_FIELDS = ['kind', 'pickup', 'stops', 'dropoff', 'durationMinutes'];
@@ -17,9 +17,7 @@ export function adoptPartnerEdits(
   order: BookingOrder,
   partner: { order: BookingOrder; profile: VatProfile },
 ): BookingOrder {
-  const editedFields = OfferedRide.keyof().options.filter(
-    (field) => !isEqual(partner.order[field], ride[field]),
-  );
+  const editedFields = getChangedRideFields(ride, partner.order);
   const rideChanges = pick(partner.order, editedFields);
   const takesPrice = !subcontracted && intersection(editedFields, SERVICE_FIELDS).length > 0;
   const priceChanges: OrderChanges = takesPrice

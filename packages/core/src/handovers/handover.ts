@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp, isEqual } from 'es-toolkit';
 import { z } from 'zod';
 import { addMinutes, Instant, minutesBetween } from '../calendar/instant';
 import { LIMITS } from '../contract/limits';
@@ -35,6 +35,14 @@ export const OfferedRide = OrderFields.pick({
   passengers: true,
   distanceMeters: true,
 });
+export type OfferedRide = z.infer<typeof OfferedRide>;
+
+export function getChangedRideFields(
+  before: OfferedRide,
+  after: OfferedRide,
+): (keyof OfferedRide)[] {
+  return OfferedRide.keyof().options.filter((field) => !isEqual(before[field], after[field]));
+}
 
 export const NewHandover = z.object({
   id: Id,

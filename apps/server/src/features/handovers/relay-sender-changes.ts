@@ -4,7 +4,12 @@ import {
   getTerms,
   type Terms,
 } from '@vtc/core/handovers/describe-changes';
-import { type Handover, handoverExpiry, OfferedRide } from '@vtc/core/handovers/handover';
+import {
+  getChangedRideFields,
+  type Handover,
+  handoverExpiry,
+  OfferedRide,
+} from '@vtc/core/handovers/handover';
 import { mergeSenderChanges, type OrderField } from '@vtc/core/handovers/merge-sender-changes';
 import { billOrders } from '@vtc/core/invoices/bill-orders';
 import { isEditable } from '@vtc/core/orders/change-order';
@@ -14,6 +19,13 @@ import { type BothSides, type OrderRecords, recordsOf, type Side, updateSide } f
 import { tell } from './settle';
 
 type Offer = Pick<Handover, 'ride' | 'price' | 'expiresAt'>;
+
+interface SenderEdit {
+  senderRecords: OrderRecords;
+  offer: Offer;
+  isNewOffer: boolean;
+  changedFields: OrderField[];
+}
 
 const MAX_SUMMARY_LINES = 20;
 
@@ -35,17 +47,13 @@ function summarizeChanges({ handover, driver }: Side, before: Terms, after: Term
 
 async function updatePartnerCopy(
   { sender, partner }: BothSides,
-  {
-    offer,
-    isNewOffer,
-    changedFields,
-  }: { offer: Offer; isNewOffer: boolean; changedFields: OrderField[] },
+  { senderRecords, offer, isNewOffer, changedFields }: SenderEdit,
 ): Promise<void> {
   const { handover } = sender;
   const { order, profile } = await recordsOf(partner);
   const copy = mergeSenderChanges({
     handover,
-    sender: await recordsOf(sender),
+    sender: senderRecords,
     partner: { order, profile },
     changedFields,
   });
@@ -70,15 +78,15 @@ async function updatePartnerCopy(
 export async function relaySenderChanges(sides: BothSides, fields: OrderField[]): Promise<void> {
   const { sender, partner } = sides;
   const { ride, price, status } = sender.handover;
-  const offer = currentOffer(sender, await recordsOf(sender));
-  const rideFields = OfferedRide.keyof().options.filter(
-    (key) => !isEqual(ride[key], offer.ride[key]),
-  );
+  const senderRecords = await recordsOf(sender);
+  const offer = currentOffer(sender, senderRecords);
+  const rideFields = getChangedRideFields(ride, offer.ride);
   const changedFields = union(fields, rideFields);
   if (changedFields.length === 0) return;
 
   const isNewOffer = rideFields.length > 0 || offer.price !== price;
-  if (status === 'accepted') return updatePartnerCopy(sides, { offer, isNewOffer, changedFields });
+  if (status === 'accepted')
+    return updatePartnerCopy(sides, { senderRecords, offer, isNewOffer, changedFields });
   if (!isNewOffer) return;
   await updateSide(sender, offer);
   await tell(partner, await updateSide(partner, offer));
