@@ -13,8 +13,13 @@ const FRENCH_EXCEL: Options = {
   record_delimiter: 'windows',
   quoted_match: /[\r\n]/,
   escape_formulas: true,
-  // The guard against formulas would turn a negative amount into text.
-  cast: { number: (amount) => ({ value: formatDecimal(cents(amount)), escape_formulas: false }) },
+  cast: {
+    number(amount) {
+      const value = formatDecimal(cents(amount));
+      // The guard against formulas would turn a negative amount into text. Per-cell options are slow.
+      return amount < 0 ? { value, escape_formulas: false } : value;
+    },
+  },
 };
 
 /** A file that French Excel opens with a double click, written one page of rows at a time. */

@@ -1,9 +1,13 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate, setTimeout as sleep } from 'node:timers/promises';
+import { chunk } from 'es-toolkit';
+
+/** A page is parsed and formatted synchronously, so its size bounds the delay of other requests. */
+export const BULK_PAGE_SIZE = 25;
 
 const TIME_SLICE_MS = 2;
 const PAUSE_MS = 15;
 
-/** Gives ordinary requests priority over a long download on the same event loop. */
+/** Gives ordinary requests priority over bulk work on the same event loop. */
 export interface BulkThrottle {
   /** Counts `request` as in flight until it settles. */
   trackRequest<Value>(request: Promise<Value>): Promise<Value>;
@@ -27,4 +31,17 @@ export function createBulkThrottle(): BulkThrottle {
       sliceStartMs = performance.now();
     },
   };
+}
+
+/** Splits `items` into pages, and lets other requests run between two of them. */
+export async function* throttlePages<Item>(
+  items: Item[],
+  throttle: BulkThrottle,
+): AsyncGenerator<Item[]> {
+  for (const page of chunk(items, BULK_PAGE_SIZE)) {
+    yield page;
+    // A new request is only accepted on the next turn of the event loop.
+    await setImmediate();
+    await throttle.yieldToRequests();
+  }
 }

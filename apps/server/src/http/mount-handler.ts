@@ -92,7 +92,8 @@ export function mountHandler(http: FastifyInstance, context: Context, handler: H
         const driverId = callers.get(request);
         const caller = driverId ? { driverId, idempotency: idempotencyOf(request) } : undefined;
         const call = { context, request: checked.value, address: request.ip, caller };
-        const result = await context.bulkThrottle.trackRequest(handler.handle(call));
+        const outcome = handler.handle(call);
+        const result = await (route.isBulk ? outcome : context.bulkThrottle.trackRequest(outcome));
         if (result.isErr()) return sendProblem(reply, result.error);
         reply.header('cache-control', 'no-store');
         return route.answer === Download

@@ -35,3 +35,6 @@ export function periodOf(day: CalendarDay, unit: 'month' | 'quarter' | 'year'): 
   const dateTime = toDateTime(day);
   return { from: toDay(dateTime.startOf(unit)), to: toDay(dateTime.endOf(unit)) };
 }
+
+export const getYearRange = (year: number): DayRange =>
+  periodOf(calendarDay(`${year}-01-01`), 'year');

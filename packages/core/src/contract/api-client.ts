@@ -3,7 +3,7 @@ import { isProblem, type Problem, toProblem } from './problems';
 import { type AnswerOf, type RequestOf, type Route, Upload } from './route';
 
 const TIMEOUT_MS = 15_000;
-const UPLOAD_TIMEOUT_MS = 120_000;
+const LONG_TIMEOUT_MS = 120_000;
 
 interface CallOptions {
   accessToken?: string;
@@ -50,7 +50,8 @@ export function createApiClient(serverUrl: string, fetch: Fetch): ApiClient {
     const { body } = request as AnyRequest;
     const isUpload = route.body === Upload;
     const abort = new AbortController();
-    const timer = setTimeout(() => abort.abort(), isUpload ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS);
+    const timeoutMs = isUpload || route.isBulk ? LONG_TIMEOUT_MS : TIMEOUT_MS;
+    const timer = setTimeout(() => abort.abort(), timeoutMs);
     try {
       const response = await fetch(serverUrl + pathOf(route, request as AnyRequest), {
         method: route.method,

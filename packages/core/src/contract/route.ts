@@ -22,6 +22,8 @@ export interface Route {
   summary: string;
   /** Who may call it. By default, any signed-in driver. */
   access?: 'public' | 'premium';
+  /** Its handler reads many records: the server runs other requests first, and the app waits longer. */
+  isBulk?: true;
   query?: z.ZodType;
   body?: z.ZodType;
   answer: z.ZodType;

@@ -1,15 +1,15 @@
-import { calendarDay, periodOf, yearOf } from '@vtc/core/calendar/calendar-day';
+import { yearOf } from '@vtc/core/calendar/calendar-day';
 import { YEARLY_BOOK_FILES, yearlyBookFileName } from '@vtc/core/declarations/yearly-book';
 import { sellerOf } from '@vtc/core/documents/parties';
 import { min } from 'drizzle-orm';
 import type { DriverRead } from '../../database/driver-scope';
 import { owned } from '../../database/owned-records';
-import { csvFile } from '../../downloads/csv';
 import type { ZipEntry } from '../../downloads/zip';
-import { RECEIPT_COLUMNS, readReceipts } from '../declarations/receipts-book';
+import type { BulkThrottle } from '../../http/bulk-throttle';
+import { buildReceiptsCsv } from '../declarations/receipts-book';
 import { outsideTakings } from '../declarations/tables';
 import { invoices } from '../invoices/tables';
-import { ledgerArchive } from '../ledger/archive/ledger-archive';
+import { buildLedgerArchive } from '../ledger/archive/ledger-archive';
 import { payments } from '../payments/tables';
 import { getProfile } from '../profile/get-profile';
 
@@ -33,18 +33,21 @@ async function getFirstYear(read: DriverRead): Promise<number> {
 }
 
 /** Each year's receipts book and ledger archive, which an inspector may ask for after deletion. */
-export async function* copyYearlyBooks(read: DriverRead): AsyncGenerator<ZipEntry> {
+export async function* copyYearlyBooks(
+  read: DriverRead,
+  throttle: BulkThrottle,
+): AsyncGenerator<ZipEntry> {
   const profile = await getProfile(read);
   if (profile.isErr()) return;
+  const seller = sellerOf(profile.value);
 
   for (let year = await getFirstYear(read); year <= yearOf(read.today); year += 1) {
-    const period = periodOf(calendarDay(`${year}-01-01`), 'year');
     yield {
       name: `livres/${yearlyBookFileName({ kind: 'receiptsCsv', year })}`,
-      input: csvFile(RECEIPT_COLUMNS, [await readReceipts(read, period)]),
+      input: buildReceiptsCsv(read, year, throttle),
     };
     const archiveDirectory = `livres/${YEARLY_BOOK_FILES.ledgerArchive.stem}-${year}`;
-    for (const { name, input } of await ledgerArchive(read, period, sellerOf(profile.value)))
+    for await (const { name, input } of buildLedgerArchive(read, year, seller, throttle))
       yield { name: `${archiveDirectory}/${name}`, input };
   }
 }

@@ -13,11 +13,10 @@ import { type OwnedRecords, owned } from '../../database/owned-records';
 import { changes } from '../../database/tables';
 import { type Columns, csvFile } from '../../downloads/csv';
 import type { ZipEntry } from '../../downloads/zip';
+import { BULK_PAGE_SIZE } from '../../http/bulk-throttle';
 import { clientRecords } from '../clients/tables';
 import type { Feeds } from '../feature';
 import { orderRecords } from '../orders/tables';
-
-const PAGE_SIZE = 100;
 
 /** Its headings are those that the import of clients understands. */
 const CLIENTS: Columns<Client> = {
@@ -63,7 +62,7 @@ export async function* pagesOfKind<Item>(
     .where(owned(read, changes, eq(changes.kind, kind)))
     .orderBy(changes.revision);
   const ids = stamps.map(({ id }) => id);
-  for (const page of chunk(ids, PAGE_SIZE)) yield feed.findAll(read, page);
+  for (const page of chunk(ids, BULK_PAGE_SIZE)) yield feed.findAll(read, page);
 }
 
 async function* presentClients(read: DriverRead): AsyncGenerator<Client[]> {

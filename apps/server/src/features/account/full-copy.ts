@@ -63,7 +63,7 @@ export async function* fullCopy(
   const logo = await currentLogo(read);
   if (logo) yield { name: 'logo.png', input: logo };
   yield* renderQuotes(read, context);
-  yield* copyYearlyBooks(read);
+  yield* copyYearlyBooks(read, context.bulkThrottle);
 
   const books = await openBooks(read);
   yield salesJournal(books);

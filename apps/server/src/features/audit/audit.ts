@@ -38,7 +38,7 @@ async function auditDriver(
   const fault = (what: string): void => void report.faults.push({ driverId, what });
 
   for (const range of await missingNumbers(read)) fault(`no document bears ${range}`);
-  const ledger = await checkLedger(read);
+  const ledger = await checkLedger(read, context.bulkThrottle);
   if (ledger.fault)
     fault(`ledger: ${ledger.fault} record after ${ledger.intactEntries} intact ones`);
 

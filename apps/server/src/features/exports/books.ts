@@ -8,12 +8,10 @@ import { chunk, keyBy, partition, sortBy } from 'es-toolkit';
 import invariant from 'tiny-invariant';
 import type { DriverRead } from '../../database/driver-scope';
 import { owned } from '../../database/owned-records';
+import { BULK_PAGE_SIZE } from '../../http/bulk-throttle';
 import { creditNoteRecords, creditNotes } from '../credit-notes/tables';
 import { invoiceRecords, invoices } from '../invoices/tables';
 import { paymentRecords, payments } from '../payments/tables';
-
-// A page is parsed and formatted synchronously, so its size bounds the delay of other requests.
-const PAGE_SIZE = 25;
 
 /** Payments are numbered in one run, so they have no year. */
 type Listed = { id: Id; year: number | null; sequence: number };
@@ -74,7 +72,7 @@ async function* pagesOf<Item>(
   listed: Listed[],
   load: (page: Listed[]) => Promise<Item[]>,
 ): AsyncGenerator<Item[]> {
-  for (const page of chunk(listed, PAGE_SIZE)) {
+  for (const page of chunk(listed, BULK_PAGE_SIZE)) {
     const items = await load(page);
     invariant(items.length === page.length, 'no record is purged while it is being exported');
     yield items;

@@ -2,9 +2,10 @@ import type { LedgerCheck } from '@vtc/core/contract/features/payments';
 import { eq, gt, lte, notExists } from 'drizzle-orm';
 import type { DriverRead } from '../../database/driver-scope';
 import { owned } from '../../database/owned-records';
+import type { BulkThrottle } from '../../http/bulk-throttle';
 import { CHAINED_TABLES } from './chained-tables';
 import { digestOf, nextHash } from './digest';
-import { type Link, linksFrom } from './read-links';
+import { readLinks } from './read-links';
 import { ledgerEntries, ledgers } from './tables';
 
 const EMPTY_LEDGER = { purgedPosition: 0, purgedHash: '', lastPosition: 0, lastHash: '' };
@@ -34,19 +35,20 @@ async function hasUnchainedRecord(read: DriverRead): Promise<boolean> {
  * Works the chain out again from the records themselves. It needs no lock: what is recorded
  * meanwhile lies past the end that it reads first.
  */
-export async function checkLedger(read: DriverRead): Promise<LedgerCheck> {
+export async function checkLedger(read: DriverRead, throttle: BulkThrottle): Promise<LedgerCheck> {
   const [ledger = EMPTY_LEDGER] = await read.db.select().from(ledgers).where(owned(read, ledgers));
+  const positions = { first: ledger.purgedPosition + 1, last: ledger.lastPosition };
   let intact = { intactEntries: 0, hash: ledger.purgedHash };
-  let links = new Map<number, Link>();
+  let expectedPosition = positions.first;
 
-  for (let position = ledger.purgedPosition + 1; position <= ledger.lastPosition; position += 1) {
-    if (!links.has(position)) links = await linksFrom(read, position);
-    const link = links.get(position);
-    if (!link) return { ...intact, fault: 'missing' };
+  for await (const link of readLinks(read, positions, throttle)) {
+    if (link.position !== expectedPosition) break;
     const digest = digestOf(link.kind, link.record);
     if (link.hash !== nextHash(intact.hash, digest)) return { ...intact, fault: 'altered' };
     intact = { intactEntries: intact.intactEntries + 1, hash: link.hash };
+    expectedPosition += 1;
   }
+  if (expectedPosition <= positions.last) return { ...intact, fault: 'missing' };
   if (intact.hash !== ledger.lastHash) return { ...intact, fault: 'altered' };
   return { ...intact, fault: (await hasUnchainedRecord(read)) ? 'unchained' : null };
 }

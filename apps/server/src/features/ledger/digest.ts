@@ -40,7 +40,7 @@ const SEALED_FIELDS: { [Kind in ChainedKind]: readonly (keyof RecordOf<Kind>)[] 
   ],
 };
 
-export const sha256 = (text: string): string => createHash('sha256').update(text).digest('hex');
+const sha256 = (text: string): string => createHash('sha256').update(text).digest('hex');
 
 export function sealedText<Kind extends ChainedKind>(kind: Kind, record: RecordOf<Kind>): string {
   // Keys are sorted, as PostgreSQL gives JSON back in an order of its own.

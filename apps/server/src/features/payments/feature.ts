@@ -15,7 +15,9 @@ export const paymentFeature: Feature = {
     onWrite(routes.reversePayment, (write, { params, body }) =>
       reversePayment(write, { id: body.id, paymentId: params.id }),
     ),
-    onRead(routes.checkLedger, async (read) => ok(await checkLedger(read))),
+    onRead(routes.checkLedger, async (read, _, { bulkThrottle }) =>
+      ok(await checkLedger(read, bulkThrottle)),
+    ),
   ],
   sweeps: [purgeLedgers],
   feeds: { payment: paymentRecords },

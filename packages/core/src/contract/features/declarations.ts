@@ -38,6 +38,7 @@ export const declarationRoutes = {
     path: '/v1/yearly-book-files/:token',
     summary: 'The file behind a yearly book’s link.',
     access: 'public',
+    isBulk: true,
     answer: Download,
   },
 } as const satisfies Routes;

@@ -66,6 +66,7 @@ export const paymentRoutes = {
     method: 'GET',
     path: '/v1/ledger/check',
     summary: 'Check the hash chain of the driver’s invoices, credit notes and payments.',
+    isBulk: true,
     answer: LedgerCheck,
   },
 } as const satisfies Routes;

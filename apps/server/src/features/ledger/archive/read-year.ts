@@ -3,7 +3,8 @@ import { retainUntil } from '@vtc/core/invoices/retention';
 import { between, eq, max, min } from 'drizzle-orm';
 import type { DriverRead } from '../../../database/driver-scope';
 import { owned } from '../../../database/owned-records';
-import { type Link, linksFrom } from '../read-links';
+import type { BulkThrottle } from '../../../http/bulk-throttle';
+import { type Link, readLinks } from '../read-links';
 import { ledgerEntries, ledgers } from '../tables';
 
 interface LedgerYear {
@@ -23,7 +24,11 @@ async function hashBefore(read: DriverRead, position: number): Promise<string> {
 }
 
 /** The stretch of the chain recorded in a year, whatever the dates that its payments bear. */
-export async function readLedgerYear(read: DriverRead, year: DayRange): Promise<LedgerYear> {
+export async function readLedgerYear(
+  read: DriverRead,
+  year: DayRange,
+  throttle: BulkThrottle,
+): Promise<LedgerYear> {
   const { position } = ledgerEntries;
   const isOfYear = between(ledgerEntries.retainUntil, retainUntil(year.from), retainUntil(year.to));
   const [ends] = await read.db
@@ -33,11 +38,7 @@ export async function readLedgerYear(read: DriverRead, year: DayRange): Promise<
   if (!ends?.first || !ends.last) return { previousHash: '', links: [] };
 
   const links: Link[] = [];
-  let page = new Map<number, Link>();
-  for (let at = ends.first; at <= ends.last; at += 1) {
-    if (!page.has(at)) page = await linksFrom(read, at);
-    const link = page.get(at);
-    if (link) links.push(link);
-  }
+  for await (const link of readLinks(read, { first: ends.first, last: ends.last }, throttle))
+    links.push(link);
   return { previousHash: await hashBefore(read, ends.first), links };
 }

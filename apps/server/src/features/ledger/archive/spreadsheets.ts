@@ -51,13 +51,17 @@ const TOTALS: Columns<Totals & { period: string; rate: string | null }> = {
   ...AMOUNTS,
 };
 
-export function entriesCsv(links: Link[]): AsyncIterable<string> {
-  const rows = links.map((link) => ({ ...link, ...sumTotals(breakdownOf(link.record)) }));
-  return csvFile(ENTRIES, [rows]);
+async function* addTotals(pages: AsyncIterable<Link[]>): AsyncGenerator<(Link & Totals)[]> {
+  for await (const links of pages)
+    yield links.map((link) => ({ ...link, ...sumTotals(breakdownOf(link.record)) }));
+}
+
+export function buildEntriesCsv(pages: AsyncIterable<Link[]>): AsyncIterable<string> {
+  return csvFile(ENTRIES, addTotals(pages));
 }
 
 /** Payments by month and VAT rate, then all together. */
-export function totalsCsv(links: Link[]): AsyncIterable<string> {
+export function buildTotalsCsv(links: Link[]): AsyncIterable<string> {
   const payments = sortBy(links.map(({ record }) => record).filter(isPayment), ['paidOn']);
   const months = groupBy(payments, ({ paidOn }) => formatPeriod(paidOn, 'month'));
   const rows = Object.entries(months).flatMap(([period, ofMonth]) =>
