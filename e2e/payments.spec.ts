@@ -51,7 +51,10 @@ test('one transfer is spread over the ticked invoices, once even if its reply is
   await phone.tap(/Hôtel de l’Étoile/);
   await phone.tap(/F-2027-0002/);
   await expect(phone.field('Montant reçu')).toHaveValue('143,00');
+  await phone.tap(/F-2027-0002/);
+  // From here the amount is the driver's, and no longer follows the ticks.
   await phone.fill({ 'Montant reçu': '85' });
+  await phone.tap(/F-2027-0002/);
   await phone.review('grouped-payment');
   await loseNextReply(phone, '/v1/payments');
   await phone.tap('Enregistrer le paiement');

@@ -9,7 +9,12 @@ const form = typedPayment(
   [oldest, middle, latest].map((invoiceId) => ({ invoiceId, amount: cents(55_00) })),
   calendarDay('2027-03-15'),
 );
-const typed = { invoiceIds: [latest, oldest], paidOn: '2027-03-15', method: 'transfer' };
+const typed = {
+  invoiceIds: [latest, oldest],
+  proposedAmount: '110,00',
+  paidOn: '2027-03-15',
+  method: 'transfer',
+};
 const messagesFor = (fields) =>
   form.safeParse({ ...typed, ...fields }).error?.issues.map(({ message }) => message);
 

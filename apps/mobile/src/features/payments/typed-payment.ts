@@ -12,6 +12,8 @@ import { typedAmount } from '../../forms/typed-values';
 export interface TypedPayment {
   invoiceIds: Id[];
   amount: string;
+  /** The last `amount` that the app filled in. It is a form value so that a draft saves it. */
+  proposedAmount: string;
   paidOn: string;
   method: PaymentMethod;
 }
@@ -51,15 +53,16 @@ export function typedPayment(
     .object({
       invoiceIds: z.array(Id).min(1, 'Choisissez au moins une facture.'),
       amount: typedAmount(Price),
+      proposedAmount: z.string(),
       paidOn: NewPayment.shape.paidOn.refine((day) => day <= today, inFuture),
       method: NewPayment.shape.method,
     })
-    .transform(({ invoiceIds, amount, ...entry }, check) => {
+    .transform(({ invoiceIds, amount, paidOn, method }, check) => {
       const chosen = amongInvoices(dues, invoiceIds);
       if (amount > totalOf(chosen)) {
         const message = `Le montant ne peut pas dépasser ${formatMoney(totalOf(chosen))}.`;
         check.addIssue({ code: 'custom', path: ['amount'], message });
       }
-      return { ...entry, allocations: allocatePayment(amount, chosen) };
+      return { paidOn, method, allocations: allocatePayment(amount, chosen) };
     });
 }

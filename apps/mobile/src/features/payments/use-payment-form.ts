@@ -36,7 +36,7 @@ interface PaymentForm {
   record: ServerAction<CheckedPayment>;
   /** How the amount typed so far would be split. */
   allocations: Shares;
-  /** Ticks or unticks an invoice, and proposes the new total. */
+  /** Ticks or unticks an invoice, and proposes the new total unless the driver typed an amount. */
   toggle(invoiceId: Id): void;
 }
 
@@ -49,9 +49,11 @@ export function usePaymentForm(kind: EntryKind, invoices: Invoice[]): PaymentFor
 
   // The key includes the balance, so a draft whose payment was recorded is not resumed.
   const draftKey = `${kind}.${invoiceIds.join()}.${totalOf(dues)}`;
+  const proposedAmount = amountAsTyped(totalOf(dues));
   const initialValues = {
     invoiceIds,
-    amount: amountAsTyped(totalOf(dues)),
+    amount: proposedAmount,
+    proposedAmount,
     paidOn: today,
     method: 'transfer' as const,
   };
@@ -74,7 +76,12 @@ export function usePaymentForm(kind: EntryKind, invoices: Invoice[]): PaymentFor
     const tickedIds = xor(form.getValues('invoiceIds'), [invoiceId]);
     const options = { shouldValidate: form.formState.isSubmitted };
     form.setValue('invoiceIds', tickedIds, options);
-    form.setValue('amount', amountAsTyped(totalOf(amongInvoices(dues, tickedIds))), options);
+    const typedAmount = form.getValues('amount');
+    if (typedAmount !== '' && typedAmount !== form.getValues('proposedAmount')) return;
+
+    const tickedTotal = amountAsTyped(totalOf(amongInvoices(dues, tickedIds)));
+    form.setValue('proposedAmount', tickedTotal);
+    form.setValue('amount', tickedTotal, options);
   }
 
   const amount = parseAmount(form.watch('amount')).unwrapOr(ZERO);
