@@ -1,9 +1,27 @@
+import type { Refusal } from '@vtc/core/contract/problems';
 import { routes } from '@vtc/core/contract/routes';
 import { addExtra } from '@vtc/core/orders/add-extra';
 import { changeOrder } from '@vtc/core/orders/change-order';
 import { newOrder } from '@vtc/core/orders/new-order';
+import type { BookingOrder } from '@vtc/core/orders/order';
 import { applyEvent } from '@vtc/core/orders/order-life';
+import type { Result } from 'neverthrow';
 import type { Command } from '../../sync/command';
+
+interface RuleHandlers<Body> {
+  validate(order: BookingOrder, request: { body: Body }): Result<BookingOrder, Refusal>;
+  apply(order: BookingOrder | null, request: { body: Body }): BookingOrder | null;
+}
+
+/** A refusal by `rule` is shown before queuing. On replay, it leaves the order unchanged. */
+function buildRuleHandlers<Body>(
+  rule: (order: BookingOrder, body: Body) => Result<BookingOrder, Refusal>,
+): RuleHandlers<Body> {
+  return {
+    validate: (order, { body }) => rule(order, body),
+    apply: (order, { body }) => order && rule(order, body).unwrapOr(order),
+  };
+}
 
 export const createOrderCommand: Command<typeof routes.createOrder, 'order'> = {
   route: routes.createOrder,
@@ -17,24 +35,21 @@ export const changeOrderCommand: Command<typeof routes.changeOrder, 'order'> = {
   route: routes.changeOrder,
   kind: 'order',
   label: 'Modification d’une course',
-  validate: (order, { body }) => changeOrder(order, body),
-  apply: (order, { body }) => order && changeOrder(order, body).unwrapOr(order),
+  ...buildRuleHandlers(changeOrder),
 };
 
 export const addExtraCommand: Command<typeof routes.addOrderExtra, 'order'> = {
   route: routes.addOrderExtra,
   kind: 'order',
   label: 'Ajout d’un supplément',
-  validate: (order, { body }) => addExtra(order, body),
-  apply: (order, { body }) => order && addExtra(order, body).unwrapOr(order),
+  ...buildRuleHandlers(addExtra),
 };
 
 export const advanceOrderCommand: Command<typeof routes.advanceOrder, 'order'> = {
   route: routes.advanceOrder,
   kind: 'order',
   label: 'Changement d’état d’une course',
-  validate: (order, { body }) => applyEvent(order, body),
-  apply: (order, { body }) => order && applyEvent(order, body).unwrapOr(order),
+  ...buildRuleHandlers(applyEvent),
 };
 
 export const deleteDraftCommand: Command<typeof routes.deleteDraftOrder, 'order'> = {
