@@ -22,7 +22,7 @@ test('an overdue invoice is chased for its balance in three taps', async ({ serv
   await phone.tap('Envoyer l’e-mail');
   expect(phone.taps).toBe(3);
 
-  await phone.sees('Envoyé jeu. 15 avr. à 11:0');
+  await phone.sees('Relance envoyée le jeu. 15 avr. à 11:0');
   await phone.sees('Automatique : jeu. 22 avr.');
   await phone.review('invoice-reminded');
   expect((await server.mailTo(billingEmail))[0].text).toContain('130,00\u00a0€');
@@ -48,7 +48,7 @@ test('a refused address is shown, and the corrected one is kept', async ({ serve
   await phone.tap('Corriger l’adresse');
   await sendTo(' Anais@Client.example ');
 
-  await phone.sees('Envoyé lun. 15 mars');
+  await phone.sees('Envoyé le lun. 15 mars');
   await expect(phone.control('Corriger l’adresse')).toBeHidden();
   expect(await driver.records('client')).toMatchObject([{ billingEmail: 'anais@client.example' }]);
   await phone.tap(/^Envoyer au client/);

@@ -19,19 +19,23 @@ import { useAgenda } from './use-agenda';
 function Rides({ hasOrders, current, earlier, today, later, toInvoice }: Agenda): ReactNode {
   if (!hasOrders) {
     return (
-      <EmptyState
-        icon={CarFront}
-        title="Créez votre premier bon de commande"
-        hint="Son justificatif s’ouvrira ici d’un geste, même sans réseau."
-      >
-        <NewOrderButton />
-      </EmptyState>
+      <>
+        <InboxNotice />
+        <EmptyState
+          icon={CarFront}
+          title="Créez votre premier bon de commande"
+          hint="Son justificatif s’ouvrira ici d’un geste, même sans réseau."
+        >
+          <NewOrderButton />
+        </EmptyState>
+      </>
     );
   }
   return (
     <>
       <VtcRegistrationNotice />
       {current && <CurrentRideSign ride={current} />}
+      <InboxNotice />
       <Timeline title="Aujourd’hui" rides={today} offersRoute />
       <Timeline
         title="À venir"
@@ -71,7 +75,6 @@ export function HomeScreen(): ReactNode {
       actions={<SyncIndicator />}
       footer={agenda.data?.hasOrders && <NewOrderButton />}
     >
-      <InboxNotice />
       <Loaded query={agenda}>{(loaded) => <Rides {...loaded} />}</Loaded>
       <FranchiseNotice />
       <Dashboard />

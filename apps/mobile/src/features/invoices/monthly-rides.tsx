@@ -56,7 +56,7 @@ export function MonthlyRides({
     setTickOverrides(Object.fromEntries(orders.map(({ id }) => [id, !isAllTicked])));
   }
 
-  const header = (
+  const summary = (
     <Stack gap="xs">
       {!correctedOrderIds && <LateWarning month={month} />}
       {upcomingCount > 0 && (
@@ -93,13 +93,17 @@ export function MonthlyRides({
       scrolls={false}
       footer={footer}
     >
-      <MonthStepper month={month} onChange={setMonth} />
       <Loaded query={rides}>
         {() => (
           <List
             items={orders}
             keyOf={({ id }) => id}
-            header={orders.length > 0 ? header : undefined}
+            header={
+              <Stack gap="sm">
+                <MonthStepper month={month} onChange={setMonth} />
+                {orders.length > 0 && summary}
+              </Stack>
+            }
             empty={<NoRidesToInvoice />}
             renderItem={(order) => (
               <MonthlyRideRow

@@ -27,7 +27,6 @@ export function PaymentChoice({ payment, selectMethod, selectDay }: PaymentSelec
         ]}
         value={paidWith}
         onChange={selectMethod}
-        scrolls
       />
       {otherMethod && (
         <Choice
@@ -35,7 +34,6 @@ export function PaymentChoice({ payment, selectMethod, selectDay }: PaymentSelec
           options={OTHER_METHODS}
           value={otherMethod}
           onChange={selectMethod}
-          scrolls
         />
       )}
       {paidWith && (

@@ -19,7 +19,8 @@ function lastSending(mailings: Mailing[], purpose: MailingPurpose, zone: TimeZon
   const last = mailings.find((mailing) => mailing.purpose === purpose && isSentOrQueued(mailing));
   if (!last) return null;
   if (last.status === 'queued') return 'E-mail en cours d’envoi';
-  return `Envoyé ${formatInstant(last.statusAt, zone)}`;
+  const label = purpose === 'reminder' ? 'Relance envoyée' : 'Envoyé';
+  return `${label} le ${formatInstant(last.statusAt, zone)}`;
 }
 
 function ReminderRow({ invoice, last }: { invoice: Invoice; last: string | null }): ReactNode {
