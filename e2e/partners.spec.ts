@@ -144,3 +144,21 @@ test('the time that a partner moved stays on the sender’s ride once acknowledg
   await phone.sees(/Sur le bon de .+\sHoraire.+12:00/);
   await phone.review('handover-copy-differences');
 });
+
+test('a partner who returns a ride offline is warned until the sender has it back', async ({
+  server,
+  phoneOf,
+}) => {
+  const { partner, acceptedRide } = await twoPartners(server);
+  await acceptedRide({}, { subcontractPrice: 40_00 });
+  const phone = await phoneOf(partner);
+  await phone.tap(/Gare de Lyon/);
+  await phone.goOffline();
+
+  await tapThrough(phone, 'Annuler la course', 'Confirmer l’annulation');
+
+  await phone.sees('Exemple Transport ne l’a pas reçu');
+  await phone.review('handover-unsent-change');
+  await phone.goOnline();
+  await expect(phone.text('ne l’a pas reçu')).toBeHidden();
+});

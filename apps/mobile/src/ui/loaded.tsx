@@ -1,25 +1,23 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactNode, useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { problemOf } from '../data/problem-of';
+import { Delayed } from './delayed';
 import { EmptyState } from './empty-state';
 import { Notice } from './notice';
 import { Screen } from './screen';
 import { useColors } from './theme';
 import { space } from './tokens';
 
-const UNNOTICED_WAIT_MS = 300;
+/** Most reads end within a frame or two. */
+const SPINNER_DELAY_MS = 300;
 
-/** Most reads end within a frame or two, where a spinner would only flicker. */
 function Spinner(): ReactNode {
   const { accent } = useColors();
-  const [isLate, setLate] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setLate(true), UNNOTICED_WAIT_MS);
-    return () => clearTimeout(timer);
-  }, []);
   return (
-    isLate && <ActivityIndicator aria-label="Chargement" color={accent} style={styles.spinner} />
+    <Delayed delayMs={SPINNER_DELAY_MS}>
+      <ActivityIndicator aria-label="Chargement" color={accent} style={styles.spinner} />
+    </Delayed>
   );
 }
 

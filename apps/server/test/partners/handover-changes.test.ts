@@ -123,6 +123,18 @@ test('a sender who gets a ride back is shown the time that the partner had moved
   ]);
 });
 
+test('a sender is told which extra their subcontractor added', async () => {
+  const { sender, partner, acceptedRide } = await twoPartners(server);
+  const { copy } = await acceptedRide({}, { subcontractPrice: 40_00 });
+  const waiting = { id: randomUUID(), label: 'Attente', quantity: 1, unitPrice: 15_00 };
+
+  await partner.must.addOrderExtra({ ...copy, body: waiting });
+  await server.runJobs();
+
+  const [{ changeSummary }] = await sender.records('handover');
+  expect(changeSummary).toMatch(/Prix TTC.+55,00.+40,00.+\nSupplément ajouté.+Attente$/);
+});
+
 test('a sender who gets a ride back is shown a price that an extra has changed', async () => {
   const { sender, partner, acceptedRide } = await twoPartners(server);
   const { copy } = await acceptedRide();

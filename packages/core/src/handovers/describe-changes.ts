@@ -6,6 +6,7 @@ import { formatDuration } from '../orders/duration';
 import type { BookingOrder } from '../orders/order';
 import type { VatProfile } from '../vat/ride-vat-rate';
 import type { Handover } from './handover';
+import { isPartnerExtra } from './partner-terms';
 
 export type Terms = Pick<Handover, 'ride' | 'price'>;
 
@@ -43,6 +44,16 @@ export function describeChanges(
 }
 
 /** For the sender: how the partner's `copy` differs from the `offer`. */
-export function describeCopyDifferences(offer: Terms, copy: Terms, zone: TimeZone): string {
-  return describeChanges(offer, copy, zone, 'votre proposition').join('\n');
+export function describeCopyDifferences(
+  offer: Terms,
+  copy: { order: BookingOrder; profile: VatProfile },
+  zone: TimeZone,
+): string {
+  const copyTerms = getTerms(copy.order, copy.profile);
+  const extraLines = copy.order.extras
+    .filter(isPartnerExtra)
+    .map(({ label }) => `Supplément ajouté\u00a0: ${label}`);
+  return [...describeChanges(offer, copyTerms, zone, 'votre proposition'), ...extraLines].join(
+    '\n',
+  );
 }

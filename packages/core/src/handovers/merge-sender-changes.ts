@@ -5,7 +5,7 @@ import { convertToGross } from '../orders/convert-price-basis';
 import type { BookingOrder, OrderFields } from '../orders/order';
 import type { VatProfile } from '../vat/ride-vat-rate';
 import type { Handover } from './handover';
-import { partnerTerms, type SenderRecords } from './partner-terms';
+import { isPartnerExtra, partnerTerms, type SenderRecords } from './partner-terms';
 
 export type OrderField = keyof OrderFields;
 
@@ -29,7 +29,7 @@ function mergePrices({ handover, sender, partner, changedFields }: MergeInput): 
 
   const { fare, extras, priceBasis, vatRate } = partnerTerms(handover, sender);
   const current = convertToGross(partner.order, partner.profile);
-  const [ownExtras, senderExtras] = partition(current.extras, ({ id }) => id !== undefined);
+  const [ownExtras, senderExtras] = partition(current.extras, isPartnerExtra);
   const withoutOwnExtras = {
     ...partner.order,
     priceBasis,

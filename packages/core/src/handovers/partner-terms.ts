@@ -1,7 +1,7 @@
 import { omit, pick } from 'es-toolkit';
 import type { Client } from '../clients/client';
 import { convertToGross } from '../orders/convert-price-basis';
-import type { BookingOrder, OrderFields } from '../orders/order';
+import type { BookingOrder, Extra, OrderFields } from '../orders/order';
 import type { VatProfile } from '../vat/ride-vat-rate';
 import { type Handover, OfferedRide } from './handover';
 
@@ -14,10 +14,12 @@ export interface SenderRecords {
   profile: VatProfile;
 }
 
+/** On the partner's copy, the extras that came from the sender have no `id`. */
+export const isPartnerExtra = ({ id }: Extra): boolean => id !== undefined;
+
 /** In TTC, so that the client pays what was agreed whatever the partner's VAT regime. */
 function grossPrices({ order, profile }: SenderRecords): Pick<PartnerTerms, 'fare' | 'extras'> {
   const { fare, extras } = convertToGross(order, profile);
-  // Without an `id`, the sender's extras can be told from the partner's own.
   return {
     fare,
     extras: extras.map((extra) => ({ ...omit(extra, ['id']), vatRate: extra.vatRate || null })),

@@ -32,3 +32,9 @@ test('a return trip runs the route backwards, under the same reference', () => {
     clientReference: 'Chambre 12',
   });
 });
+
+test('a subcontractor’s return trip drops the sender’s order number', () => {
+  const copy = { ...order, handover: { side: 'partner', subcontracted: true } };
+
+  expect(returnTripOf(copy).clientReference).toBeNull();
+});

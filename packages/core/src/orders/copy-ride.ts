@@ -7,7 +7,10 @@ export function duplicateOf(order: BookingOrder): OrderFields {
 
 /** The way back is part of the same trip, so it keeps the client's reference. */
 export function returnTripOf(order: BookingOrder): OrderFields {
-  const copy = { ...duplicateOf(order), clientReference: order.clientReference };
+  // On a subcontractor's copy, the reference is the sender's order number for that one ride.
+  const isSubcontractorCopy = order.handover?.side === 'partner' && order.handover.subcontracted;
+  const clientReference = isSubcontractorCopy ? null : order.clientReference;
+  const copy = { ...duplicateOf(order), clientReference };
   if (!order.dropoff) return copy;
   return {
     ...copy,

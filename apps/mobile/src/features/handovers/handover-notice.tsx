@@ -4,6 +4,7 @@ import type { Handover } from '@vtc/core/handovers/handover';
 import { handoverNews } from '@vtc/core/handovers/handover-news';
 import { formatMoney } from '@vtc/core/money/format-money';
 import type { BookingOrder } from '@vtc/core/orders/order';
+import { isCancelled } from '@vtc/core/orders/order-life';
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useSave } from '../../data/use-save';
@@ -12,6 +13,7 @@ import { Notice, ProblemNotice } from '../../ui/notice';
 import { NotificationsPrompt } from '../notifications/notifications-prompt';
 import { useProfile } from '../profile/use-profile';
 import { acknowledgeCommand } from './commands';
+import { UnsentChangeNotice } from './unsent-change-notice';
 import { useLatestHandover } from './use-handovers';
 
 function whoBillsWhom({ side, subcontracted, partnerName, price }: Handover): string {
@@ -35,7 +37,7 @@ function AwaitedAnswer({
   return (
     <>
       <Notice action={{ label: 'Retirer la proposition', onPress: withdraw.run }}>
-        {`Proposée à ${partnerName}. Sans réponse le ${deadline}, la course vous revient.`}
+        {`Proposée à ${partnerName}. Sans réponse avant le ${deadline}, la course vous revient.`}
       </Notice>
       <ProblemNotice problem={withdraw.problem} />
       <NotificationsPrompt>Soyez prévenu dès que votre partenaire répond.</NotificationsPrompt>
@@ -66,13 +68,16 @@ export function HandoverNotice({ order }: { order: BookingOrder }): ReactNode {
   if (!handover) return null;
   return (
     <>
+      <UnsentChangeNotice order={order} handover={handover} />
       {handover.needsAttention ? (
         <Upset handover={handover} />
       ) : (
         <CopyDifferences handover={handover} />
       )}
       {handover.status === 'pending' && <AwaitedAnswer handover={handover} />}
-      {handover.status === 'accepted' && <Notice tone="positive">{whoBillsWhom(handover)}</Notice>}
+      {handover.status === 'accepted' && !isCancelled(order) && (
+        <Notice tone="positive">{whoBillsWhom(handover)}</Notice>
+      )}
     </>
   );
 }

@@ -70,7 +70,9 @@ export function CancelSheet({ order, title, onClose }: CancelSheetProps): ReactN
 
   return (
     <Sheet title={title} onClose={onClose}>
-      {order.handover && <Notice>{HANDOVER_WARNINGS[order.handover.side]}</Notice>}
+      {order.handover && order.status !== 'cancelled' && (
+        <Notice>{HANDOVER_WARNINGS[order.handover.side]}</Notice>
+      )}
       {isOwnToBill(order) && (
         <TextField
           control={control}

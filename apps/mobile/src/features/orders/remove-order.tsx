@@ -6,6 +6,7 @@ import { goBack } from '../../navigation/navigate';
 import { Button } from '../../ui/button';
 import { ConfirmButton } from '../../ui/confirm-button';
 import { ProblemNotice } from '../../ui/notice';
+import { useLatestHandover } from '../handovers/use-handovers';
 import { CancelSheet } from './cancel-sheet';
 import { deleteDraftCommand } from './commands';
 
@@ -30,8 +31,10 @@ function DeleteDraft({ order: { id } }: { order: BookingOrder }): ReactNode {
 /** A draft is deleted. A booking is only ever cancelled, so its number stays accounted for. */
 export function RemoveOrder({ order }: { order: BookingOrder }): ReactNode {
   const [isAsking, setAsking] = useState(false);
+  const handover = useLatestHandover(order.id);
+  const isReturnedCopy = handover?.side === 'partner' && handover.status === 'returned';
   if (order.status === 'draft') return <DeleteDraft order={order} />;
-  if (!allows(order, 'cancel')) return null;
+  if (!allows(order, 'cancel') || isReturnedCopy) return null;
   if (order.status === 'cancelled' && !isOwnToBill(order)) return null;
   const label =
     order.status === 'cancelled' ? 'Changer les frais d’annulation' : 'Annuler la course';

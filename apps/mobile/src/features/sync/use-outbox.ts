@@ -1,4 +1,5 @@
-import { eq } from 'drizzle-orm';
+import type { Id } from '@vtc/core/identifiers/id';
+import { and, eq } from 'drizzle-orm';
 import { useLocalQuery } from '../../data/use-local-query';
 import { type OutboxEntry, outbox } from '../../sync/tables';
 
@@ -17,4 +18,12 @@ export function useOutbox(): UnsentWork {
       .orderBy(outbox.position),
   }));
   return data ?? { queued: 0, refused: [] };
+}
+
+/** Whether a change to `recordId` has yet to reach the server. */
+export function useHasQueuedChange(recordId: Id): boolean {
+  const { data: queuedCount = 0 } = useLocalQuery(['queued changes', recordId], (db) =>
+    db.$count(outbox, and(eq(outbox.recordId, recordId), eq(outbox.state, 'queued'))),
+  );
+  return queuedCount > 0;
 }

@@ -61,7 +61,11 @@ async function updatePartnerCopy(
   await orderRecords.update(partner, copy.id, copy);
 
   const copyTerms = getTerms(copy, profile);
-  const remainingDifferences = describeCopyDifferences(offer, copyTerms, sender.driver.timeZone);
+  const remainingDifferences = describeCopyDifferences(
+    offer,
+    { order: copy, profile },
+    sender.driver.timeZone,
+  );
   await updateSide(sender, { ...offer, changeSummary: remainingDifferences });
   // An invoiced copy cannot change, so the summary shows what the partner would have to correct.
   const changeSummary = isEditable(order)

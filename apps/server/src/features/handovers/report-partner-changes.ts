@@ -24,7 +24,7 @@ export async function reportPartnerChanges(
   const { order, profile } = await recordsOf(partner);
   const pickupTime = formatInstant(order.scheduledAt, timeZone);
   const terms = getTerms(order, profile);
-  const changeSummary = describeCopyDifferences(sender.handover, terms, timeZone);
+  const changeSummary = describeCopyDifferences(sender.handover, { order, profile }, timeZone);
   const handover = await updateSide(sender, { needsAttention: true, changeSummary });
   const notification = handoverNews(handover, timeZone);
   await notify(sender, {

@@ -1,5 +1,5 @@
 import { adoptPartnerEdits } from '@vtc/core/handovers/adopt-partner-edits';
-import { describeCopyDifferences, getTerms } from '@vtc/core/handovers/describe-changes';
+import { describeCopyDifferences } from '@vtc/core/handovers/describe-changes';
 import { type Handover, type HandoverStatus, OfferedRide } from '@vtc/core/handovers/handover';
 import { handoverNews } from '@vtc/core/handovers/handover-news';
 import { applyEvent } from '@vtc/core/orders/order-life';
@@ -29,10 +29,9 @@ async function updateReturnedOrder({ sender, partner }: BothSides): Promise<void
   const copy = await recordsOf(partner);
   const order = adoptPartnerEdits(handover, await orderOf(sender), copy);
   await orderRecords.update(sender, order.id, order);
-  const copyTerms = getTerms(copy.order, copy.profile);
   await updateSide(sender, {
     ride: OfferedRide.parse(order),
-    changeSummary: describeCopyDifferences(handover, copyTerms, driver.timeZone),
+    changeSummary: describeCopyDifferences(handover, copy, driver.timeZone),
   });
 }
 
