@@ -6,8 +6,12 @@ import { type ExpoProject, folderOf, QUIET_EXPO } from './expo';
 
 const DEV_ONLY = /\/(apps\/(dev-web|dev-phone|server)|(apps\/mobile|packages\/core)\/test)\//;
 
+/** Each brings in a whole library, or a second build of one. Import single functions and icons. */
+const REDUNDANT_MODULE =
+  /\/(es-toolkit\/dist\/(\w+\/)?index|lucide-react-native\.mjs$|react-hook-form\/dist\/index\.cjs)/;
+
 /** About 10 % above the release bundles, so that a large new dependency is a deliberate choice. */
-const MAX_BUNDLE_BYTES = 5_800_000;
+const MAX_BUNDLE_BYTES = 5_500_000;
 
 /** Compiles one entry for one platform, and lists the dev-only files that went into the bundle. */
 async function devFilesIn(project: ExpoProject, platform: 'ios' | 'android'): Promise<string[]> {
@@ -35,6 +39,9 @@ async function devFilesIn(project: ExpoProject, platform: 'ios' | 'android'): Pr
     throw new Error(
       `The ${platform} bundle of ${project} has ${size} bytes, above ${MAX_BUNDLE_BYTES}`,
     );
+  const redundantModule = sources.find((source) => REDUNDANT_MODULE.test(source));
+  if (redundantModule)
+    throw new Error(`The ${platform} bundle of ${project} must not include ${redundantModule}`);
   return sources.filter((source) => DEV_ONLY.test(source));
 }
 

@@ -1,6 +1,6 @@
 import { ANDROID_CHANNEL_ID } from '@vtc/core/notifications/notification';
 import type { PickupAlert } from '@vtc/core/pickup-alerts/plan-alerts';
-import { limitAsync } from 'es-toolkit';
+import { limitAsync } from 'es-toolkit/promise/limitAsync';
 import * as Notifications from 'expo-notifications';
 import type { Alarms } from '../ports/alarms';
 

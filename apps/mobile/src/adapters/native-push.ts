@@ -1,5 +1,5 @@
 import { ANDROID_CHANNEL_ID, DeviceToken } from '@vtc/core/notifications/notification';
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import * as Notifications from 'expo-notifications';
 import { Linking } from 'react-native';
 import type { Push, PushPermission } from '../ports/push';

@@ -1,4 +1,6 @@
-import { cloneDeep, isEqual, pickBy } from 'es-toolkit';
+import { cloneDeep } from 'es-toolkit/object/cloneDeep';
+import { pickBy } from 'es-toolkit/object/pickBy';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 /** An edit carries only these, so two devices that edit different fields both win. */
 export function changedFields<Fields extends object>(

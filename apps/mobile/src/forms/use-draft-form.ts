@@ -1,11 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { IN_FRENCH } from '@vtc/core/contract/check-input';
-import { isEmptyObject } from 'es-toolkit';
+import { isEmptyObject } from 'es-toolkit/predicate/isEmptyObject';
 import { useEffect, useState } from 'react';
 import { type DefaultValues, type FieldValues, type UseFormReturn, useForm } from 'react-hook-form';
 import type { z } from 'zod';
 import { useWorkspace } from '../session/contexts';
 import { changedFields } from './changed-fields';
+import { createSchemaResolver } from './schema-resolver';
 
 export interface Draft {
   /** Whether the form opened on what the driver had typed and not saved. */
@@ -37,7 +36,7 @@ export function useCheckedForm<Typed extends FieldValues, Checked>(
   initial: NoInfer<Typed>,
 ): UseFormReturn<Typed, unknown, Checked> {
   return useForm({
-    resolver: zodResolver(schema, IN_FRENCH),
+    resolver: createSchemaResolver(schema),
     defaultValues: initial as DefaultValues<Typed>,
   });
 }

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { mapValues } from 'es-toolkit';
+import { mapValues } from 'es-toolkit/object/mapValues';
 import type { LucideIcon } from 'lucide-react-native';
 import CarFront from 'lucide-react-native/icons/car-front';
 import FileText from 'lucide-react-native/icons/file-text';

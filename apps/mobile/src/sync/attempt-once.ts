@@ -4,7 +4,7 @@ import type { AnswerOf, RequestOf, Route } from '@vtc/core/contract/route';
 import type { Id } from '@vtc/core/identifiers/id';
 import type { Change } from '@vtc/core/sync/records';
 import { and, eq, inArray, isNull, lt, ne } from 'drizzle-orm';
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import { err, type Result } from 'neverthrow';
 import invariant from 'tiny-invariant';
 import { idsIn } from './command';

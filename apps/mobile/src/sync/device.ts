@@ -2,7 +2,7 @@ import type { Instant } from '@vtc/core/calendar/instant';
 import { type Problem, toProblem } from '@vtc/core/contract/problems';
 import type { AnswerOf, RequestOf, Route } from '@vtc/core/contract/route';
 import { eq } from 'drizzle-orm';
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import { err, type Result } from 'neverthrow';
 import type { Ports } from '../ports/ports';
 import type { Session } from '../session/session';

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
-import { Mutex } from 'es-toolkit';
+import { Mutex } from 'es-toolkit/promise/mutex';
 import migrations from '../../migrations/bundle.json';
 import type { Sqlite } from '../ports/sqlite';
 

@@ -1,7 +1,8 @@
 import type { Id } from '@vtc/core/identifiers/id';
 import type { Change } from '@vtc/core/sync/records';
 import { inArray, notInArray, type SQL, sql } from 'drizzle-orm';
-import { chunk, groupBy } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
+import { groupBy } from 'es-toolkit/array/groupBy';
 import type { Collection } from './collection';
 import { commandNamed, type LocalData } from './command';
 import type { Db } from './local-database';

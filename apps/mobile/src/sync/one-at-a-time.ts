@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 
 /** Calls made during a run share the next one, so each gets a run that started after it asked. */
 export function oneAtATime<Value>(run: () => Promise<Value>): () => Promise<Value> {

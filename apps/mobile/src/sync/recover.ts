@@ -2,7 +2,7 @@ import type { ChangePage } from '@vtc/core/contract/features/sync';
 import type { Problem } from '@vtc/core/contract/problems';
 import { routes } from '@vtc/core/contract/routes';
 import type { Change } from '@vtc/core/sync/records';
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { err, ok, type Result } from 'neverthrow';
 import { append } from './enqueue';
 import { receiveChanges, replayOutbox } from './mirror';

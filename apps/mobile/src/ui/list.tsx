@@ -1,5 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memoize, upperFirst } from 'es-toolkit';
+import { memoize } from 'es-toolkit/function/memoize';
+import { upperFirst } from 'es-toolkit/string/upperFirst';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from './text';

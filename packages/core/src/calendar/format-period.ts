@@ -1,4 +1,4 @@
-import { upperFirst } from 'es-toolkit';
+import { upperFirst } from 'es-toolkit/string/upperFirst';
 import { type CalendarDay, yearOf } from './calendar-day';
 import { formatMonth } from './format-dates';
 

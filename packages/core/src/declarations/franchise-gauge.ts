@@ -1,4 +1,6 @@
-import { groupBy, sumBy, uniq } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { uniq } from 'es-toolkit/array/uniq';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { type CalendarDay, periodOf, shiftDay, yearOf } from '../calendar/calendar-day';
 import { inForceOn } from '../law/dated';
 import { VAT_EXEMPT_LIMITS } from '../law/vat-exempt-limits';

@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import type { CalendarDay } from '../calendar/calendar-day';
 import { BOOKED_LABELS } from '../exports/booked';
 import { sumTotals, type Totals } from '../money/totals';

@@ -1,4 +1,4 @@
-import { groupBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
 import { formatMonth, formatNumericDay } from '../calendar/format-dates';
 import type { Report } from '../documents/report';
 import { formatMoney } from '../money/format-money';

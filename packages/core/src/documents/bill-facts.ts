@@ -1,4 +1,5 @@
-import { compact, uniq } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { uniq } from 'es-toolkit/array/uniq';
 import invariant from 'tiny-invariant';
 import type { DayRange } from '../calendar/calendar-day';
 import type { Bill, InvoiceLine } from '../invoices/invoice';

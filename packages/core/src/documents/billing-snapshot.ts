@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit';
+import { pick } from 'es-toolkit/object/pick';
 import type { CalendarDay } from '../calendar/calendar-day';
 import type { Client } from '../clients/client';
 import type { CreditNote } from '../credit-notes/credit-note';

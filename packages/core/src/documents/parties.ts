@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit';
+import { pick } from 'es-toolkit/object/pick';
 import { billingEmailOf } from '../clients/billing-email';
 import type { Client } from '../clients/client';
 import { type ClientCategory, clientCategory } from '../clients/client-category';

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import type { Instant } from '../calendar/instant';
 import { dayAt } from '../calendar/time-zone';
 import type { Client, Language } from '../clients/client';

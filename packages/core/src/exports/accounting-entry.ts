@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 import invariant from 'tiny-invariant';
 import type { CalendarDay } from '../calendar/calendar-day';
 import type { Instant } from '../calendar/instant';

@@ -1,4 +1,4 @@
-import { orderBy } from 'es-toolkit';
+import { orderBy } from 'es-toolkit/array/orderBy';
 import type { Id } from '../identifiers/id';
 import { placeWords } from '../lookups/place-words';
 import type { OrderFields } from '../orders/order';

@@ -1,4 +1,5 @@
-import { intersection, pick } from 'es-toolkit';
+import { intersection } from 'es-toolkit/array/intersection';
+import { pick } from 'es-toolkit/object/pick';
 import { changeOrder, type OrderChanges } from '../orders/change-order';
 import { convertToGross } from '../orders/convert-price-basis';
 import type { BookingOrder } from '../orders/order';

@@ -1,4 +1,5 @@
-import { clamp, isEqual } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { z } from 'zod';
 import { addMinutes, Instant, minutesBetween } from '../calendar/instant';
 import { LIMITS } from '../contract/limits';

@@ -1,4 +1,7 @@
-import { difference, intersection, partition, pickBy } from 'es-toolkit';
+import { difference } from 'es-toolkit/array/difference';
+import { intersection } from 'es-toolkit/array/intersection';
+import { partition } from 'es-toolkit/array/partition';
+import { pickBy } from 'es-toolkit/object/pickBy';
 import { billOrders } from '../invoices/bill-orders';
 import { changeOrder, type OrderChanges } from '../orders/change-order';
 import { convertToGross } from '../orders/convert-price-basis';

@@ -1,4 +1,5 @@
-import { omit, pick } from 'es-toolkit';
+import { omit } from 'es-toolkit/object/omit';
+import { pick } from 'es-toolkit/object/pick';
 import type { Client } from '../clients/client';
 import { convertToGross } from '../orders/convert-price-basis';
 import type { BookingOrder, Extra, OrderFields } from '../orders/order';

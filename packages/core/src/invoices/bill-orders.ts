@@ -1,4 +1,5 @@
-import { groupBy, sortBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { formatNumericDay } from '../calendar/format-dates';
 import { creditable, creditableByRate } from '../credit-notes/split-credit';
 import type { Id } from '../identifiers/id';

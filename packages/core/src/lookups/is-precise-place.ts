@@ -1,4 +1,4 @@
-import { intersection } from 'es-toolkit';
+import { intersection } from 'es-toolkit/array/intersection';
 import type { Destination } from '../orders/route-link';
 import { placeWords, STREET_WORDS } from './place-words';
 

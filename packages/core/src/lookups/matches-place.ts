@@ -1,4 +1,6 @@
-import { difference, intersection, isSubset } from 'es-toolkit';
+import { difference } from 'es-toolkit/array/difference';
+import { intersection } from 'es-toolkit/array/intersection';
+import { isSubset } from 'es-toolkit/array/isSubset';
 import { placeWords, STREET_WORDS } from './place-words';
 
 /**

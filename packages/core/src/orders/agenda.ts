@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { addMinutes, type Instant, instant } from '../calendar/instant';
 import type { BookingOrder, OrderFields, OrderStatus } from './order';
 import { BOOKED, isCancelled } from './order-life';

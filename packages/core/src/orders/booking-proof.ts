@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import { err, ok, type Result } from 'neverthrow';
 import { formatDay, formatInstant } from '../calendar/format-dates';
 import type { Instant } from '../calendar/instant';

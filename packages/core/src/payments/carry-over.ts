@@ -1,4 +1,4 @@
-import { isSubset } from 'es-toolkit';
+import { isSubset } from 'es-toolkit/array/isSubset';
 import type { Id } from '../identifiers/id';
 import type { Invoice } from '../invoices/invoice';
 import { cents, sumCents } from '../money/cents';

@@ -1,4 +1,5 @@
-import { compact, sortBy } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { addMinutes, type Instant } from '../calendar/instant';
 import { type TimeZone, wallTimeAt } from '../calendar/time-zone';
 import type { Destination } from '../notifications/notification';

@@ -1,4 +1,5 @@
-import { groupBy, sortBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import type { CalendarDay } from '../calendar/calendar-day';
 import type { BillingSnapshot } from '../documents/billing-snapshot';
 import type { Id } from '../identifiers/id';

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import { formatDay } from '../calendar/format-dates';
 import type { Instant } from '../calendar/instant';
 import { dayAt, type TimeZone } from '../calendar/time-zone';

@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
 import { err, ok, type Result } from 'neverthrow';
 import { z } from 'zod';
 import { CalendarDay, shiftDay, weekdayOf } from '../calendar/calendar-day';

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import type { Language } from '../clients/client';
 import { type BillingDocument, isCreditNote } from '../documents/billing-document';
 import { formatIban } from '../identifiers/iban';

@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { type CalendarDay, shiftDay, weekdayOf } from '../calendar/calendar-day';
 import { addMinutes, type Instant } from '../calendar/instant';
 import { dayAt, instantAt, type TimeZone, wallTimeAt } from '../calendar/time-zone';

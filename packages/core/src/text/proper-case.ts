@@ -1,4 +1,7 @@
-import { capitalize, deburr, keyBy, upperFirst } from 'es-toolkit';
+import { keyBy } from 'es-toolkit/array/keyBy';
+import { capitalize } from 'es-toolkit/string/capitalize';
+import { deburr } from 'es-toolkit/string/deburr';
+import { upperFirst } from 'es-toolkit/string/upperFirst';
 
 const SMALL_WORDS = 'au aux bis d de des du en et l la le les sous sur ter';
 const ACRONYMS = 'EI EIRL EURL GIE RATP SA SARL SAS SASU SCI SELARL SELAS ZA ZAC ZI';

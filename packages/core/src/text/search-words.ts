@@ -1,4 +1,4 @@
-import { deburr } from 'es-toolkit/string';
+import { deburr } from 'es-toolkit/string/deburr';
 
 /** The words of a text as search compares them: without accents, case or punctuation. */
 export function searchWords(text: string): string[] {

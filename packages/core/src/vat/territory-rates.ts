@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 import type { CalendarDay } from '../calendar/calendar-day';
 import { type Dated, inForceOn } from '../law/dated';
 import type { VatRate } from './vat-rate';

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 import { type Cents, cents, sumCents } from '../money/cents';
 import { prorate } from '../money/prorate';
 import { sumTotals, type TotalsAtRate } from '../money/totals';

@@ -1,6 +1,6 @@
 import type { RowProblem } from '@vtc/core/client-imports/import-preview';
 import { countOf } from '@vtc/core/text/count-of';
-import { partition } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
 import SearchX from 'lucide-react-native/icons/search-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';

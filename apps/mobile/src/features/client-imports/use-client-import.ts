@@ -6,7 +6,7 @@ import { toProblem } from '@vtc/core/contract/problems';
 import { routes } from '@vtc/core/contract/routes';
 import type { Id } from '@vtc/core/identifiers/id';
 import { countOf } from '@vtc/core/text/count-of';
-import { chunk } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
 import type { Result } from 'neverthrow';
 import { err, ok } from 'neverthrow';
 import { useState } from 'react';

@@ -3,7 +3,7 @@ import { type ClientCategory, clientCategory } from '@vtc/core/clients/client-ca
 import type { SharedDetail } from '@vtc/core/clients/duplicates';
 import { formatPhone } from '@vtc/core/identifiers/phone';
 import { countOf } from '@vtc/core/text/count-of';
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 
 export const CATEGORY_LABELS: Record<ClientCategory, string> = {
   consumer: 'Particulier',

@@ -1,6 +1,8 @@
 import type { Client } from '@vtc/core/clients/client';
 import { and, desc, isNull } from 'drizzle-orm';
-import { sortBy, uniq, uniqBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { uniq } from 'es-toolkit/array/uniq';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { type LocalList, useLocalList } from '../../data/use-local-list';
 import { useLocalQuery } from '../../data/use-local-query';
 import { findRecords } from '../../sync/collection';

@@ -9,7 +9,7 @@ import { Email } from '@vtc/core/identifiers/email';
 import { Phone } from '@vtc/core/identifiers/phone';
 import { Siret } from '@vtc/core/identifiers/siret';
 import { and, isNull, ne, or } from 'drizzle-orm';
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import { useLocalQuery } from '../../data/use-local-query';
 import { matchesSearch } from '../../sync/search';
 import { clients } from './tables';

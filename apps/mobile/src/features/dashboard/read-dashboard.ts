@@ -2,7 +2,7 @@ import { type CalendarDay, periodOf, shiftDay } from '@vtc/core/calendar/calenda
 import type { Invoice } from '@vtc/core/invoices/invoice';
 import { type Cents, ZERO } from '@vtc/core/money/cents';
 import { desc, eq, gt, inArray, sql } from 'drizzle-orm';
-import { rangeRight } from 'es-toolkit';
+import { rangeRight } from 'es-toolkit/math/rangeRight';
 import type { Db } from '../../sync/local-database';
 import { clients } from '../clients/tables';
 import { INVOICE_FILTERS, type Owed, oldestInvoices, owedOn } from '../invoices/queries';

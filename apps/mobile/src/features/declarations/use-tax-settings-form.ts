@@ -8,7 +8,7 @@ import {
 import { cents } from '@vtc/core/money/cents';
 import { parseAmount } from '@vtc/core/money/parse-amount';
 import { orNull } from '@vtc/core/text/text-fields';
-import { pick } from 'es-toolkit';
+import { pick } from 'es-toolkit/object/pick';
 import { useState } from 'react';
 import { z } from 'zod';
 import type { Action } from '../../data/use-action';

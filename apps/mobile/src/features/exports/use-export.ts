@@ -1,7 +1,7 @@
 import { calendarDay, type DayRange, periodOf, shiftDay } from '@vtc/core/calendar/calendar-day';
 import { exportRoutes } from '@vtc/core/contract/features/exports';
 import { Accounts, ExportRequest, exportFileName } from '@vtc/core/exports/export-request';
-import { omit } from 'es-toolkit';
+import { omit } from 'es-toolkit/object/omit';
 import { useState } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import type { z } from 'zod';

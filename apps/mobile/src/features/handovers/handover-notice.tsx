@@ -5,7 +5,7 @@ import { handoverNews } from '@vtc/core/handovers/handover-news';
 import { formatMoney } from '@vtc/core/money/format-money';
 import type { BookingOrder } from '@vtc/core/orders/order';
 import { isCancelled } from '@vtc/core/orders/order-life';
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import type { ReactNode } from 'react';
 import { useSave } from '../../data/use-save';
 import { useServerAction } from '../../data/use-server-action';

@@ -5,7 +5,7 @@ import type { Handover } from '@vtc/core/handovers/handover';
 import { formatDistance } from '@vtc/core/orders/distance';
 import { formatDuration } from '@vtc/core/orders/duration';
 import { countOf } from '@vtc/core/text/count-of';
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import type { ReactNode } from 'react';
 import { useServerAction } from '../../data/use-server-action';
 import { navigate } from '../../navigation/navigate';

@@ -3,7 +3,7 @@ import { startOfDay } from '@vtc/core/calendar/time-zone';
 import { type Handover, statusAt } from '@vtc/core/handovers/handover';
 import type { Id } from '@vtc/core/identifiers/id';
 import { and, desc, eq, gte, ne, type SQL } from 'drizzle-orm';
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { type LocalList, useLocalList } from '../../data/use-local-list';
 import { useLocalQuery } from '../../data/use-local-query';
 import { useNow } from '../../data/use-now';

@@ -3,7 +3,7 @@ import type { Bill, InvoiceLine } from '@vtc/core/invoices/invoice';
 import { formatMoney } from '@vtc/core/money/format-money';
 import { countOf } from '@vtc/core/text/count-of';
 import { formatRate } from '@vtc/core/vat/vat-rate';
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Amount } from '../../ui/amount';

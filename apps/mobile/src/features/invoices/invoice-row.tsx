@@ -2,7 +2,7 @@ import { formatNumericDay } from '@vtc/core/calendar/format-dates';
 import type { Invoice } from '@vtc/core/invoices/invoice';
 import { cents } from '@vtc/core/money/cents';
 import { formatMoney } from '@vtc/core/money/format-money';
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import type { ReactNode } from 'react';
 import { navigate } from '../../navigation/navigate';
 import { Amount } from '../../ui/amount';

@@ -6,7 +6,7 @@ import { chargesVat } from '@vtc/core/documents/legal-mentions';
 import type { Id } from '@vtc/core/identifiers/id';
 import type { Bill } from '@vtc/core/invoices/invoice';
 import { formatMoney } from '@vtc/core/money/format-money';
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import type { ReactNode } from 'react';
 import { useRecord } from '../../data/use-local-query';
 import type { ServerAction } from '../../data/use-server-action';

@@ -1,7 +1,7 @@
 import { formatDayAndMonth } from '@vtc/core/calendar/format-dates';
 import { wallTimeAt } from '@vtc/core/calendar/time-zone';
 import type { BookingOrder } from '@vtc/core/orders/order';
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { navigate } from '../../navigation/navigate';

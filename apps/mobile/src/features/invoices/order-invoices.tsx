@@ -1,7 +1,7 @@
 import { isLiveDeposit } from '@vtc/core/invoices/standing';
 import type { BookingOrder } from '@vtc/core/orders/order';
 import { isOwnToBill } from '@vtc/core/orders/order-life';
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import type { ReactNode } from 'react';
 import { useRecord } from '../../data/use-local-query';
 import { navigate } from '../../navigation/navigate';

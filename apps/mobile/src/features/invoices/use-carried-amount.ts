@@ -1,7 +1,8 @@
 import { type Cents, sumCents, ZERO } from '@vtc/core/money/cents';
 import type { BookingOrder } from '@vtc/core/orders/order';
 import { paidInvoicesReplacedBy } from '@vtc/core/payments/carry-over';
-import { intersection, isSubset } from 'es-toolkit';
+import { intersection } from 'es-toolkit/array/intersection';
+import { isSubset } from 'es-toolkit/array/isSubset';
 import { useLocalQuery } from '../../data/use-local-query';
 import { IS_OVERPAID, oldestInvoices } from './queries';
 

@@ -4,7 +4,7 @@ import { placeWords } from '@vtc/core/lookups/place-words';
 import type { Destination } from '@vtc/core/orders/route-link';
 import { matchesWords } from '@vtc/core/text/matches-words';
 import { desc } from 'drizzle-orm';
-import { uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { useLocalQuery } from '../../data/use-local-query';
 import { useServerQuery } from '../../data/use-server-query';
 import { useSettled } from '../../data/use-settled';

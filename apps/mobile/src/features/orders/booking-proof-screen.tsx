@@ -7,7 +7,7 @@ import {
   PROOF_TITLE,
   type ProofItem,
 } from '@vtc/core/orders/booking-proof';
-import { partition } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
 import type { ReactNode } from 'react';
 import { navigate } from '../../navigation/navigate';
 import { Card } from '../../ui/card';

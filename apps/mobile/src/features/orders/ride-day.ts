@@ -1,6 +1,7 @@
 import { type CalendarDay, shiftDay, yearOf } from '@vtc/core/calendar/calendar-day';
 import { formatShortDay } from '@vtc/core/calendar/format-dates';
-import { memoize, upperFirst } from 'es-toolkit';
+import { memoize } from 'es-toolkit/function/memoize';
+import { upperFirst } from 'es-toolkit/string/upperFirst';
 
 const namedDaysAround = memoize(
   (today: CalendarDay) =>

@@ -1,6 +1,6 @@
 import { wallTimeAt } from '@vtc/core/calendar/time-zone';
 import { formatDuration } from '@vtc/core/orders/duration';
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import type { ReactNode } from 'react';
 import { Inline, Stack } from '../../ui/layout';
 import { RouteLine } from '../../ui/route-line';

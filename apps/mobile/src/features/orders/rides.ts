@@ -7,7 +7,7 @@ import { TO_DRIVE } from '@vtc/core/orders/agenda';
 import type { BookingOrder } from '@vtc/core/orders/order';
 import { BOOKED } from '@vtc/core/orders/order-life';
 import { and, eq, gt, gte, inArray, isNotNull, lt, lte, or, type SQL, sql } from 'drizzle-orm';
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import type { Db } from '../../sync/local-database';
 import { clients } from '../clients/tables';
 import { orders } from './tables';

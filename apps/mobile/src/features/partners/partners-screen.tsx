@@ -1,5 +1,6 @@
 import type { Partnership } from '@vtc/core/partners/partnership';
-import { partition, sortBy } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import Handshake from 'lucide-react-native/icons/handshake';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ReactNode, useState } from 'react';

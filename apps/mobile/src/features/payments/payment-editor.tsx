@@ -2,7 +2,7 @@ import { formatNumericDay } from '@vtc/core/calendar/format-dates';
 import type { Invoice } from '@vtc/core/invoices/invoice';
 import { type Cents, cents } from '@vtc/core/money/cents';
 import { formatMoney } from '@vtc/core/money/format-money';
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import { type ReactNode, useState } from 'react';
 import { ChoiceField } from '../../forms/choice-field';
 import { DayField } from '../../forms/date-fields';

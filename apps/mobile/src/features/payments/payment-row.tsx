@@ -3,7 +3,7 @@ import type { Id } from '@vtc/core/identifiers/id';
 import { type Cents, sumCents } from '@vtc/core/money/cents';
 import type { Payment } from '@vtc/core/payments/payment';
 import { PAYMENT_METHOD_LABELS } from '@vtc/core/payments/payment-method-labels';
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 import type { ReactNode } from 'react';
 import { navigate } from '../../navigation/navigate';
 import { Amount } from '../../ui/amount';

@@ -3,7 +3,7 @@ import { paymentRoutes } from '@vtc/core/contract/features/payments';
 import type { Id } from '@vtc/core/identifiers/id';
 import type { Payment } from '@vtc/core/payments/payment';
 import { PAYMENT_METHOD_LABELS } from '@vtc/core/payments/payment-method-labels';
-import { upperFirst } from 'es-toolkit';
+import { upperFirst } from 'es-toolkit/string/upperFirst';
 import type { ReactNode } from 'react';
 import { useRecord } from '../../data/use-local-query';
 import { useServerAction } from '../../data/use-server-action';

@@ -4,7 +4,7 @@ import type { Invoice } from '@vtc/core/invoices/invoice';
 import { ZERO } from '@vtc/core/money/cents';
 import { parseAmount } from '@vtc/core/money/parse-amount';
 import { payable, refundable } from '@vtc/core/payments/payment-limits';
-import { xor } from 'es-toolkit';
+import { xor } from 'es-toolkit/array/xor';
 import { type ServerAction, useServerAction } from '../../data/use-server-action';
 import { amountAsTyped } from '../../forms/typed-values';
 import { type DraftForm, useDraftForm } from '../../forms/use-draft-form';

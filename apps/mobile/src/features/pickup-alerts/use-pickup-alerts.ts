@@ -1,5 +1,5 @@
 import type { PickupAlert } from '@vtc/core/pickup-alerts/plan-alerts';
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useEffect, useRef } from 'react';
 import { usePorts } from '../../session/contexts';
 import { usePushPermission } from '../notifications/use-push-permission';

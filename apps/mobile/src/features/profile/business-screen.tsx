@@ -4,7 +4,7 @@ import { formatSiret, Siret } from '@vtc/core/identifiers/siret';
 import { isOtherBusiness } from '@vtc/core/profile/change-profile';
 import { companyMentionsGiven, ProfileFields } from '@vtc/core/profile/profile';
 import { ne } from 'drizzle-orm';
-import { pick } from 'es-toolkit';
+import { pick } from 'es-toolkit/object/pick';
 import type { ReactNode } from 'react';
 import { useLocalQuery } from '../../data/use-local-query';
 import { FormScreen } from '../../forms/form-screen';

@@ -2,7 +2,7 @@ import type { IssuedDocument } from '@vtc/core/invoices/invoice';
 import type { Payment } from '@vtc/core/payments/payment';
 import type { Quote } from '@vtc/core/quotes/quote';
 import type { Change } from '@vtc/core/sync/records';
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import type { Db } from '../../sync/local-database';
 import { readNote } from '../../sync/notes';
 import { LOST_RECORDS } from '../../sync/recover';

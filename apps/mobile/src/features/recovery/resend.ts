@@ -3,7 +3,9 @@ import { routes } from '@vtc/core/contract/routes';
 import type { BookingOrder } from '@vtc/core/orders/order';
 import { isCancelled, type OrderStep, statusOnceBooked } from '@vtc/core/orders/order-life';
 import type { RecordKind, RecordOf } from '@vtc/core/sync/records';
-import { isEqual, pick, sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { pick } from 'es-toolkit/object/pick';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { changedFields } from '../../forms/changed-fields';
 import { commandName, type Resend, type Write } from '../../sync/command';
 

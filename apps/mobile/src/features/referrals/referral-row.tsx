@@ -1,6 +1,6 @@
 import { routes } from '@vtc/core/contract/routes';
 import { formatReferralCode } from '@vtc/core/referrals/referral';
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import type { ReactNode } from 'react';
 import { useServerQuery } from '../../data/use-server-query';
 import { navigate } from '../../navigation/navigate';

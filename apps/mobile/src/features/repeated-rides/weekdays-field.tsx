@@ -1,4 +1,4 @@
-import { xor } from 'es-toolkit';
+import { xor } from 'es-toolkit/array/xor';
 import type { ReactNode } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { Field, type FieldProps } from '../../forms/field';

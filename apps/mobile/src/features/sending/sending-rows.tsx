@@ -3,7 +3,7 @@ import type { TimeZone } from '@vtc/core/calendar/time-zone';
 import { type BillingDocument, isUnpaid } from '@vtc/core/documents/billing-document';
 import type { Invoice } from '@vtc/core/invoices/invoice';
 import { isSentOrQueued, type Mailing, type MailingPurpose } from '@vtc/core/sending/mailing';
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';

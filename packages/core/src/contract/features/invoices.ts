@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 import { z } from 'zod';
 import { CalendarDay } from '../../calendar/calendar-day';
 import type { BuyerMention } from '../../clients/missing-mention';

@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { z } from 'zod';
 import { CalendarDay } from '../../calendar/calendar-day';
 import { formatDay } from '../../calendar/format-dates';

@@ -1,7 +1,7 @@
 import { Language } from '@vtc/core/clients/client';
 import type { ClientCategory } from '@vtc/core/clients/client-category';
 import { SCHEDULE_IN_WORDS } from '@vtc/core/sending/reminder-schedule';
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 import type { ReactNode } from 'react';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { CheckField, ChoiceField } from '../../../forms/choice-field';

@@ -1,7 +1,7 @@
 import { billOrders } from '@vtc/core/invoices/bill-orders';
 import { duplicateOf } from '@vtc/core/orders/copy-ride';
 import { desc, eq } from 'drizzle-orm';
-import { uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useLocalQuery } from '../../../data/use-local-query';

@@ -1,6 +1,6 @@
 import type { BookingOrder, OrderFields } from '@vtc/core/orders/order';
 import { orderReference } from '@vtc/core/orders/order-reference';
-import { isEmptyObject } from 'es-toolkit';
+import { isEmptyObject } from 'es-toolkit/predicate/isEmptyObject';
 import { ok } from 'neverthrow';
 import type { ReactNode } from 'react';
 import { useSave } from '../../../data/use-save';

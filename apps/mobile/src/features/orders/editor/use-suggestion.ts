@@ -1,5 +1,5 @@
 import type { PriceBasis } from '@vtc/core/money/price';
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useEffect, useRef } from 'react';
 import type { OrderForm } from './order-form';
 import { usePriceBasisSetter } from './use-price-basis-setter';
