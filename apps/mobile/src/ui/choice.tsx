@@ -2,25 +2,40 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Inline } from './layout';
 import { Text } from './text';
-import { useColors } from './theme';
+import { useColors, useIsTextLarge } from './theme';
 import { radius, space } from './tokens';
 import { Touchable } from './touchable';
+
+const MIN_SEGMENT_WIDTH = 80;
 
 interface ChipProps {
   label: string;
   /** A plain button by default, as for a suggestion. */
   role?: 'button' | 'radio' | 'checkbox';
   checked?: boolean;
+  /** Grows or shrinks to share its row with the other chips. */
+  isSegment?: boolean;
   onPress(): void;
 }
 
-export function Chip({ label, role = 'button', checked, onPress }: ChipProps): ReactNode {
+export function Chip({
+  label,
+  role = 'button',
+  checked,
+  isSegment,
+  onPress,
+}: ChipProps): ReactNode {
   const colors = useColors();
   const look = checked
     ? { backgroundColor: colors.ink, borderColor: colors.ink }
     : { backgroundColor: colors.surface, borderColor: colors.rule };
   return (
-    <Touchable role={role} aria-checked={checked} onPress={onPress} style={[styles.chip, look]}>
+    <Touchable
+      role={role}
+      aria-checked={checked}
+      onPress={onPress}
+      style={[styles.chip, isSegment && styles.segment, look]}
+    >
       <Text variant="label" color={checked ? 'ground' : 'ink'} align="center">
         {label}
       </Text>
@@ -39,8 +54,8 @@ export interface ChoiceProps<Value> {
   options: readonly Option<Value>[];
   value: Value | null | undefined;
   onChange(value: Value): void;
-  /** On one line that scrolls sideways, as for a list's filters. By default the options wrap. */
-  scrolls?: boolean;
+  /** `scroll` is one row that scrolls sideways. `segmented` fills one row, unless text is large. */
+  layout?: 'wrap' | 'scroll' | 'segmented';
 }
 
 /** One of a few options, all in sight. */
@@ -49,22 +64,25 @@ export function Choice<Value>({
   options,
   value,
   onChange,
-  scrolls,
+  layout = 'wrap',
 }: ChoiceProps<Value>): ReactNode {
+  const isTextLarge = useIsTextLarge();
+  const wraps = layout === 'wrap' || (layout === 'segmented' && isTextLarge);
   const chips = (
-    <Inline role="radiogroup" aria-label={label} wrap={!scrolls}>
+    <Inline role="radiogroup" aria-label={label} wrap={wraps} align="stretch">
       {options.map((option) => (
         <Chip
           key={option.label}
           role="radio"
           label={option.label}
           checked={option.value === value}
+          isSegment={layout === 'segmented'}
           onPress={() => onChange(option.value)}
         />
       ))}
     </Inline>
   );
-  if (!scrolls) return chips;
+  if (layout !== 'scroll') return chips;
   return (
     <View style={styles.edgeToEdge}>
       <ScrollView
@@ -87,6 +105,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     borderWidth: 1,
   },
+  segment: { flexGrow: 1, flexShrink: 1, minWidth: MIN_SEGMENT_WIDTH, paddingHorizontal: space.sm },
   edgeToEdge: { marginHorizontal: -space.lg },
   inset: { paddingHorizontal: space.lg },
 });

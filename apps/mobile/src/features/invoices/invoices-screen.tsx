@@ -72,7 +72,7 @@ export function InvoicesScreen({ filter = 'all' }: { filter?: InvoiceFilter }): 
         options={FILTERS}
         value={filter}
         onChange={(chosen) => openTab('Invoices', { filter: chosen })}
-        scrolls
+        layout="scroll"
       />
       <DocumentList
         filter={filter}

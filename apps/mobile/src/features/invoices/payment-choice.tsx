@@ -27,6 +27,7 @@ export function PaymentChoice({ payment, selectMethod, selectDay }: PaymentSelec
         ]}
         value={paidWith}
         onChange={selectMethod}
+        layout="segmented"
       />
       {otherMethod && (
         <Choice
@@ -34,6 +35,7 @@ export function PaymentChoice({ payment, selectMethod, selectDay }: PaymentSelec
           options={OTHER_METHODS}
           value={otherMethod}
           onChange={selectMethod}
+          layout="segmented"
         />
       )}
       {paidWith && (

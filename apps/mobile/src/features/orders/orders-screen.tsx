@@ -59,7 +59,7 @@ export function OrdersScreen({ filter = 'all' }: { filter?: OrderFilter }): Reac
         options={ORDER_FILTERS}
         value={filter}
         onChange={(chosen) => openTab('Orders', { filter: chosen })}
-        scrolls
+        layout="scroll"
       />
       <PagedList
         scrollResetKey={`${filter} ${search}`}
