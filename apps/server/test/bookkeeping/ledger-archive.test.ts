@@ -1,4 +1,6 @@
 import { createHash } from 'node:crypto';
+import { formatDecimal } from '@vtc/core/money/format-money';
+import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { csvRows, unzipped } from '../support/archives';
 import { aBillingDriver } from '../support/billing';
@@ -62,4 +64,22 @@ test('the steps in the notice verify every file, and the chain from one year to 
     expect(manifestOf(files).empreinteDeFin).toBe(hash);
   }
   expect(await driver.must.checkLedger()).toEqual({ hash, intactEntries: 6, fault: null });
+});
+
+test('a ledger of several pages is whole in its check, its archive and the receipts book', async () => {
+  const driver = await aBillingDriver(server);
+  const invoice = await driver.invoiceRide();
+  const amounts = range(1, 56);
+  for (const amount of amounts) await succeed(driver.pay(invoice, amount));
+  const expectedAmounts = amounts.map((amount) => formatDecimal(amount));
+
+  const archive = await unzipped(await yearlyBook(driver, 'ledgerArchive'));
+  const receipts = csvRows(await yearlyBook(driver, 'receiptsCsv'));
+
+  expect(await driver.must.checkLedger()).toMatchObject({ intactEntries: 56, fault: null });
+  expect(csvRows(archive['registre.csv']).map((row) => row.TTC)).toEqual([
+    '55,00',
+    ...expectedAmounts,
+  ]);
+  expect(receipts.map((row) => row.Montant)).toEqual(expectedAmounts);
 });

@@ -1,14 +1,14 @@
 import type { Handover } from '@vtc/core/handovers/handover';
-import { expectedEnd } from '@vtc/core/orders/agenda';
 import type { BookingOrder } from '@vtc/core/orders/order';
+import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
-import { useNow } from '../../data/use-now';
+import { isOfflineAtom } from '../../session/atoms';
 import { Delayed } from '../../ui/delayed';
 import { Notice } from '../../ui/notice';
 import { useHasQueuedChange } from '../sync/use-outbox';
 
 /** Longer than a sync takes on a working network. */
-const NOTICE_DELAY_MS = 1_000;
+const NOTICE_DELAY_MS = 4_000;
 
 interface UnsentChangeNoticeProps {
   order: BookingOrder;
@@ -18,10 +18,11 @@ interface UnsentChangeNoticeProps {
 /** Warns that the other driver does not yet know of an edit or a cancellation made on this phone. */
 export function UnsentChangeNotice({ order, handover }: UnsentChangeNoticeProps): ReactNode {
   const hasQueuedChange = useHasQueuedChange(order.id);
-  const isOver = expectedEnd(order) <= useNow() || order.status === 'done';
-  if (!order.handover || !hasQueuedChange || isOver) return null;
+  const isOffline = useAtomValue(isOfflineAtom);
+  const isLive = handover.status === 'pending' || handover.status === 'accepted';
+  if (!hasQueuedChange || !isLive || order.status === 'done') return null;
   return (
-    <Delayed delayMs={NOTICE_DELAY_MS}>
+    <Delayed delayMs={isOffline ? 0 : NOTICE_DELAY_MS}>
       <Notice tone="warning">
         {`Votre changement attend le réseau\u00a0: ${handover.partnerName} ne l’a pas reçu. Si c’est urgent, téléphonez-lui.`}
       </Notice>

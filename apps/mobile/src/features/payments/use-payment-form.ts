@@ -74,14 +74,14 @@ export function usePaymentForm(kind: EntryKind, invoices: Invoice[]): PaymentFor
 
   function toggle(invoiceId: Id): void {
     const tickedIds = xor(form.getValues('invoiceIds'), [invoiceId]);
-    const options = { shouldValidate: form.formState.isSubmitted };
-    form.setValue('invoiceIds', tickedIds, options);
-    const typedAmount = form.getValues('amount');
-    if (typedAmount !== '' && typedAmount !== form.getValues('proposedAmount')) return;
-
-    const tickedTotal = amountAsTyped(totalOf(amongInvoices(dues, tickedIds)));
-    form.setValue('proposedAmount', tickedTotal);
-    form.setValue('amount', tickedTotal, options);
+    form.setValue('invoiceIds', tickedIds);
+    const amountText = form.getValues('amount');
+    if (amountText === '' || amountText === form.getValues('proposedAmount')) {
+      const tickedTotal = amountAsTyped(totalOf(amongInvoices(dues, tickedIds)));
+      form.setValue('proposedAmount', tickedTotal);
+      form.setValue('amount', tickedTotal);
+    }
+    if (form.formState.isSubmitted) void form.trigger(['invoiceIds', 'amount']);
   }
 
   const amount = parseAmount(form.watch('amount')).unwrapOr(ZERO);
