@@ -8,6 +8,7 @@ const common = {
   // These only end a test that hangs. No test measures time.
   testTimeout: 180_000,
   hookTimeout: 180_000,
+  expect: { poll: { timeout: 30_000 } },
 };
 
 export default defineConfig({

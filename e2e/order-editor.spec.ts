@@ -134,3 +134,22 @@ test('a resumed draft keeps the pickup time that was proposed', async ({ server,
   await expect(phone.field('Prix')).toHaveValue('45');
   await expect(phone.field('Heure')).toHaveValue(proposedTime);
 });
+
+test('discarding the draft of a duplicate goes back to the copied ride', async ({
+  server,
+  phoneOf,
+}) => {
+  const driver = await server.aDriver();
+  await driver.addOrder();
+  const phone = await phoneOf(driver);
+  await phone.tap(/Gare de Lyon/);
+  await phone.tap('Dupliquer');
+  await phone.fill({ Destination: 'Deauville' });
+  await phone.tap('Retour');
+  await phone.tap('Dupliquer');
+  await phone.review('order-resumed-draft');
+
+  await phone.tap('Effacer cette saisie');
+
+  await expect(phone.field('Destination')).toHaveValue('Aéroport d’Orly');
+});

@@ -9,6 +9,9 @@
     <style>
       html, body, #root { display: flex; flex: 1; height: 100%; margin: 0; overflow: hidden; }
 
+      /* A covered screen keeps its layout but, as on a phone, is neither painted nor focusable. */
+      [aria-hidden="true"]:has(h1) { visibility: hidden; }
+
       #demo { position: fixed; inset: auto 16px 92px; min-height: 48px; border: 1px dashed; border-radius: 10px; background: Canvas; color: CanvasText; font: 17px Barlow_600SemiBold, sans-serif; cursor: pointer; }
 
       /* On a wide window the app sits in a phone-sized frame. The transform keeps its sheets inside. */

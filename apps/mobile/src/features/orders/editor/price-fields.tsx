@@ -1,27 +1,24 @@
 import type { RoadDistance } from '@vtc/core/lookups/place';
 import { formatDecimal, formatMoney } from '@vtc/core/money/format-money';
 import { parseAmount } from '@vtc/core/money/parse-amount';
-import { formatDistance, formatKilometers } from '@vtc/core/orders/distance';
+import { formatDistance } from '@vtc/core/orders/distance';
 import { priceTotals } from '@vtc/core/vat/price-totals';
 import { rideVatRate } from '@vtc/core/vat/ride-vat-rate';
 import { formatRate } from '@vtc/core/vat/vat-rate';
 import { compact } from 'es-toolkit/array/compact';
-import { round } from 'es-toolkit/math/round';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ChoiceField } from '../../../forms/choice-field';
 import { TextField } from '../../../forms/text-field';
 import { Inline, Stack } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
-import { useRoadDistance } from '../../lookups/use-road-distance';
 import { useProfile } from '../../profile/use-profile';
 import { PRICE_BASES, priceUnit } from '../price-unit';
 import { routeInWords } from '../rides';
 import type { OrderForm } from './order-form';
+import { useSuggestedDistance } from './use-suggested-distance';
 import { useSuggestedFare } from './use-suggested-fare';
-import { useSuggestion } from './use-suggestion';
 import { useTypedRide } from './use-typed-ride';
-import { useTypedRoute } from './use-typed-route';
 
 interface PriceFieldsProps {
   form: OrderForm;
@@ -29,24 +26,15 @@ interface PriceFieldsProps {
   isSavedOrder: boolean;
 }
 
-const roundMeters = ({ distanceMeters }: RoadDistance): number => round(distanceMeters, -2);
-
 function describeMeasurement(measured: RoadDistance | null): string {
   if (!measured) return 'Trajet non mesuré';
   const source = measured.isEstimate ? 'Estimation à vérifier' : 'Par la route';
-  return `${source}\u00a0: ${formatDistance(roundMeters(measured))}`;
+  return `${source}\u00a0: ${formatDistance(measured.distanceMeters)}`;
 }
 
 function DistanceField({ form, isSavedOrder }: PriceFieldsProps): ReactNode {
   const { control } = form;
-  const measured = useRoadDistance(useTypedRoute(form));
-
-  const meters = measured && roundMeters(measured);
-  const fallbackValue = measured === null && !isSavedOrder ? '' : undefined;
-  useSuggestion(form, 'distanceMeters', {
-    value: meters ? formatKilometers(meters) : fallbackValue,
-    replacesStalePrefill: !isSavedOrder,
-  });
+  const measured = useSuggestedDistance(form, isSavedOrder);
   const hint = measured === undefined ? undefined : describeMeasurement(measured);
   return (
     <TextField
