@@ -10,7 +10,10 @@ function CancellationFeeAmount({ order }: { order: BookingOrder }): ReactNode {
   return <Amount amount={priceOrder(order, useProfile(), deposits).gross} />;
 }
 
-/** An order's gross price in a list. Only a fee can take a deposit's rounding, so only it queries. */
+/**
+ * An order's gross price in a list. To avoid one query per row, deposits are read only for a fee,
+ * which often equals them and then takes their rounding.
+ */
 export function OrderAmount({ order }: { order: BookingOrder }): ReactNode {
   const profile = useProfile();
   if (order.cancellationFee) return <CancellationFeeAmount order={order} />;
