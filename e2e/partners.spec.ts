@@ -159,6 +159,8 @@ test('a partner who returns a ride offline is warned until the sender has it bac
 
   await phone.sees('Exemple Transport ne l’a pas reçu');
   await phone.review('handover-unsent-change');
+  await phone.tap('Appeler Exemple Transport');
+  expect(await phone.handedOut()).toEqual(['tel:+33639980001']);
   await phone.goOnline();
   await expect(phone.text('ne l’a pas reçu')).toBeHidden();
 });

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { instant } from '../calendar/instant';
-import { handoverExpiry } from './handover';
+import { handoverExpiry, isReturnedCopy } from './handover';
 
 const at = (time: string) => instant(`2027-03-15T${time}Z`);
 
@@ -12,4 +12,15 @@ test.each([
   ['11:55', '12:00'],
 ])('an offer sent at %s for a ride at noon expires at %s', (sent, expiry) => {
   expect(handoverExpiry(at(sent), at('12:00'))).toBe(at(expiry));
+});
+
+test.each([
+  ['without a fee, and not yet synced', null, 'accepted', true],
+  ['without a fee, and synced', null, 'returned', true],
+  ['with a fee', 20_00, 'accepted', false],
+  ['by the sender', null, 'cancelled', false],
+])('a partner’s copy cancelled %s', (_, cancellationFee, status, isReturned) => {
+  const copy = { status: 'cancelled', cancellationFee };
+
+  expect(isReturnedCopy(copy, { side: 'partner', status })).toBe(isReturned);
 });

@@ -6,7 +6,7 @@ import { LIMITS } from '../contract/limits';
 import { Id } from '../identifiers/id';
 import { Cents } from '../money/cents';
 import { Price } from '../money/price';
-import { OrderFields } from '../orders/order';
+import { type BookingOrder, OrderFields } from '../orders/order';
 import { orNull, paragraphs } from '../text/text-fields';
 import { HandoverRole } from './handover-role';
 
@@ -86,4 +86,12 @@ export function handoverExpiry(sentAt: Instant, scheduledAt: Instant): Instant {
 /** An offer is over as soon as its time is up, even if the sweep has not come by yet. */
 export function statusAt({ status, expiresAt }: Handover, now: Instant): HandoverStatus {
   return status === 'pending' && expiresAt <= now ? 'expired' : status;
+}
+
+/** Whether the partner gave `order` back by cancelling it without a fee, even if it is not yet synced. */
+export function isReturnedCopy(order: BookingOrder, { side, status }: Handover): boolean {
+  const isCancelledWithoutFee = order.status === 'cancelled' && order.cancellationFee === null;
+  return (
+    side === 'partner' && isCancelledWithoutFee && (status === 'accepted' || status === 'returned')
+  );
 }

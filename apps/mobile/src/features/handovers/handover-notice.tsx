@@ -74,6 +74,9 @@ export function HandoverNotice({ order }: { order: BookingOrder }): ReactNode {
       ) : (
         <CopyDifferences handover={handover} />
       )}
+      {handover.status === 'returned' && handover.side === 'partner' && (
+        <Notice tone="muted">{`Course rendue à ${handover.partnerName}.`}</Notice>
+      )}
       {handover.status === 'pending' && <AwaitedAnswer handover={handover} />}
       {handover.status === 'accepted' && !isCancelled(order) && (
         <Notice tone="positive">{whoBillsWhom(handover)}</Notice>
