@@ -32,11 +32,17 @@ test('an invoice that the money does not reach is left out of the payment', () =
 });
 
 test('a cent too much and a day too late are refused with their limit', () => {
-  expect(messagesFor({ amount: '110,01' })).toEqual([
-    'Le montant ne peut pas dépasser 110,00\u00a0€.',
+  expect(messagesFor({ amount: '165,01', invoiceIds: [oldest, middle, latest] })).toEqual([
+    'Le montant ne peut pas dépasser 165,00\u00a0€.',
   ]);
   expect(messagesFor({ amount: '110', paidOn: '2027-03-16' })).toEqual([
     'La date ne peut pas dépasser aujourd’hui, le 15 mars 2027.',
+  ]);
+});
+
+test('an amount above the ticked invoices points to the unticked ones', () => {
+  expect(messagesFor({ amount: '110,01' })).toEqual([
+    'Les factures cochées totalisent 110,00\u00a0€\u00a0: cochez-en une autre, ou corrigez le montant.',
   ]);
 });
 

@@ -60,7 +60,11 @@ export function typedPayment(
     .transform(({ invoiceIds, amount, paidOn, method }, check) => {
       const chosen = amongInvoices(dues, invoiceIds);
       if (amount > totalOf(chosen)) {
-        const message = `Le montant ne peut pas dépasser ${formatMoney(totalOf(chosen))}.`;
+        const limit = formatMoney(totalOf(chosen));
+        const message =
+          chosen.length < dues.length
+            ? `Les factures cochées totalisent ${limit}\u00a0: cochez-en une autre, ou corrigez le montant.`
+            : `Le montant ne peut pas dépasser ${limit}.`;
         check.addIssue({ code: 'custom', path: ['amount'], message });
       }
       return { paidOn, method, allocations: allocatePayment(amount, chosen) };
