@@ -11,11 +11,11 @@ import { navigate } from '../../navigation/navigate';
 import { Amount } from '../../ui/amount';
 import { List } from '../../ui/list';
 import { Loaded } from '../../ui/loaded';
-import { MonthStepper } from '../../ui/month-stepper';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import type { Ride } from '../orders/rides';
 import { useProfile } from '../profile/use-profile';
+import { InvoiceMonthPicker } from './invoice-month-picker';
 import { NoRidesToInvoice } from './no-rides-to-invoice';
 import { useDeposits } from './use-left-to-bill';
 import { useRidesToInvoice } from './use-rides-to-invoice';
@@ -43,12 +43,12 @@ export function MonthlyClients({ initialMonth }: { initialMonth: CalendarDay }):
 
   return (
     <Screen title="Facture mensuelle" subtitle="Choisissez le client" scrolls={false}>
-      <MonthStepper month={month} onChange={setMonth} />
       <Loaded query={ridesQuery}>
         {(rides) => (
           <List
             items={byClient(rides)}
             keyOf={({ client }) => client.id}
+            header={<InvoiceMonthPicker month={month} onChange={setMonth} />}
             empty={<NoRidesToInvoice />}
             renderItem={({ client, orders }) => (
               <Row

@@ -58,6 +58,19 @@ export function useRidesToInvoice(month: CalendarDay, clientId?: Id): UseQueryRe
   );
 }
 
+/** The day of the latest ride left to invoice before `month`, or null if there is none. */
+export function useEarlierRideDay(month: CalendarDay, clientId?: Id): CalendarDay | null {
+  const now = useNow();
+  const { timeZone } = useProfile();
+  const { data: day = null } = useLocalQuery(['earlier-ride-day', month, clientId], async (db) => {
+    const isEarlier = lt(orders.scheduledAt, startOfDay(periodOf(month, 'month').from, timeZone));
+    const condition = and(isLeftFor(clientId, now), isEarlier);
+    const [ride] = await selectRides(db, condition, desc(orders.scheduledAt)).limit(1);
+    return ride ? dayAt(ride.order.scheduledAt, timeZone) : null;
+  });
+  return day;
+}
+
 /** The number of the client's rides in `month` that are booked but have not started. */
 export function useUpcomingRideCount(month: CalendarDay, clientId: Id): number {
   const now = useNow();
