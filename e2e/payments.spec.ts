@@ -127,3 +127,25 @@ test('the draft of a payment is not resumed once that payment is recorded', asyn
 
   await expect(phone.field('Montant reçu')).toHaveValue('35,00');
 });
+
+test('a slow reply does not close the screen that the driver has opened since', async ({
+  server,
+  phoneOf,
+}) => {
+  const driver = await server.aDriver();
+  await driver.invoiceRide();
+  const phone = await phoneOf(driver);
+  await openInvoice(phone, 'F-2027-0001');
+  await phone.tap('Marquer payée');
+  const heldRequests = [];
+  await phone.page.route('**/v1/payments', (route) => heldRequests.push(route));
+  await phone.tap('Enregistrer le paiement');
+  await expect.poll(() => heldRequests).toHaveLength(1);
+  await phone.tap('Retour');
+  await phone.tap(/^Envoyer au client/);
+
+  await heldRequests[0].continue();
+
+  await phone.sees('Paiement enregistré');
+  await expect(phone.control('Aperçu du PDF')).toBeHidden();
+});

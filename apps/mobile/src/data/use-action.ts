@@ -1,7 +1,8 @@
+import { NavigationContext } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import type { Problem } from '@vtc/core/contract/problems';
 import type { Result } from 'neverthrow';
-import { useRef } from 'react';
+import { use, useRef } from 'react';
 import { problemOf, valueOrThrow } from './problem-of';
 
 const RETRIES_UNDER_LOAD = 3;
@@ -15,20 +16,26 @@ export interface Action<Input = void> {
 
 export interface ActionOptions<Value, Input> {
   onDone?(value: Value, input: Input): unknown;
+  /** Runs after `onDone`, unless the driver left the screen while waiting. */
+  navigateOnDone?(value: Value): unknown;
   onProblem?(problem: Problem): unknown;
 }
 
 /** Something that a tap sets off and that can fail. */
 export function useAction<Value, Input = void>(
   work: (input: Input) => PromiseLike<Result<Value, Problem>>,
-  { onDone, onProblem }: ActionOptions<Value, Input> = {},
+  { onDone, navigateOnDone, onProblem }: ActionOptions<Value, Input> = {},
 ): Action<Input> {
+  const navigation = use(NavigationContext);
   const isRunning = useRef(false);
   const { mutate, isPending, error } = useMutation({
     mutationFn: async (input: Input) => valueOrThrow(await work(input)),
     retry: (failures, fault) =>
       failures < RETRIES_UNDER_LOAD && problemOf(fault).code === 'unavailable',
-    onSuccess: (value, input) => onDone?.(value, input),
+    async onSuccess(value, input) {
+      await onDone?.(value, input);
+      if (navigation?.isFocused()) await navigateOnDone?.(value);
+    },
     onError: (fault) => onProblem?.(problemOf(fault)),
     onSettled() {
       isRunning.current = false;

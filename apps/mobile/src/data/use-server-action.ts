@@ -22,7 +22,7 @@ export interface ServerAction<Input = void> extends Action<Input> {
 export function useServerAction<R extends Route, Input = void>(
   route: R,
   requestFor: (input: Input, id: Id) => RequestOf<R>,
-  { onDone, onProblem }: ActionOptions<AnswerOf<R>, Input> = {},
+  { onDone, navigateOnDone, onProblem }: ActionOptions<AnswerOf<R>, Input> = {},
 ): ServerAction<Input> {
   const { device, queryClient } = useWorkspace();
   const [screenOpenedAt] = useState(usePorts().clock.now);
@@ -33,6 +33,7 @@ export function useServerAction<R extends Route, Input = void>(
         void queryClient.invalidateQueries({ queryKey: [SERVER_QUERIES] });
         return onDone?.(answer, input);
       },
+      navigateOnDone,
       onProblem(problem) {
         if (problem.status === PAYMENT_REQUIRED) navigate('Paywall', { reason: problem.detail });
         if (problem.code === 'numbering_unconfirmed') navigate('ConfirmNumbering');

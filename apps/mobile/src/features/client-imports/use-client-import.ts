@@ -80,10 +80,8 @@ export function useClientImport(candidates: Candidate[]): ClientImport {
   }
 
   const add = useAction(sendBatches, {
-    onDone() {
-      toast(countOf(chosen.length, 'client importé', 'clients importés'));
-      openTab('Clients');
-    },
+    onDone: () => toast(countOf(chosen.length, 'client importé', 'clients importés')),
+    navigateOnDone: () => openTab('Clients'),
   });
   const toggle = (candidate: Candidate): void =>
     setTicks({ ...ticks, [candidate.id]: !isChosen(candidate) });

@@ -63,10 +63,8 @@ function ContactTiles({ client: { phone, email } }: { client: Client }): ReactNo
 function DeleteButton({ client }: { client: Client }): ReactNode {
   const toast = useToast();
   const deletion = useSave((save) => save(deleteClientCommand, { params: { id: client.id } }), {
-    onDone() {
-      toast('Client supprimé');
-      goBack();
-    },
+    onDone: () => toast('Client supprimé'),
+    navigateOnDone: goBack,
   });
   return (
     <>

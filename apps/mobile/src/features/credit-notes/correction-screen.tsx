@@ -82,8 +82,8 @@ function CorrectionEditor({ initialInvoice }: { initialInvoice: Invoice }): Reac
       onDone({ number }) {
         form.draft.forget();
         toast(`Avoir ${number} émis`);
-        openRidesOf(invoice);
       },
+      navigateOnDone: () => openRidesOf(invoice),
     },
   );
 

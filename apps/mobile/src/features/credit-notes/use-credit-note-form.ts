@@ -38,10 +38,8 @@ export function useCreditNoteForm(
       body: { id, invoiceId: invoice.id, gross, reason },
     }),
     {
-      onDone({ id }) {
-        form.draft.forget();
-        replaceScreen('CreditNote', { creditNoteId: id });
-      },
+      onDone: form.draft.forget,
+      navigateOnDone: ({ id }) => replaceScreen('CreditNote', { creditNoteId: id }),
     },
   );
   return { form, issue, preview: credit.safeParse(form.watch('credit')).data };

@@ -67,20 +67,14 @@ export function useTakingsForm(takings: OutsideTakings | null): TakingsEditor {
     previousDefaultRate.current = defaultRate;
   }, [defaultRate, getValues, setValue]);
 
-  function onDone(): void {
-    form.draft.forget();
-    goBack();
-  }
+  const closeOnDone = { onDone: form.draft.forget, navigateOnDone: goBack };
   return {
     form,
     hasVat: chargesVatOn(collectedOn),
-    submit: useSave(
-      (save, fields: TakingsFields) => {
-        const vatRate = chargesVatOn(fields.collectedOn) ? fields.vatRate : 0;
-        return save(saveTakingsCommand, { params, body: { ...fields, vatRate } });
-      },
-      { onDone },
-    ),
-    remove: useSave((save) => save(deleteTakingsCommand, { params }), { onDone }),
+    submit: useSave((save, fields: TakingsFields) => {
+      const vatRate = chargesVatOn(fields.collectedOn) ? fields.vatRate : 0;
+      return save(saveTakingsCommand, { params, body: { ...fields, vatRate } });
+    }, closeOnDone),
+    remove: useSave((save) => save(deleteTakingsCommand, { params }), closeOnDone),
   };
 }

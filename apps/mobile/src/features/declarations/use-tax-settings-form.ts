@@ -52,10 +52,8 @@ export function useTaxSettingsForm(settings: TaxSettings): {
         body: changedFields(opened, values),
       }),
     {
-      onDone() {
-        form.draft.forget();
-        goBack();
-      },
+      onDone: form.draft.forget,
+      navigateOnDone: goBack,
     },
   );
   return { form, action };

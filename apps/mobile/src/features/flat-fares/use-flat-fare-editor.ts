@@ -23,10 +23,7 @@ export function useFlatFareEditor(saved: FlatFare | undefined): FlatFareEditor {
   const initial = flatFareAsTyped(opened, useProfile().priceBasis);
   const form = useDraftForm(`flatFare.${opened?.id ?? 'new'}`, TypedFlatFare, initial);
 
-  function onDone(): void {
-    form.draft.forget();
-    goBack();
-  }
+  const closeOnDone = { onDone: form.draft.forget, navigateOnDone: goBack };
 
   const submit = useSave(
     (save, fields: FlatFareFields) =>
@@ -36,10 +33,11 @@ export function useFlatFareEditor(saved: FlatFare | undefined): FlatFareEditor {
             body: changedFields(opened, fields),
           })
         : save(createFlatFareCommand, { body: { ...fields, id: newId() } }),
-    { onDone },
+    closeOnDone,
   );
-  const remove = useSave((save, id: Id) => save(deleteFlatFareCommand, { params: { id } }), {
-    onDone,
-  });
+  const remove = useSave(
+    (save, id: Id) => save(deleteFlatFareCommand, { params: { id } }),
+    closeOnDone,
+  );
   return { form, submit, remove };
 }

@@ -46,7 +46,7 @@ function Answer({ offer: { id } }: { offer: Handover }): ReactNode {
   const refuse = useServerAction(routes.refuseHandover, () => ({ params: { id } }), { onProblem });
   const accept = useServerAction(routes.acceptHandover, () => ({ params: { id } }), {
     onProblem,
-    onDone: ({ orderId }) => orderId && navigate('Order', { orderId }),
+    navigateOnDone: ({ orderId }) => orderId && navigate('Order', { orderId }),
   });
 
   return (

@@ -46,8 +46,8 @@ export function useHandoverForm(
       onDone() {
         form.draft.forget();
         toast('Proposition envoyée');
-        goBack();
       },
+      navigateOnDone: goBack,
     },
   );
   return { form, send };

@@ -16,7 +16,7 @@ interface InvoiceOrdersProps {
   /** Of one client. */
   orders: BookingOrder[];
   isBrief?: boolean;
-  onIssued(invoice: Invoice): void;
+  openInvoice(invoice: Invoice): void;
 }
 
 function describeCarriedAmount({ amount, coversOtherRides }: CarriedAmount, gross: Cents): string {
@@ -28,7 +28,7 @@ function describeCarriedAmount({ amount, coversOtherRides }: CarriedAmount, gros
   return `${receivedText}\u00a0: il restera ${formatMoney(cents(amount - gross))} ${purpose}.`;
 }
 
-export function InvoiceOrders({ orders, isBrief, onIssued }: InvoiceOrdersProps): ReactNode {
+export function InvoiceOrders({ orders, isBrief, openInvoice }: InvoiceOrdersProps): ReactNode {
   const bill = useLeftToBill(orders);
   const carried = useCarriedAmount(orders);
   const deposits = useDeposits(orders.map(({ id }) => id)) ?? [];
@@ -39,7 +39,7 @@ export function InvoiceOrders({ orders, isBrief, onIssued }: InvoiceOrdersProps)
     (payment: PaymentAtIssue, id) => ({
       body: { id, orderIds: orders.map((order) => order.id), ...payment, expectedGross },
     }),
-    { onDone: onIssued },
+    { navigateOnDone: openInvoice },
   );
 
   if (!bill) return null;
@@ -78,7 +78,7 @@ export function InvoiceAction({ order, isBrief }: InvoiceActionProps): ReactNode
       key={order.id}
       orders={[order]}
       isBrief={isBrief}
-      onIssued={({ id }) => navigate('Invoice', { invoiceId: id })}
+      openInvoice={({ id }) => navigate('Invoice', { invoiceId: id })}
     />
   );
 }

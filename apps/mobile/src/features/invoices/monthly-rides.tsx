@@ -9,12 +9,12 @@ import { Button, IconButton } from '../../ui/button';
 import { Inline, Stack } from '../../ui/layout';
 import { List } from '../../ui/list';
 import { Loaded } from '../../ui/loaded';
-import { MonthStepper } from '../../ui/month-stepper';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useToday } from '../profile/use-profile';
 import { InvoiceOrders } from './invoice-action';
+import { InvoiceMonthPicker } from './invoice-month-picker';
 import { MonthlyRideRow } from './monthly-ride-row';
 import { NoRidesToInvoice } from './no-rides-to-invoice';
 import { useRidesToInvoice, useUpcomingRideCount } from './use-rides-to-invoice';
@@ -75,7 +75,7 @@ export function MonthlyRides({
   const footer = ticked.length > 0 && (
     <InvoiceOrders
       orders={ticked}
-      onIssued={({ id }) => replaceScreen('Invoice', { invoiceId: id })}
+      openInvoice={({ id }) => replaceScreen('Invoice', { invoiceId: id })}
     />
   );
 
@@ -100,7 +100,7 @@ export function MonthlyRides({
             keyOf={({ id }) => id}
             header={
               <Stack gap="sm">
-                <MonthStepper month={month} onChange={setMonth} />
+                <InvoiceMonthPicker month={month} clientId={clientId} onChange={setMonth} />
                 {orders.length > 0 && summary}
               </Stack>
             }

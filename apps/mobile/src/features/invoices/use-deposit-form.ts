@@ -29,10 +29,8 @@ export function useDepositForm(order: BookingOrder, left: Bill): DepositForm {
       body: { ...fields, id, orderId: order.id },
     }),
     {
-      onDone({ id }) {
-        form.draft.forget();
-        replaceScreen('Invoice', { invoiceId: id });
-      },
+      onDone: form.draft.forget,
+      navigateOnDone: ({ id }) => replaceScreen('Invoice', { invoiceId: id }),
     },
   );
 

@@ -1,3 +1,4 @@
+import { isReturnedCopy } from '@vtc/core/handovers/handover';
 import type { BookingOrder } from '@vtc/core/orders/order';
 import { allows, isOwnToBill } from '@vtc/core/orders/order-life';
 import { type ReactNode, useState } from 'react';
@@ -12,7 +13,7 @@ import { deleteDraftCommand } from './commands';
 
 function DeleteDraft({ order: { id } }: { order: BookingOrder }): ReactNode {
   const deletion = useSave((save) => save(deleteDraftCommand, { params: { id } }), {
-    onDone: goBack,
+    navigateOnDone: goBack,
   });
   return (
     <>
@@ -32,9 +33,8 @@ function DeleteDraft({ order: { id } }: { order: BookingOrder }): ReactNode {
 export function RemoveOrder({ order }: { order: BookingOrder }): ReactNode {
   const [isAsking, setAsking] = useState(false);
   const handover = useLatestHandover(order.id);
-  const isReturnedCopy = handover?.side === 'partner' && handover.status === 'returned';
   if (order.status === 'draft') return <DeleteDraft order={order} />;
-  if (!allows(order, 'cancel') || isReturnedCopy) return null;
+  if (!allows(order, 'cancel') || (handover && isReturnedCopy(order, handover))) return null;
   if (order.status === 'cancelled' && !isOwnToBill(order)) return null;
   const label =
     order.status === 'cancelled' ? 'Changer les frais d’annulation' : 'Annuler la course';

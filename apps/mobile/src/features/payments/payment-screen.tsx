@@ -32,10 +32,8 @@ function Reversal({ payment }: { payment: Payment }): ReactNode {
     paymentRoutes.reversePayment,
     (_, id) => ({ params: { id: payment.id }, body: { id } }),
     {
-      onDone() {
-        toast(`${upperFirst(noun)} annulé`);
-        goBack();
-      },
+      onDone: () => toast(`${upperFirst(noun)} annulé`),
+      navigateOnDone: goBack,
     },
   );
   return (

@@ -67,8 +67,8 @@ export function usePaymentForm(kind: EntryKind, invoices: Invoice[]): PaymentFor
       onDone() {
         form.draft.forget();
         toast(done);
-        goBack();
       },
+      navigateOnDone: goBack,
     },
   );
 

@@ -23,8 +23,8 @@ export function NumberingScreen(): ReactNode {
           `Votre prochaine facture sera la ${documentNumber('invoice', year, nextInvoiceNumber).number}.`,
         );
         form.draft.forget();
-        goBack();
       },
+      navigateOnDone: goBack,
     },
   );
   return (

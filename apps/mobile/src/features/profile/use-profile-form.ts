@@ -21,10 +21,8 @@ export function useProfileForm<Typed extends FieldValues, Checked extends Profil
   const action = useSave(
     (save, values: Checked) => save(changeProfileCommand, { body: changedFields(opened, values) }),
     {
-      onDone() {
-        form.draft.forget();
-        goBack();
-      },
+      onDone: form.draft.forget,
+      navigateOnDone: goBack,
     },
   );
   return { form, action };

@@ -45,10 +45,8 @@ export function VatRegimeScreen({ since }: { since?: CalendarDay }): ReactNode {
         body: { ...change, since: isCorrection ? null : change.since },
       }),
     {
-      onDone() {
-        form.draft.forget();
-        goBack();
-      },
+      onDone: form.draft.forget,
+      navigateOnDone: goBack,
     },
   );
 

@@ -50,10 +50,8 @@ function QuoteEditor({ source }: { source?: Quote }): ReactNode {
     routes.issueQuote,
     (ride: OrderFields, id) => ({ body: { id, ride, validityDays } }),
     {
-      onDone(quote) {
-        form.draft.forget();
-        replaceScreen('Quote', { quoteId: quote.id });
-      },
+      onDone: form.draft.forget,
+      navigateOnDone: (quote) => replaceScreen('Quote', { quoteId: quote.id }),
     },
   );
 

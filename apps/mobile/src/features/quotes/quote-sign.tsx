@@ -18,7 +18,7 @@ function AcceptButton({ quote }: { quote: Quote }): ReactNode {
   const accept = useServerAction(
     routes.acceptQuote,
     (_, orderId) => ({ params: { id: quote.id }, body: { orderId } }),
-    { onDone: (order) => navigate('Order', { orderId: order.id }) },
+    { navigateOnDone: (order) => navigate('Order', { orderId: order.id }) },
   );
   return (
     <>

@@ -30,10 +30,8 @@ function ConfirmNumberingForm({ year, lastSequence, lastLost }: KnownNumbers): R
     routes.confirmNumbering,
     (typed: z.infer<typeof schema>) => ({ body: { ...typed, year, lastLost } }),
     {
-      onDone() {
-        form.draft.forget();
-        goBack();
-      },
+      onDone: form.draft.forget,
+      navigateOnDone: goBack,
     },
   );
   const hint = `Pour ${documentNumber('invoice', year, 12).number}, indiquez 12. Les avoirs comptent aussi. Vérifiez dans vos envois et sur vos autres téléphones\u00a0: ce choix est définitif.`;

@@ -54,8 +54,8 @@ export function useBookRepeats(order: BookingOrder): Action<Instant[]> {
     {
       onDone(_, times) {
         toast(countOf(times.length, 'course créée', 'courses créées'));
-        openTab('Orders', { filter: 'upcoming' });
       },
+      navigateOnDone: () => openTab('Orders', { filter: 'upcoming' }),
     },
   );
 }

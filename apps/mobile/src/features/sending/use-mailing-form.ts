@@ -37,10 +37,8 @@ export function useMailingForm(
     routes.createMailing,
     (values: MailingForm, id) => ({ body: { ...values, id, documentId: document.id, purpose } }),
     {
-      onDone() {
-        form.draft.forget();
-        goBack();
-      },
+      onDone: form.draft.forget,
+      navigateOnDone: goBack,
     },
   );
   const typed = useWatch({ control: form.control, name: 'recipient' });

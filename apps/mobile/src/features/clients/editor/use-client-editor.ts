@@ -62,10 +62,8 @@ export function useClientEditor(
         ? save(createClientCommand, { body: { id, ...fields } })
         : save(changeClientCommand, { params: { id }, body: changedFields(whenOpened, fields) }),
     {
-      onDone() {
-        form.draft.forget();
-        onSaved();
-      },
+      onDone: form.draft.forget,
+      navigateOnDone: onSaved,
     },
   );
 

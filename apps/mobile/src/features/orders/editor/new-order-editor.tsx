@@ -44,10 +44,8 @@ export function NewOrderEditor({
     (save, order: OrderFields & { draft?: true }) =>
       save(createOrderCommand, { body: { ...order, id: orderId, bookedAt: clock.now() } }),
     {
-      onDone() {
-        form.draft.forget();
-        replaceScreen('Order', { orderId });
-      },
+      onDone: form.draft.forget,
+      navigateOnDone: () => replaceScreen('Order', { orderId }),
     },
   );
 

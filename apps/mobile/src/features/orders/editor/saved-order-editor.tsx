@@ -26,10 +26,8 @@ export function SavedOrderEditor({ order }: { order: BookingOrder }): ReactNode 
       return save(changeOrderCommand, { params: { id: order.id }, body });
     },
     {
-      onDone() {
-        form.draft.forget();
-        goBack();
-      },
+      onDone: form.draft.forget,
+      navigateOnDone: goBack,
     },
   );
 
