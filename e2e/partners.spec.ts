@@ -1,5 +1,6 @@
 import { A_PARTNER_PROFILE, twoPartners } from '@vtc/server/test/support/partners';
 import { expect, test } from './support/fixtures';
+import { holdRequest, openInvoice } from './support/money';
 import type { Phone } from './support/phone';
 
 async function tapThrough(phone: Phone, ...controls: (string | RegExp)[]) {
@@ -163,4 +164,24 @@ test('a partner who returns a ride offline is warned until the sender has it bac
   expect(await phone.handedOut()).toEqual(['tel:+33639980001']);
   await phone.goOnline();
   await expect(phone.text('ne l’a pas reçu')).toBeHidden();
+});
+
+test('a form that is saved while a notification covers it closes on the way back', async ({
+  server,
+  phoneOf,
+}) => {
+  const { partner, offerRide } = await twoPartners(server);
+  await partner.invoiceRide();
+  const phone = await phoneOf(partner);
+  await openInvoice(phone, 'F-2027-0001');
+  await phone.tap('Marquer payée');
+  const request = await holdRequest(phone, '/v1/payments', 'Enregistrer le paiement');
+  await offerRide();
+  await phone.tap(/^Notification.*Course proposée/);
+  await request.continue();
+  await phone.sees('Paiement enregistré');
+
+  await phone.tap('Retour');
+
+  await expect(phone.control('Facture acquittée')).toBeVisible();
 });

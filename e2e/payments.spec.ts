@@ -1,7 +1,7 @@
 import { aBillingDriver } from '@vtc/server/test/support/billing';
 import { A_HOTEL } from '@vtc/server/test/support/examples';
 import { expect, test } from './support/fixtures';
-import { loseNextReply, openInvoice } from './support/money';
+import { holdRequest, loseNextReply, openInvoice } from './support/money';
 
 test('just after midnight in Paris, a payment keeps the day that was picked, and can be undone', async ({
   server,
@@ -137,14 +137,11 @@ test('a slow reply does not close the screen that the driver has opened since', 
   const phone = await phoneOf(driver);
   await openInvoice(phone, 'F-2027-0001');
   await phone.tap('Marquer payée');
-  const heldRequests = [];
-  await phone.page.route('**/v1/payments', (route) => heldRequests.push(route));
-  await phone.tap('Enregistrer le paiement');
-  await expect.poll(() => heldRequests).toHaveLength(1);
+  const request = await holdRequest(phone, '/v1/payments', 'Enregistrer le paiement');
   await phone.tap('Retour');
   await phone.tap(/^Envoyer au client/);
 
-  await heldRequests[0].continue();
+  await request.continue();
 
   await phone.sees('Paiement enregistré');
   await expect(phone.control('Aperçu du PDF')).toBeHidden();

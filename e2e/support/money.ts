@@ -30,3 +30,12 @@ export function loseNextReply({ page }: Phone, path: string) {
     await route.abort();
   });
 }
+
+/** Taps `label`, and holds back its request to `path` until the returned route is continued. */
+export async function holdRequest(phone: Phone, path: string, label: string) {
+  const heldRoutes = [];
+  await phone.page.route(`**${path}`, (route) => heldRoutes.push(route));
+  await phone.tap(label);
+  await expect.poll(() => heldRoutes.length).toBe(1);
+  return heldRoutes[0];
+}

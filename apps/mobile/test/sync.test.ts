@@ -15,6 +15,11 @@ const server = await testServer();
 const UNKNOWN_SIRET = '98765432400019';
 const serverFault = async () => Response.json(toProblem({ code: 'server_fault' }), { status: 500 });
 
+function createPaymentIntent(invoice) {
+  const allocations = [{ invoiceId: invoice.id, amount: 10_00 }];
+  return (id) => ({ body: { id, paidOn: invoice.issuedOn, method: 'card', allocations } });
+}
+
 async function aSyncedPhone() {
   const driver = await server.aDriver();
   const phone = await testPhone(server, driver);
@@ -221,18 +226,38 @@ test.each([
   'after a lost reply, the same payment from a screen %s',
   async (_, offsetMinutes, expectedCount) => {
     const { driver, phone } = await aSyncedPhone();
-    const invoice = await driver.invoiceRide();
-    const allocations = [{ invoiceId: invoice.id, amount: 10_00 }];
-    const buildRequest = (id) => ({
-      body: { id, paidOn: invoice.issuedOn, method: 'card', allocations },
-    });
+    const buildRequest = createPaymentIntent(await driver.invoiceRide());
     phone.fetch = losingReplies;
     await refusalOf(phone.device.perform(routes.recordPayment, buildRequest));
     phone.fetch = fetch;
     await phone.sync();
 
-    const screenOpenedAt = addMinutes(phone.clock.now(), offsetMinutes);
-    await succeed(phone.device.perform(routes.recordPayment, buildRequest, screenOpenedAt));
+    const screen = {
+      openedAt: addMinutes(phone.clock.now(), offsetMinutes),
+      isFocused: () => true,
+    };
+    await succeed(phone.device.perform(routes.recordPayment, buildRequest, screen));
+
+    expect(await driver.records('payment')).toHaveLength(expectedCount);
+  },
+);
+
+test.each([
+  ['before', -1, 1],
+  ['after', 1, 2],
+])(
+  'a payment made from a closed form is repeated from one opened %s its reply',
+  async (_, offsetMinutes, expectedCount) => {
+    const { driver, phone } = await aSyncedPhone();
+    const buildRequest = createPaymentIntent(await driver.invoiceRide());
+    const closedScreen = { openedAt: phone.clock.now(), isFocused: () => false };
+    await succeed(phone.device.perform(routes.recordPayment, buildRequest, closedScreen));
+
+    const screen = {
+      openedAt: addMinutes(phone.clock.now(), offsetMinutes),
+      isFocused: () => true,
+    };
+    await succeed(phone.device.perform(routes.recordPayment, buildRequest, screen));
 
     expect(await driver.records('payment')).toHaveLength(expectedCount);
   },
@@ -241,15 +266,12 @@ test.each([
 test('a payment that the server recorded is not shown as failed by a phone that is full', async () => {
   const { driver, phone } = await aSyncedPhone();
   const invoice = await driver.invoiceRide();
-  const allocations = [{ invoiceId: invoice.id, amount: 10_00 }];
   phone.fetch = (url, init) => {
     phone.onStatement = () => Promise.reject(new Error('database or disk is full'));
     return fetch(url, init);
   };
 
-  const paid = phone.device.perform(routes.recordPayment, (id) => ({
-    body: { id, paidOn: invoice.issuedOn, method: 'card', allocations },
-  }));
+  const paid = phone.device.perform(routes.recordPayment, createPaymentIntent(invoice));
 
   expect((await paid).isOk()).toBe(true);
   expect(phone.status.problem).toMatchObject({ code: 'phone_fault' });

@@ -1,8 +1,8 @@
-import { NavigationContext } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import type { Problem } from '@vtc/core/contract/problems';
 import type { Result } from 'neverthrow';
-import { use, useRef } from 'react';
+import { useRef } from 'react';
+import { useRunWhenFocused } from '../navigation/use-run-when-focused';
 import { problemOf, valueOrThrow } from './problem-of';
 
 const RETRIES_UNDER_LOAD = 3;
@@ -16,7 +16,7 @@ export interface Action<Input = void> {
 
 export interface ActionOptions<Value, Input> {
   onDone?(value: Value, input: Input): unknown;
-  /** Runs after `onDone`, unless the driver left the screen while waiting. */
+  /** Runs after `onDone`, only while this screen is focused, so it never closes another one. */
   navigateOnDone?(value: Value): unknown;
   onProblem?(problem: Problem): unknown;
 }
@@ -26,7 +26,7 @@ export function useAction<Value, Input = void>(
   work: (input: Input) => PromiseLike<Result<Value, Problem>>,
   { onDone, navigateOnDone, onProblem }: ActionOptions<Value, Input> = {},
 ): Action<Input> {
-  const navigation = use(NavigationContext);
+  const runWhenFocused = useRunWhenFocused();
   const isRunning = useRef(false);
   const { mutate, isPending, error } = useMutation({
     mutationFn: async (input: Input) => valueOrThrow(await work(input)),
@@ -34,7 +34,7 @@ export function useAction<Value, Input = void>(
       failures < RETRIES_UNDER_LOAD && problemOf(fault).code === 'unavailable',
     async onSuccess(value, input) {
       await onDone?.(value, input);
-      if (navigation?.isFocused()) await navigateOnDone?.(value);
+      if (navigateOnDone) runWhenFocused(() => navigateOnDone(value));
     },
     onError: (fault) => onProblem?.(problemOf(fault)),
     onSettled() {

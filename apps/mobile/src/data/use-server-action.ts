@@ -1,7 +1,8 @@
+import { NavigationContext } from '@react-navigation/native';
 import type { AnswerOf, RequestOf, Route } from '@vtc/core/contract/route';
 import type { Id } from '@vtc/core/identifiers/id';
 import { useAtomValue } from 'jotai';
-import { useState } from 'react';
+import { use, useState } from 'react';
 import { navigate } from '../navigation/navigate';
 import { isOfflineAtom } from '../session/atoms';
 import { usePorts, useWorkspace } from '../session/contexts';
@@ -25,9 +26,11 @@ export function useServerAction<R extends Route, Input = void>(
   { onDone, navigateOnDone, onProblem }: ActionOptions<AnswerOf<R>, Input> = {},
 ): ServerAction<Input> {
   const { device, queryClient } = useWorkspace();
-  const [screenOpenedAt] = useState(usePorts().clock.now);
+  const navigation = use(NavigationContext);
+  const [openedAt] = useState(usePorts().clock.now);
+  const screen = { openedAt, isFocused: () => navigation?.isFocused() ?? true };
   const action = useAction(
-    (input: Input) => device.perform(route, (id) => requestFor(input, id), screenOpenedAt),
+    (input: Input) => device.perform(route, (id) => requestFor(input, id), screen),
     {
       onDone(answer, input) {
         void queryClient.invalidateQueries({ queryKey: [SERVER_QUERIES] });

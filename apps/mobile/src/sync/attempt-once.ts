@@ -17,16 +17,28 @@ const FORGOTTEN_AFTER_MINUTES = 60;
 /** Builds a request around the id of what it creates. */
 export type Intent<R extends Route> = (id: Id) => RequestOf<R>;
 
+/** The screen that a request is made from. */
+export interface RequestScreen {
+  openedAt: Instant;
+  isFocused(): boolean;
+}
+
+interface AttemptOptions {
+  screen?: RequestScreen;
+  /** Awaited while the attempt is still saved. It must not throw. */
+  onReply(result: Result<unknown, Problem>): Promise<void>;
+}
+
 /**
  * Sends a request that needs the server's word. Its id, which is also its idempotency key, is saved
  * first: asking again for the same thing, even after a lost reply and a restart, does it once.
- * If the earlier result was already in the mirror at `screenOpenedAt`, this is a new request.
+ * If the earlier result was already in the mirror at `screen.openedAt`, this is a new request.
  */
 export async function attemptOnce<R extends Route>(
   { db, call, clock, newId }: SyncContext,
   route: R,
   requestWith: Intent<R>,
-  screenOpenedAt?: Instant,
+  { screen, onReply }: AttemptOptions,
 ): Promise<Result<AnswerOf<R>, Problem>> {
   const anonymous = requestWith('');
   // An invoice made now would bill the server's version of a ride, not the one that the driver typed.
@@ -34,10 +46,10 @@ export async function attemptOnce<R extends Route>(
   if (await db.$count(outbox, isUnsent)) return err(toProblem({ code: 'unsent_changes' }));
 
   const intent = JSON.stringify([route.method, route.path, anonymous]);
-  if (screenOpenedAt) {
+  if (screen) {
     await db
       .delete(attempts)
-      .where(and(eq(attempts.intent, intent), lt(attempts.mirroredAt, screenOpenedAt)));
+      .where(and(eq(attempts.intent, intent), lt(attempts.mirroredAt, screen.openedAt)));
   }
   const triedAt = clock.now();
   const [attempt] = await db
@@ -47,10 +59,15 @@ export async function attemptOnce<R extends Route>(
     .returning();
   invariant(attempt, 'an upsert returns its row');
 
-  const result = await call(route, requestWith(attempt.id), attempt.id);
+  const request = requestWith(attempt.id);
+  const result = await call(route, request, attempt.id);
+  await onReply(result);
+
+  // A driver who left the screen has not seen the new record, and may submit the same form again.
+  const isRecordUnseen = idsIn(request).includes(attempt.id) && screen?.isFocused() === false;
+  const mayBeRepeated = result.isOk() ? isRecordUnseen : isPassing(result.error);
   // The answer stands even if the phone fails to write: an attempt left behind only expires later.
-  if (result.isOk() || !isPassing(result.error))
-    await db.delete(attempts).where(eq(attempts.intent, intent)).catch(noop);
+  if (!mayBeRepeated) await db.delete(attempts).where(eq(attempts.intent, intent)).catch(noop);
   return result;
 }
 

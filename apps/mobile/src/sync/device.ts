@@ -1,4 +1,3 @@
-import type { Instant } from '@vtc/core/calendar/instant';
 import { type Problem, toProblem } from '@vtc/core/contract/problems';
 import type { AnswerOf, RequestOf, Route } from '@vtc/core/contract/route';
 import { eq } from 'drizzle-orm';
@@ -6,7 +5,7 @@ import { noop } from 'es-toolkit/function/noop';
 import { err, type Result } from 'neverthrow';
 import type { Ports } from '../ports/ports';
 import type { Session } from '../session/session';
-import { attemptOnce, forgetOldAttempts, type Intent } from './attempt-once';
+import { attemptOnce, forgetOldAttempts, type Intent, type RequestScreen } from './attempt-once';
 import type { AllLocalData, Command } from './command';
 import { enqueue } from './enqueue';
 import { type Db, openLocalDatabase } from './local-database';
@@ -52,7 +51,7 @@ export interface Device {
   perform<R extends Route>(
     route: R,
     intent: Intent<R>,
-    screenOpenedAt?: Instant,
+    screen?: RequestScreen,
   ): Promise<Result<AnswerOf<R>, Problem>>;
   erase(): Promise<void>;
 }
@@ -115,6 +114,13 @@ export async function openDevice(
     }),
   );
 
+  async function syncAfterReply(result: Result<unknown, Problem>): Promise<void> {
+    // A refusal is synced too: its cause is often something that another device did.
+    // A phone too full to mirror a payment must still say that it was made, or it is made again.
+    if (result.isOk() || result.error.code !== 'unreachable') await sync().catch(noop);
+    else report(result.error);
+  }
+
   report(null);
   return {
     db,
@@ -132,17 +138,12 @@ export async function openDevice(
       await listener.onChange();
       return decided;
     },
-    async perform(route, intent, screenOpenedAt) {
+    async perform(route, intent, screen) {
       if (await hasOutbox()) {
         const flushed = await sync();
         if (flushed.isErr()) return err(flushed.error);
       }
-      const result = await attemptOnce(context, route, intent, screenOpenedAt);
-      // A refusal is synced too: its cause is often something that another device did.
-      // A phone too full to mirror a payment must still say that it was made, or it is made again.
-      if (result.isOk() || result.error.code !== 'unreachable') await sync().catch(noop);
-      else report(result.error);
-      return result;
+      return attemptOnce(context, route, intent, { screen, onReply: syncAfterReply });
     },
   };
 }

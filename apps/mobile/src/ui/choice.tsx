@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Inline } from './layout';
 import { Text } from './text';
-import { useColors, useIsTextLarge } from './theme';
+import { useColors } from './theme';
 import { radius, space } from './tokens';
 import { Touchable } from './touchable';
 
 const MIN_SEGMENT_WIDTH = 80;
+/** Above this, a long word no longer fits a third of a narrow screen. */
+const MAX_SEGMENT_FONT_SCALE = 1.15;
 
 interface ChipProps {
   label: string;
@@ -66,7 +68,7 @@ export function Choice<Value>({
   onChange,
   layout = 'wrap',
 }: ChoiceProps<Value>): ReactNode {
-  const isTextLarge = useIsTextLarge();
+  const isTextLarge = useWindowDimensions().fontScale > MAX_SEGMENT_FONT_SCALE;
   const wraps = layout === 'wrap' || (layout === 'segmented' && isTextLarge);
   const chips = (
     <Inline role="radiogroup" aria-label={label} wrap={wraps} align="stretch">

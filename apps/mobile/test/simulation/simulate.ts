@@ -64,9 +64,9 @@ export async function simulate(server, seed, plantBug = (_phone) => {}) {
   /** As a driver does: tap again, perhaps after a restart, until there is a clear answer. */
   async function insist(phone) {
     const [route, intent] = (await pickOnlineRequest(phone, dice)) ?? [];
-    const screenOpenedAt = phone.clock.now();
+    const screen = { openedAt: phone.clock.now(), isFocused: () => true };
     while (route) {
-      const result = await phone.device.perform(route, intent, screenOpenedAt);
+      const result = await phone.device.perform(route, intent, screen);
       if (result.isOk() && route === routes.recordPayment) history.payments += 1;
       if (result.isOk() || !isPassing(result.error)) return;
       if (result.error.code === 'sign_in_required') await signInAgain(phone);

@@ -16,7 +16,7 @@ export function useSendCode(onSent: (email: string) => void): Action<{ email: st
   );
 }
 
-export function useEnterCode(onDone?: () => void): Action<{ email: string; code: string }> {
+export function useEnterCode(onSignedIn?: () => void): Action<{ email: string; code: string }> {
   const ports = usePorts();
   const signIn = useSetAtom(signInAtom);
   return useAction(
@@ -25,6 +25,6 @@ export function useEnterCode(onDone?: () => void): Action<{ email: string; code:
       if (answer.isErr()) return err(answer.error);
       return signIn(ports, { ...answer.value, email: body.email });
     },
-    { onDone },
+    { navigateOnDone: onSignedIn },
   );
 }
