@@ -294,6 +294,18 @@ test.each([
   });
 });
 
+test('a period with only payments points to the payments journal', async () => {
+  const driver = await aBillingDriver(server);
+  const invoice = await driver.invoiceRide();
+  await server.setClock('2027-04-20T09:00:00Z');
+  await succeed(driver.pay(invoice, 55_00, { paidOn: '2027-04-20' }));
+
+  const body = { from: '2027-04-01', to: '2027-04-30' };
+  const { detail } = await refusalOf(driver.api.createExport({ body }));
+
+  expect(detail).toContain('Journal des encaissements');
+});
+
 test('the export needs Premium', async () => {
   const driver = await server.aDriver({ premium: false });
   await driver.invoiceRide();

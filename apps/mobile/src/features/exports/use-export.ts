@@ -2,6 +2,7 @@ import { calendarDay, type DayRange, periodOf, shiftDay } from '@vtc/core/calend
 import { exportRoutes } from '@vtc/core/contract/features/exports';
 import { Accounts, ExportRequest, exportFileName } from '@vtc/core/exports/export-request';
 import { omit } from 'es-toolkit/object/omit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useState } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import type { z } from 'zod';
@@ -29,7 +30,11 @@ export function useExport(): Export {
     ...options,
     ...lastMonth,
   });
-  const [from, to] = useWatch({ control: form.control, name: ['from', 'to'] });
+  const selection = useWatch({
+    control: form.control,
+    name: ['from', 'to', 'withPayments', 'withFec'],
+  });
+  const [from, to] = selection;
 
   const zip = useSharedDownload<ExportRequest>({
     nameOf: exportFileName,
@@ -37,14 +42,14 @@ export function useExport(): Export {
     onProblem: ({ code }) =>
       code === 'premium_required' && navigate('Paywall', { reason: PAYWALL_REASON }),
   });
-  const [tried, setTried] = useState<DayRange>();
+  const [submittedSelection, setSubmittedSelection] = useState<typeof selection>();
   const submit = form.handleSubmit((request) => {
-    setTried(request);
+    setSubmittedSelection(selection);
     rememberOptions(omit(request, ['from', 'to']));
     zip.run(request);
   });
   const showsProblem =
-    tried?.from === from && tried.to === to && zip.problem?.code !== 'premium_required';
+    isEqual(submittedSelection, selection) && zip.problem?.code !== 'premium_required';
 
   return {
     form,

@@ -17,7 +17,7 @@ export async function createExport(
   const books = await openBooks(read, request);
   const showsPayments = books.hasPayments && (withPayments || withFec);
   if (books.documentIds.length === 0 && !showsPayments) {
-    return err({ code: 'nothing_to_export', from, to });
+    return err({ code: 'nothing_to_export', from, to, hasPayments: books.hasPayments });
   }
   return ok({
     url: await exportDownload.linkTo(read, request, context),

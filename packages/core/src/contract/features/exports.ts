@@ -28,7 +28,13 @@ export const exportRoutes = {
 } as const satisfies Routes;
 
 export const exportProblems = {
-  nothing_to_export: problemKind(422, ({ from, to }: DayRange) => {
-    return `Aucune facture ni aucun avoir du ${formatDay(from)} au ${formatDay(to)}. Choisissez une autre période.`;
-  }),
+  nothing_to_export: problemKind(
+    422,
+    ({ from, to, hasPayments }: DayRange & { hasPayments: boolean }) => {
+      const advice = hasPayments
+        ? 'Cochez «\u00a0Journal des encaissements\u00a0» pour exporter les paiements de cette période.'
+        : 'Choisissez une autre période.';
+      return `Aucune facture ni aucun avoir du ${formatDay(from)} au ${formatDay(to)}. ${advice}`;
+    },
+  ),
 };
