@@ -46,6 +46,18 @@ test('an invoice goes once to the billing e-mail, with its PDF, and replies go t
   expect(await driver.records('mailing')).toMatchObject([{ ...body, status: 'sent' }]);
 });
 
+test('the e-mail of a corrected invoice names the one that it replaces', async () => {
+  const { driver, client, invoice } = await anInvoice();
+  await succeed(driver.correct(invoice));
+  const replacement = await succeed(driver.invoice(invoice.orderIds.map((id) => ({ id }))));
+
+  await driver.must.createMailing({ body: { id: randomUUID(), documentId: replacement.id } });
+  await server.runJobs();
+
+  const [{ text }] = await server.mailTo(client.email);
+  expect(text).toMatch(/facture F-2027-0003 .+ Elle remplace F-2027-0001 /);
+});
+
 test('a typed address is the client’s from then on only if the driver asks', async () => {
   const { driver, client, invoice } = await anInvoice();
   const [passing, kept] = [anAddress(), anAddress()];

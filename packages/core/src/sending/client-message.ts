@@ -2,6 +2,7 @@ import { compact } from 'es-toolkit/array/compact';
 import type { Language } from '../clients/client';
 import { type BillingDocument, isCreditNote } from '../documents/billing-document';
 import { formatIban } from '../identifiers/iban';
+import { findReplacedInvoices } from '../invoices/find-replaced-invoices';
 import type { Invoice } from '../invoices/invoice';
 import { sumCents } from '../money/cents';
 import type { Profile } from '../profile/profile';
@@ -29,7 +30,21 @@ function letter(paragraphs: string[], { profile, language, link }: Letterhead): 
   );
 }
 
-export function documentMessage(document: BillingDocument, letterhead: Letterhead): ClientMessage {
+/** Deposits are left out: an earlier one may have been credited only after this one was issued. */
+function getReplacedNumbers(invoice: Invoice, otherInvoices: readonly Invoice[]): string[] {
+  if (invoice.kind !== 'invoice') return [];
+  const earlier = otherInvoices.filter(({ year, sequence }) =>
+    year === invoice.year ? sequence < invoice.sequence : year < invoice.year,
+  );
+  return findReplacedInvoices(invoice, earlier).map(({ number }) => number);
+}
+
+/** `otherInvoices`, oldest first, must include the credited invoices of the document's orders. */
+export function documentMessage(
+  document: BillingDocument,
+  letterhead: Letterhead,
+  otherInvoices: readonly Invoice[] = [],
+): ClientMessage {
   const words = MESSAGE_WORDING[letterhead.language];
   const { number, issuedOn, gross } = document;
   if (isCreditNote(document)) {
@@ -41,9 +56,14 @@ export function documentMessage(document: BillingDocument, letterhead: Letterhea
   const { balance, dueOn } = document;
   const transfer = words.transfer(formatIban(letterhead.profile.iban));
   const standing = balance > 0 ? `${words.toPay(balance, dueOn)}\n${transfer}` : words.nothingToPay;
+  const replacedNumbers = getReplacedNumbers(document, otherInvoices);
+  const opening = compact([
+    words.invoice(number, issuedOn, gross),
+    replacedNumbers.length > 0 && words.replaces(replacedNumbers),
+  ]);
   return {
     subject: words.invoiceSubject(number),
-    text: letter([words.invoice(number, issuedOn, gross), standing], letterhead),
+    text: letter([opening.join(' '), standing], letterhead),
   };
 }
 

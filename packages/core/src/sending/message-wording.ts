@@ -10,6 +10,7 @@ export interface MessageWording {
   creditNoteSubject(number: string): string;
   reminderSubject(numbers: string[]): string;
   invoice(number: string, day: CalendarDay, gross: Cents): string;
+  replaces(numbers: string[]): string;
   creditNote(number: string, gross: Cents, invoiceNumber: string): string;
   toPay(balance: Cents, dueOn: CalendarDay): string;
   nothingToPay: string;
@@ -33,6 +34,7 @@ export const MESSAGE_WORDING: Record<Language, MessageWording> = {
       `Rappel\u00a0: ${numbers.length > 1 ? `${numbers.length} factures` : `facture ${numbers[0]}`} à régler`,
     invoice: (number, day, gross) =>
       `Voici votre facture ${number} du ${formatDay(day)}, d’un montant de ${formatMoney(gross)}.`,
+    replaces: (numbers) => `Elle remplace ${numbers.join(', ')} (annulation par avoir).`,
     creditNote: (number, gross, invoiceNumber) =>
       `Voici votre avoir ${number} de ${formatMoney(gross)}, sur la facture ${invoiceNumber}.`,
     toPay: (balance, dueOn) =>
@@ -55,6 +57,7 @@ export const MESSAGE_WORDING: Record<Language, MessageWording> = {
       `Payment reminder: ${numbers.length > 1 ? `${numbers.length} invoices` : `invoice ${numbers[0]}`}`,
     invoice: (number, day, gross) =>
       `Here is your invoice ${number} of ${formatEnglishDay(day)}, for ${englishMoney(gross)}.`,
+    replaces: (numbers) => `It replaces ${numbers.join(', ')} (cancelled by credit note).`,
     creditNote: (number, gross, invoiceNumber) =>
       `Here is your credit note ${number} for ${englishMoney(gross)}, on invoice ${invoiceNumber}.`,
     toPay: (balance, dueOn) =>

@@ -1,6 +1,7 @@
 import { isUnpaid } from '@vtc/core/documents/billing-document';
 import type { Id } from '@vtc/core/identifiers/id';
 import { documentMessage, reminderMessage } from '@vtc/core/sending/client-message';
+import { and } from 'drizzle-orm';
 import type { ReactNode } from 'react';
 import { useLocalQuery } from '../../data/use-local-query';
 import { CheckField } from '../../forms/choice-field';
@@ -11,6 +12,7 @@ import { ConnectionRequired } from '../../ui/connection-required';
 import { Loaded } from '../../ui/loaded';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
+import { INVOICE_FILTERS, isOfClient, oldestInvoices } from '../invoices/queries';
 import { useProfile } from '../profile/use-profile';
 import { LinkSection } from './link-section';
 import { MailingRow } from './mailing-row';
@@ -25,13 +27,16 @@ function Sending({ intent, ...addressed }: Addressed & { intent: MailingIntent }
   const { document, client } = addressed;
   const profile = useProfile();
   const mailings = useMailings(document.id);
+  const { data: creditedInvoices } = useLocalQuery(['credited invoices', client.id], (db) =>
+    oldestInvoices(db, and(isOfClient(client.id), INVOICE_FILTERS.credited)),
+  );
   const { form, send, isNewAddress } = useMailingForm(addressed, intent);
 
   function textWith(link?: string): string {
     const letterhead = { profile, language: client.language, link };
     return purpose === 'reminder' && isUnpaid(document)
       ? reminderMessage([document], letterhead).text
-      : documentMessage(document, letterhead).text;
+      : documentMessage(document, letterhead, creditedInvoices).text;
   }
 
   return (

@@ -1,6 +1,6 @@
 import { billingEmailOf } from '@vtc/core/clients/billing-email';
 import type { Client } from '@vtc/core/clients/client';
-import { type BillingDocument, isUnpaid } from '@vtc/core/documents/billing-document';
+import { type BillingDocument, isCreditNote, isUnpaid } from '@vtc/core/documents/billing-document';
 import type { Id } from '@vtc/core/identifiers/id';
 import { documentMessage, reminderMessage, senderName } from '@vtc/core/sending/client-message';
 import type { Mailing } from '@vtc/core/sending/mailing';
@@ -11,6 +11,7 @@ import type { Context } from '../../context';
 import type { DriverRead } from '../../database/driver-scope';
 import type { Mail } from '../../ports/mailer';
 import { clientRecords } from '../clients/tables';
+import { invoicesOfOrders } from '../invoices/invoices-of-orders';
 import { invoiceRecords } from '../invoices/tables';
 import { profileRecords } from '../profile/tables';
 import { findSendable, pdfOfSendable } from './sendable-documents';
@@ -53,10 +54,11 @@ export async function composeMail(
 
   const letterhead = { profile, language: client.language };
   const files = await Promise.all(enclosed.map(({ id }) => pdfOfSendable(context, driver.id, id)));
+  const otherInvoices = isCreditNote(first) ? [] : await invoicesOfOrders(read, first.orderIds);
   const mail: Mail = {
     ...(envelope.purpose === 'reminder'
       ? reminderMessage(enclosed.filter(isUnpaid), letterhead)
-      : documentMessage(first, letterhead)),
+      : documentMessage(first, letterhead, otherInvoices)),
     to: envelope.recipient,
     onBehalfOf: { name: senderName(profile), address: driver.email },
     messageId: envelope.id,
