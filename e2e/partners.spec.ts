@@ -163,6 +163,7 @@ test('a partner who returns a ride offline is warned until the sender has it bac
   await phone.tap('Appeler Exemple Transport');
   expect(await phone.handedOut()).toEqual(['tel:+33639980001']);
   await phone.goOnline();
+  await phone.sees('Course rendue à Exemple Transport.');
   await expect(phone.text('ne l’a pas reçu')).toBeHidden();
 });
 

@@ -243,10 +243,10 @@ test.each([
 );
 
 test.each([
-  ['before', -1, 1],
-  ['after', 1, 2],
+  ['before its reply is recorded once', -1, 1],
+  ['after its reply is a second payment', 1, 2],
 ])(
-  'a payment made from a closed form is repeated from one opened %s its reply',
+  'a closed form’s payment, sent again from a form opened %s',
   async (_, offsetMinutes, expectedCount) => {
     const { driver, phone } = await aSyncedPhone();
     const buildRequest = createPaymentIntent(await driver.invoiceRide());

@@ -16,7 +16,7 @@ export interface Action<Input = void> {
 
 export interface ActionOptions<Value, Input> {
   onDone?(value: Value, input: Input): unknown;
-  /** Runs after `onDone`, only while this screen is focused, so it never closes another one. */
+  /** Runs after `onDone`: at once, when this screen is focused again, or never if it was closed. */
   navigateOnDone?(value: Value): unknown;
   onProblem?(problem: Problem): unknown;
 }

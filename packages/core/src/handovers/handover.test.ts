@@ -15,10 +15,10 @@ test.each([
 });
 
 test.each([
-  ['without a fee, and not yet synced', null, 'accepted', true],
-  ['without a fee, and synced', null, 'returned', true],
-  ['with a fee', 20_00, 'accepted', false],
-  ['by the sender', null, 'cancelled', false],
+  ['without a fee, and not yet synced, is returned', null, 'accepted', true],
+  ['without a fee, and synced, is returned', null, 'returned', true],
+  ['with a fee is not returned', 20_00, 'accepted', false],
+  ['by the sender is not returned', null, 'cancelled', false],
 ])('a partner’s copy cancelled %s', (_, cancellationFee, status, isReturned) => {
   const copy = { status: 'cancelled', cancellationFee };
 

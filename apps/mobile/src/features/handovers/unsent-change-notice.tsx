@@ -21,7 +21,7 @@ function CallPartnerNotice({ handover }: { handover: Handover }): ReactNode {
   const action = phone ? { label, onPress: () => openLink(`tel:${phone}`) } : undefined;
   return (
     <Notice tone="warning" action={action}>
-      {`Votre changement attend le réseau\u00a0: ${handover.partnerName} ne l’a pas reçu.`}
+      {`Votre changement attend le réseau\u00a0: ${handover.partnerName} ne l’a pas reçu. Si c’est urgent, téléphonez-lui.`}
     </Notice>
   );
 }

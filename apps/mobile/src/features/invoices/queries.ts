@@ -22,6 +22,7 @@ export type InvoiceFilter = keyof typeof INVOICE_FILTERS;
 
 /** Only a credit makes a balance negative. Stating it lets SQLite use the partial index. */
 export const IS_OVERPAID = sql`${invoices.credited} > 0 and ${invoices.balance} < 0`;
+export const IS_FULLY_CREDITED = sql`${invoices.credited} > 0 and ${invoices.status} = 'credited_full'`;
 
 export interface DocumentCriteria {
   filter?: InvoiceFilter;

@@ -1,7 +1,6 @@
 import { isUnpaid } from '@vtc/core/documents/billing-document';
 import type { Id } from '@vtc/core/identifiers/id';
 import { documentMessage, reminderMessage } from '@vtc/core/sending/client-message';
-import { and } from 'drizzle-orm';
 import type { ReactNode } from 'react';
 import { useLocalQuery } from '../../data/use-local-query';
 import { CheckField } from '../../forms/choice-field';
@@ -12,7 +11,7 @@ import { ConnectionRequired } from '../../ui/connection-required';
 import { Loaded } from '../../ui/loaded';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
-import { INVOICE_FILTERS, isOfClient, oldestInvoices } from '../invoices/queries';
+import { IS_FULLY_CREDITED, oldestInvoices } from '../invoices/queries';
 import { useProfile } from '../profile/use-profile';
 import { LinkSection } from './link-section';
 import { MailingRow } from './mailing-row';
@@ -27,8 +26,8 @@ function Sending({ intent, ...addressed }: Addressed & { intent: MailingIntent }
   const { document, client } = addressed;
   const profile = useProfile();
   const mailings = useMailings(document.id);
-  const { data: creditedInvoices } = useLocalQuery(['credited invoices', client.id], (db) =>
-    oldestInvoices(db, and(isOfClient(client.id), INVOICE_FILTERS.credited)),
+  const { data: creditedInvoices } = useLocalQuery(['cancelled invoices'], (db) =>
+    oldestInvoices(db, IS_FULLY_CREDITED),
   );
   const { form, send, isNewAddress } = useMailingForm(addressed, intent);
 
