@@ -11,6 +11,7 @@ import type { Id } from '@vtc/core/identifiers/id';
 import { and, desc, eq, gte, lt, type SQL } from 'drizzle-orm';
 import { useLocalQuery } from '../../data/use-local-query';
 import { useNow } from '../../data/use-now';
+import type { Db } from '../../sync/local-database';
 import { isUpcoming, leftToInvoice, type Ride, selectRides } from '../orders/rides';
 import { orders } from '../orders/tables';
 import { useProfile } from '../profile/use-profile';
@@ -31,6 +32,15 @@ function isLeftFor(clientId: Id | undefined, now: Instant): SQL | undefined {
   return and(leftToInvoice(now), clientId ? eq(orders.clientId, clientId) : undefined);
 }
 
+async function findLatestRideDay(
+  db: Db,
+  condition: SQL | undefined,
+  zone: TimeZone,
+): Promise<CalendarDay | null> {
+  const [ride] = await selectRides(db, condition, desc(orders.scheduledAt)).limit(1);
+  return ride ? dayAt(ride.order.scheduledAt, zone) : null;
+}
+
 /**
  * A day of the month to offer first: that of the latest ride left to invoice. Early in a month,
  * the one that has just ended comes first, as long as it has a ride left.
@@ -42,11 +52,11 @@ export function useMonthToInvoice(clientId?: Id): UseQueryResult<CalendarDay> {
   return useLocalQuery(['month-to-invoice', clientId, today], async (db) => {
     const closing = isInMonth(shiftDay(today, { days: -DAYS_TO_CLOSE_A_MONTH }), timeZone);
     const isLeft = isLeftFor(clientId, now);
-    for (const condition of [and(isLeft, closing), isLeft]) {
-      const [ride] = await selectRides(db, condition, desc(orders.scheduledAt)).limit(1);
-      if (ride) return dayAt(ride.order.scheduledAt, timeZone);
-    }
-    return today;
+    return (
+      (await findLatestRideDay(db, and(isLeft, closing), timeZone)) ??
+      (await findLatestRideDay(db, isLeft, timeZone)) ??
+      today
+    );
   });
 }
 
@@ -62,11 +72,9 @@ export function useRidesToInvoice(month: CalendarDay, clientId?: Id): UseQueryRe
 export function useEarlierRideDay(month: CalendarDay, clientId?: Id): CalendarDay | null {
   const now = useNow();
   const { timeZone } = useProfile();
-  const { data: day = null } = useLocalQuery(['earlier-ride-day', month, clientId], async (db) => {
+  const { data: day = null } = useLocalQuery(['earlier-ride-day', month, clientId], (db) => {
     const isEarlier = lt(orders.scheduledAt, startOfDay(periodOf(month, 'month').from, timeZone));
-    const condition = and(isLeftFor(clientId, now), isEarlier);
-    const [ride] = await selectRides(db, condition, desc(orders.scheduledAt)).limit(1);
-    return ride ? dayAt(ride.order.scheduledAt, timeZone) : null;
+    return findLatestRideDay(db, and(isLeftFor(clientId, now), isEarlier), timeZone);
   });
   return day;
 }

@@ -54,9 +54,11 @@ export async function composeMail(
 
   const letterhead = { profile, language: client.language };
   const files = await Promise.all(enclosed.map(({ id }) => pdfOfSendable(context, driver.id, id)));
-  const otherInvoices = isCreditNote(first) ? [] : await invoicesOfOrders(read, first.orderIds);
+  const isReminder = envelope.purpose === 'reminder';
+  const otherInvoices =
+    isReminder || isCreditNote(first) ? [] : await invoicesOfOrders(read, first.orderIds);
   const mail: Mail = {
-    ...(envelope.purpose === 'reminder'
+    ...(isReminder
       ? reminderMessage(enclosed.filter(isUnpaid), letterhead)
       : documentMessage(first, letterhead, otherInvoices)),
     to: envelope.recipient,
