@@ -7,7 +7,7 @@ const BADGES: Record<OrderStatus, BadgeProps> = {
   confirmed: { label: 'Confirmée', tone: 'accent' },
   handed_pending: { label: 'Proposée', tone: 'warning' },
   handed_accepted: { label: 'Cédée', tone: 'muted' },
-  handed_refused: { label: 'À votre charge', tone: 'warning' },
+  handed_refused: { label: 'Reprise', tone: 'warning' },
   done: { label: 'Terminée', tone: 'warning' },
   invoiced: { label: 'Facturée', tone: 'positive' },
   cancelled: { label: 'Annulée', tone: 'danger' },
