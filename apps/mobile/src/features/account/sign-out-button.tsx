@@ -7,6 +7,7 @@ import { useAction } from '../../data/use-action';
 import { signOutAtom } from '../../session/atoms';
 import { usePorts } from '../../session/contexts';
 import { ConfirmButton } from '../../ui/confirm-button';
+import { Loaded } from '../../ui/loaded';
 import { useOutbox } from '../sync/use-outbox';
 
 function warningFor(unsent: number): { consequence: string; confirmLabel: string } {
@@ -26,16 +27,20 @@ function warningFor(unsent: number): { consequence: string; confirmLabel: string
 export function SignOutButton(): ReactNode {
   const ports = usePorts();
   const endSession = useSetAtom(signOutAtom);
-  const { queued, refused } = useOutbox();
+  const outboxQuery = useOutbox();
   const signOut = useAction(async () => ok(await endSession(ports)));
   return (
-    <ConfirmButton
-      label="Se déconnecter"
-      icon={LogOut}
-      question={'Se déconnecter\u00a0?'}
-      {...warningFor(queued + refused.length)}
-      isPending={signOut.isPending}
-      onConfirm={signOut.run}
-    />
+    <Loaded query={outboxQuery}>
+      {({ queued, refused }) => (
+        <ConfirmButton
+          label="Se déconnecter"
+          icon={LogOut}
+          question={'Se déconnecter\u00a0?'}
+          {...warningFor(queued + refused.length)}
+          isPending={signOut.isPending}
+          onConfirm={signOut.run}
+        />
+      )}
+    </Loaded>
   );
 }

@@ -10,6 +10,7 @@ import { useLocalQuery } from '../../data/use-local-query';
 import { FormScreen } from '../../forms/form-screen';
 import { TextField } from '../../forms/text-field';
 import { amountAsTyped } from '../../forms/typed-values';
+import { Loaded } from '../../ui/loaded';
 import { oldestInvoices } from '../invoices/queries';
 import { invoices } from '../invoices/tables';
 import { BusinessFields } from './business-fields';
@@ -22,13 +23,12 @@ const BusinessForm = BusinessFormFields.extend({
   tradeName: ProfileFields.shape.tradeName,
 }).superRefine(companyMentionsGiven);
 
-export function BusinessScreen(): ReactNode {
+const TITLE = 'Entreprise';
+
+function BusinessEditor({ isSirenLocked }: { isSirenLocked: boolean }): ReactNode {
   const profile = useProfile();
-  const { data: liveInvoices = [] } = useLocalQuery(['first live invoice'], (db) =>
-    oldestInvoices(db, ne(invoices.status, 'credited_full'), 1),
-  );
   const schema = BusinessForm.refine(
-    ({ siret }) => liveInvoices.length === 0 || !isOtherBusiness(profile, siret),
+    ({ siret }) => !isSirenLocked || !isOtherBusiness(profile, siret),
     { path: ['siret'], error: toProblem({ code: 'siren_fixed_by_invoices' }).detail },
   );
   const editor = useProfileForm('business', schema, {
@@ -39,7 +39,7 @@ export function BusinessScreen(): ReactNode {
   });
   const { control } = editor.form;
   return (
-    <FormScreen title="Entreprise" {...editor}>
+    <FormScreen title={TITLE} {...editor}>
       <TextField control={control} name="siret" label="SIRET" kind="digits" />
       <BusinessFields />
       <TextField
@@ -50,5 +50,16 @@ export function BusinessScreen(): ReactNode {
         placeholder="Facultatif"
       />
     </FormScreen>
+  );
+}
+
+export function BusinessScreen(): ReactNode {
+  const query = useLocalQuery(['first live invoice'], (db) =>
+    oldestInvoices(db, ne(invoices.status, 'credited_full'), 1),
+  );
+  return (
+    <Loaded query={query} screenTitle={TITLE}>
+      {(liveInvoices) => <BusinessEditor isSirenLocked={liveInvoices.length > 0} />}
+    </Loaded>
   );
 }

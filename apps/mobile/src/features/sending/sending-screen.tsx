@@ -1,5 +1,6 @@
 import { isUnpaid } from '@vtc/core/documents/billing-document';
 import type { Id } from '@vtc/core/identifiers/id';
+import type { Invoice } from '@vtc/core/invoices/invoice';
 import { documentMessage, reminderMessage } from '@vtc/core/sending/client-message';
 import type { ReactNode } from 'react';
 import { useLocalQuery } from '../../data/use-local-query';
@@ -21,14 +22,16 @@ import { useMailings } from './use-mailings';
 
 const TITLES = { document: 'Envoyer au client', reminder: 'Relancer le client' };
 
-function Sending({ intent, ...addressed }: Addressed & { intent: MailingIntent }): ReactNode {
+interface SendingProps extends Addressed {
+  intent: MailingIntent;
+  creditedInvoices: Invoice[];
+}
+
+function Sending({ intent, creditedInvoices, ...addressed }: SendingProps): ReactNode {
   const { purpose } = intent;
   const { document, client } = addressed;
   const profile = useProfile();
   const mailings = useMailings(document.id);
-  const { data: creditedInvoices } = useLocalQuery(['cancelled invoices'], (db) =>
-    oldestInvoices(db, IS_FULLY_CREDITED),
-  );
   const { form, send, isNewAddress } = useMailingForm(addressed, intent);
 
   function textWith(link?: string): string {
@@ -85,10 +88,14 @@ export function SendingScreen({
   documentId,
   ...intent
 }: MailingIntent & { documentId: Id }): ReactNode {
-  const query = useLocalQuery(['addressed', documentId], (db) => findAddressed(db, documentId));
+  const query = useLocalQuery(['addressed', documentId], async (db) => {
+    const addressed = await findAddressed(db, documentId);
+    const creditedInvoices = await oldestInvoices(db, IS_FULLY_CREDITED);
+    return addressed && { ...addressed, creditedInvoices };
+  });
   return (
     <Loaded query={query} screenTitle={TITLES[intent.purpose]}>
-      {(addressed) => <Sending {...addressed} intent={intent} />}
+      {(records) => <Sending {...records} intent={intent} />}
     </Loaded>
   );
 }

@@ -9,7 +9,7 @@ import { useOutbox } from './use-outbox';
 /** Null when there is nothing to say. */
 export function useSyncBadge(): BadgeProps | null {
   const { problem } = useAtomValue(syncStatusAtom);
-  const { queued, refused } = useOutbox();
+  const { queued = 0, refused = [] } = useOutbox().data ?? {};
   if (refused.length > 0) return { tone: 'danger', label: `${refused.length} à vérifier` };
   if (problem?.code === 'sign_in_required') return { tone: 'warning', label: 'Connexion expirée' };
   const words = [problem && 'Hors ligne', queued > 0 && `${queued} en attente`].filter(Boolean);

@@ -8,16 +8,18 @@ import { syncStatusAtom } from '../../session/atoms';
 import { useWorkspace } from '../../session/contexts';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
+import { Loaded } from '../../ui/loaded';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { LostRecordsSection } from '../recovery/lost-records';
 import { RefusedChange } from './refused-change';
-import { useOutbox } from './use-outbox';
+import { type UnsentWork, useOutbox } from './use-outbox';
 
-export function SyncScreen(): ReactNode {
+const TITLE = 'Synchronisation';
+
+function SyncStatus({ queued, refused }: UnsentWork): ReactNode {
   const { problem } = useAtomValue(syncStatusAtom);
-  const { queued, refused } = useOutbox();
   const sync = useAction(useWorkspace().device.sync);
 
   const isSignedOut = problem?.code === 'sign_in_required';
@@ -27,7 +29,7 @@ export function SyncScreen(): ReactNode {
     <Button label="Synchroniser" isPending={sync.isPending} onPress={sync.run} />
   );
   return (
-    <Screen title="Synchronisation" footer={footer}>
+    <Screen title={TITLE} footer={footer}>
       {problem && <Notice tone="warning">{problem.detail}</Notice>}
       {queued > 0 && (
         <Notice>
@@ -51,5 +53,13 @@ export function SyncScreen(): ReactNode {
       )}
       <LostRecordsSection />
     </Screen>
+  );
+}
+
+export function SyncScreen(): ReactNode {
+  return (
+    <Loaded query={useOutbox()} screenTitle={TITLE}>
+      {(unsentWork) => <SyncStatus {...unsentWork} />}
+    </Loaded>
   );
 }

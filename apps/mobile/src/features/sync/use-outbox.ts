@@ -1,15 +1,16 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import type { Id } from '@vtc/core/identifiers/id';
 import { and, eq } from 'drizzle-orm';
 import { useLocalQuery } from '../../data/use-local-query';
 import { type OutboxEntry, outbox } from '../../sync/tables';
 
-interface UnsentWork {
+export interface UnsentWork {
   queued: number;
   refused: OutboxEntry[];
 }
 
-export function useOutbox(): UnsentWork {
-  const { data } = useLocalQuery(['outbox'], async (db) => ({
+export function useOutbox(): UseQueryResult<UnsentWork> {
+  return useLocalQuery(['outbox'], async (db) => ({
     queued: await db.$count(outbox, eq(outbox.state, 'queued')),
     refused: await db
       .select()
@@ -17,7 +18,6 @@ export function useOutbox(): UnsentWork {
       .where(eq(outbox.state, 'refused'))
       .orderBy(outbox.position),
   }));
-  return data ?? { queued: 0, refused: [] };
 }
 
 /** Whether a change to `recordId` has yet to reach the server. */
