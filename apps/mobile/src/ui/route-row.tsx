@@ -7,6 +7,9 @@ import { Text } from './text';
 import { useIsTextLarge } from './theme';
 import { space } from './tokens';
 
+/** A badge that would leave the route less than this goes under it. */
+const MIN_ROUTE_WIDTH = 160;
+
 interface RouteRowProps {
   when: ReactNode;
   title: string;
@@ -57,8 +60,10 @@ export function RouteRow({
           <Stack grow>{name}</Stack>
           {amount}
         </Inline>
-        <Inline align="flex-start">
-          <Stack grow>{route}</Stack>
+        <Inline wrap align="flex-start">
+          <Stack grow minWidth={MIN_ROUTE_WIDTH}>
+            {route}
+          </Stack>
           {badge}
         </Inline>
       </Stack>
