@@ -1,6 +1,6 @@
 import { type BrowserContext, expect, type Locator } from '@playwright/test';
 import { accessibilityFaults } from './accessibility';
-import { PHONE } from './chromium';
+import { saveScreenshots } from './screenshots';
 
 declare global {
   var handedOut: string[];
@@ -85,7 +85,7 @@ export async function openPhone(context: BrowserContext, serverUrl: string, driv
     /** The links opened and the texts shared since the app started. */
     handedOut: (): Promise<string[]> => page.evaluate(() => window.handedOut),
 
-    /** Checks the screen's accessibility. With SCREENSHOTS=folder, also saves its pictures there. */
+    /** Checks the screen's accessibility. With SCREENSHOTS=directory, also saves screenshots there. */
     async review(name: string) {
       await page.waitForFunction(() =>
         document
@@ -96,30 +96,11 @@ export async function openPhone(context: BrowserContext, serverUrl: string, driv
               animation.effect?.getTiming().iterations === Infinity,
           ),
       );
-      if (process.env.SCREENSHOTS) await savePictures(`${process.env.SCREENSHOTS}/${name}`);
+      if (process.env.SCREENSHOTS)
+        await saveScreenshots(page, `${process.env.SCREENSHOTS}/${name}`);
       expect(await accessibilityFaults(page), `accessibility of ${name}`).toEqual([]);
     },
   };
-
-  async function savePictures(stem: string) {
-    const usual = page.viewportSize() ?? PHONE.viewport;
-    const looks = [
-      ['dark', 'dark', usual],
-      ['narrow', 'light', { width: 320, height: usual.height }],
-      ['light', 'light', usual],
-    ] as const;
-    for (const [look, colorScheme, viewport] of looks) {
-      await page.emulateMedia({ colorScheme });
-      await page.setViewportSize(viewport);
-      await page.evaluate(
-        () =>
-          new Promise((drawn) =>
-            requestAnimationFrame(() => requestIdleCallback(drawn, { timeout: 300 })),
-          ),
-      );
-      await page.screenshot({ path: `${stem}-${look}.png` });
-    }
-  }
 
   await page.goto('/');
   return phone;
