@@ -24,6 +24,17 @@ test('a paid copy is marked as a duplicate and states the payment', async () => 
   expect(text).not.toContain('À régler');
 });
 
+test('the duplicate mark is as large as the invoice number', async () => {
+  const { driver, request } = await payNewInvoice(55_00);
+
+  const response = await fetch((await driver.must.getPaidCopyLink(request)).pdf);
+
+  const [{ pieces }] = (await readPdf(Buffer.from(await response.arrayBuffer()))).pages;
+  const mark = pieces.find(({ str }) => str === 'Duplicata acquitté');
+  const number = pieces.find(({ str }) => str === 'F-2027-0001');
+  expect(mark.top - mark.bottom).toBeCloseTo(number.top - number.bottom);
+});
+
 test('a partly paid invoice has no paid copy', async () => {
   const { driver, request } = await payNewInvoice(54_99);
 

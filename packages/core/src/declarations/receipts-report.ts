@@ -16,6 +16,12 @@ const WITH_VAT: AmountColumn[] = [
   ['TTC', 'gross'],
 ];
 
+function buildNotes(receipts: Receipt[], year: number): string[] {
+  if (receipts.length === 0) return [`Aucune recette encaissée en ${year}.`];
+  const cashTotal = sumTotals(receipts.filter(({ method }) => method === 'cash')).gross;
+  return cashTotal === 0 ? [] : [`Dont ${formatMoney(cashTotal)} encaissés en espèces.`];
+}
+
 /** A year's receipts book as a table, with a total for each month and one for the year. */
 export function receiptsReport(
   receipts: Receipt[],
@@ -25,30 +31,27 @@ export function receiptsReport(
   const amounts = (totals: Totals): string[] =>
     amountColumns.map(([, part]) => formatMoney(totals[part]));
   const receiptRow = (receipt: Receipt): Row => ({
-    cells: [
-      formatNumericDay(receipt.day),
-      receipt.reference,
-      `${receipt.payer}\n${receipt.nature}`,
-      PAYMENT_METHOD_LABELS[receipt.method],
-      ...amounts(receipt),
-    ],
+    cells: [formatNumericDay(receipt.day), receipt.reference, receipt.payer, ...amounts(receipt)],
+    details: [PAYMENT_METHOD_LABELS[receipt.method], '', receipt.nature],
   });
   const totalRow = (period: string | number, summed: Receipt[]): Row => ({
-    cells: ['', '', `Total ${period}`, '', ...amounts(sumTotals(summed))],
+    cells: ['', '', `Total ${period}`, ...amounts(sumTotals(summed))],
     isTotal: true,
   });
   const months = Object.entries(groupBy(receipts, ({ day }) => formatMonth(day)));
-  const cash = sumTotals(receipts.filter(({ method }) => method === 'cash')).gross;
 
   return {
     title: 'Livre des recettes',
     subtitle: `Année ${year}`,
     columns: [
-      { title: 'Encaissé le', width: 46 },
-      { title: 'Référence', width: 56 },
-      { title: 'Client et nature' },
-      { title: 'Règlement', width: 58 },
-      ...amountColumns.map(([title]) => ({ title, width: 56, align: 'right' as const })),
+      { title: 'Encaissé le\nRèglement', width: 58 },
+      { title: 'Référence', width: 70 },
+      { title: 'Client\nNature' },
+      ...amountColumns.map(([title]) => ({
+        title,
+        width: 'content' as const,
+        align: 'right' as const,
+      })),
     ],
     rows: [
       ...months.flatMap(([month, ofMonth]) => [
@@ -57,6 +60,6 @@ export function receiptsReport(
       ]),
       totalRow(year, receipts),
     ],
-    notes: [`Dont ${formatMoney(cash)} encaissés en espèces.`],
+    notes: buildNotes(receipts, year),
   };
 }

@@ -7,8 +7,12 @@ export interface Report {
   title: string;
   subtitle: string;
   createdAt: Instant;
-  /** A page is 495 points wide. Columns with no `width` share what the others leave. */
-  columns: { title: string; width?: number; align?: 'left' | 'right' }[];
-  rows: { cells: string[]; isTotal?: boolean }[];
+  /**
+   * A page is 495 points wide. A `width` of `content` fits the widest cell.
+   * Columns with no `width` share what the others leave.
+   */
+  columns: { title: string; width?: number | 'content'; align?: 'left' | 'right' }[];
+  /** `details[index]` is secondary text, printed under `cells[index]`. */
+  rows: { cells: string[]; details?: string[]; isTotal?: boolean }[];
   notes: string[];
 }

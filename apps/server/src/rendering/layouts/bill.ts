@@ -50,11 +50,10 @@ function linesTable(bill: Bill, say: Say): Section[] {
   const figures = (
     french: string,
     english: string,
-    width: number,
     value: (line: InvoiceLine) => string,
   ): TableColumn<InvoiceLine> => ({
     title: say(french, english, '\n'),
-    width,
+    width: 'content',
     align: 'right',
     value,
   });
@@ -74,10 +73,10 @@ function linesTable(bill: Bill, say: Say): Section[] {
   return table<InvoiceLine>(
     [
       { title: say('Désignation', 'Description', '\n'), value: description, detail },
-      figures('Qté', 'Qty', 34, ({ quantity }) => String(quantity).replace('.', ',')),
-      figures('Prix unitaire HT', 'Unit price', 64, formatUnitPrice),
-      hasVat && figures('TVA', 'VAT', 28, ({ vatRate }) => (vatRate ? formatRate(vatRate) : '–')),
-      figures('Montant HT', 'Net amount', 64, ({ net }) => formatMoney(net)),
+      figures('Qté', 'Qty', ({ quantity }) => String(quantity).replace('.', ',')),
+      figures('Prix unitaire HT', 'Unit price', formatUnitPrice),
+      hasVat && figures('TVA', 'VAT', ({ vatRate }) => (vatRate ? formatRate(vatRate) : '–')),
+      figures('Montant HT', 'Net amount', ({ net }) => formatMoney(net)),
     ],
     bill.lines,
   );

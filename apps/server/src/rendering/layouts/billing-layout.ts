@@ -8,6 +8,8 @@ import {
 } from '@vtc/core/documents/billing-wording';
 import { sepaTransferOf } from '@vtc/core/documents/sepa-transfer';
 import { formatIban } from '@vtc/core/identifiers/iban';
+import { cents } from '@vtc/core/money/cents';
+import { formatMoney } from '@vtc/core/money/format-money';
 import { panel, row, stack, text } from '../page/blocks';
 import type { Block } from '../page/box';
 import { qrCode } from '../page/figures';
@@ -42,7 +44,10 @@ function paymentPanel(snapshot: BillingSnapshot, say: Say): Block {
         en: 'Deducted from the invoice, or refunded if it is already paid',
       }
     : settlementOf(snapshot);
+  // Repeated from the totals, which may be on the previous page.
+  const amountDue = formatMoney(cents(snapshot.gross - snapshot.prepaid));
   const account = [
+    isDue && labelled(say('Montant', 'Amount'), amountDue),
     labelled('IBAN', formatIban(snapshot.seller.iban)),
     isDue && labelled(say('Référence du virement', 'Reference'), snapshot.number),
   ];
@@ -74,7 +79,6 @@ export function buildBillingLayout(
   const title = DOCUMENT_TITLES[snapshot.kind];
   const subjectBlock = buildSubject(snapshot, say);
   const facts = [
-    isPaidCopy && say('Duplicata acquitté', 'Copy, paid in full'),
     labelled(say('Date d’émission', 'Issue date'), formatNumericDay(snapshot.issuedOn)),
     awaitsPayment(snapshot) &&
       labelled(say('Date d’échéance', 'Due date'), formatNumericDay(snapshot.dueOn)),
@@ -91,6 +95,7 @@ export function buildBillingLayout(
         logo,
         title: title.fr,
         subtitle: say('', `${title.en} `, '') + number,
+        status: isPaidCopy && say('Duplicata acquitté', 'Copy, paid in full'),
         facts,
       }),
       sideBySide(sellerBlock(say('Émetteur', 'Supplier'), seller, say), buyerBlock(buyer, say)),

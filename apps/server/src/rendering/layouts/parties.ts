@@ -8,14 +8,21 @@ import { captioned, lines } from './stationery';
 import { TYPE } from './theme';
 import { labelled, type Say } from './words';
 
-const COUNTRIES = new Intl.DisplayNames('fr', { type: 'region' });
+const FRENCH_COUNTRY_NAMES = new Intl.DisplayNames('fr', { type: 'region' });
+const ENGLISH_COUNTRY_NAMES = new Intl.DisplayNames('en', { type: 'region' });
+
+function formatCountry(countryCode: string, say: Say): string {
+  const french = FRENCH_COUNTRY_NAMES.of(countryCode) ?? countryCode;
+  const english = ENGLISH_COUNTRY_NAMES.of(countryCode) ?? countryCode;
+  return french === english ? french : say(french, english);
+}
 
 function addressLines({ street, postcode, city, country }: Address, say: Say): string[] {
   // « France » goes without saying, except to a reader from abroad.
   return [
     street,
     `${postcode} ${city}`,
-    country === 'FR' ? say('', 'France', '') : (COUNTRIES.of(country) ?? country),
+    country === 'FR' ? say('', 'France', '') : formatCountry(country, say),
   ];
 }
 

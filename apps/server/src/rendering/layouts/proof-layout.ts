@@ -8,7 +8,7 @@ import { footer, letterhead, lines, smallPrint } from './stationery';
 import { GAP, HAIRLINE, RULE, TYPE } from './theme';
 import { type Say, sayIn } from './words';
 
-const LABEL_WIDTH = 190;
+const LABEL_WIDTH = 160;
 
 function entries(title: string, items: readonly ProofEntry[], say: Say): Section[] {
   const heading = stack([text(title, TYPE.label), RULE], GAP.line);
@@ -25,6 +25,7 @@ export function proofLayout(proof: ProofSnapshot, logo: Uint8Array | null): Layo
   const { seller, reference } = proof;
   const say = sayIn(proof.language);
   const subtitle = `Bon de commande ${reference}`;
+  const rideSections = entries(say('Course', 'Journey'), proof.ride, say);
   return {
     title: `${PROOF_TITLE.fr} ${reference}`,
     author: seller.name,
@@ -39,8 +40,10 @@ export function proofLayout(proof: ProofSnapshot, logo: Uint8Array | null): Layo
         facts: [say('', PROOF_TITLE.en, '')],
       }),
       ...entries(say('Réservation', 'Booking'), proof.items, say),
-      ...entries(say('Course', 'Journey'), proof.ride, say),
-      { block: text(PROOF_LEGAL_BASIS, TYPE.label), spaceBefore: GAP.section },
+      ...rideSections.slice(0, -1),
+      // The last entry moves with the legal notes, which would otherwise be alone on a page.
+      ...rideSections.slice(-1).map((section) => ({ ...section, staysWithNext: true })),
+      { block: text(PROOF_LEGAL_BASIS, TYPE.label), spaceBefore: GAP.section, staysWithNext: true },
       { ...smallPrint([seller.insurance, seller.mediator], say), spaceBefore: GAP.line },
       ...carriageTerms(seller, say),
     ],

@@ -1,6 +1,8 @@
 import { formatNumericDay } from '@vtc/core/calendar/format-dates';
 import { instant } from '@vtc/core/calendar/instant';
+import { chargesVat } from '@vtc/core/documents/legal-mentions';
 import type { QuoteSnapshot } from '@vtc/core/documents/quote-snapshot';
+import { formatMoney } from '@vtc/core/money/format-money';
 import { panel, space, stack, text } from '../page/blocks';
 import type { Layout } from '../page/write-pdf';
 import { billSections, sharedReferences } from './bill';
@@ -21,8 +23,10 @@ export function quoteLayout(quote: QuoteSnapshot, logo: Uint8Array | null): Layo
     ...sharedReferences(quote, say),
     say('Devis gratuit', 'Free quote'),
   ];
+  // Repeated from the totals, which may be on the previous page.
+  const price = formatMoney(quote.gross) + (chargesVat(quote) ? ' TTC' : '');
   const agreement = stack([
-    text(say('Bon pour accord', 'Agreed and accepted'), TYPE.strong),
+    text(labelled(say('Bon pour accord', 'Agreed and accepted'), price), TYPE.strong),
     text(say('Date et signature du client', 'Date and signature'), TYPE.detail),
     space(ROOM_TO_SIGN),
   ]);
@@ -35,7 +39,11 @@ export function quoteLayout(quote: QuoteSnapshot, logo: Uint8Array | null): Layo
       letterhead({ seller, logo, title: say('Devis', 'Quote'), subtitle: number, facts }),
       sideBySide(sellerBlock(say('Émetteur', 'Supplier'), seller, say), buyerBlock(buyer, say)),
       ...billSections(quote, say),
-      { block: panel(agreement, COLORS.tint, GAP.panel), spaceBefore: GAP.section },
+      {
+        block: panel(agreement, COLORS.tint, GAP.panel),
+        spaceBefore: GAP.section,
+        staysWithNext: true,
+      },
       smallPrint([mentions.latePenalties, mentions.recoveryIndemnity, seller.insurance], say),
       ...carriageTerms(seller, say),
     ],

@@ -14,6 +14,7 @@ export function reportLayout(report: Report): Layout {
   const columns = report.columns.map((column, index) => ({
     ...column,
     value: ({ cells }: Row) => cells[index] ?? '',
+    detail: ({ details }: Row) => details?.[index] ?? '',
   }));
   const notes = lines(report.notes, TYPE.small);
   return {
@@ -23,10 +24,13 @@ export function reportLayout(report: Report): Layout {
     footer: footer(seller, title),
     sections: [
       letterhead({ seller, logo: null, title, subtitle, facts }),
-      ...table(columns, report.rows, ({ isTotal }) => ({
-        ...(isTotal ? TYPE.strong : TYPE.body),
-        size: TYPE.detail.size,
-      })),
+      ...table(columns, report.rows, {
+        getStyle: ({ isTotal }) => ({
+          ...(isTotal ? TYPE.strong : TYPE.body),
+          size: TYPE.detail.size,
+        }),
+        staysWithPrevious: ({ isTotal = false }) => isTotal,
+      }),
       notes && { block: notes, spaceBefore: GAP.panel },
     ],
   };

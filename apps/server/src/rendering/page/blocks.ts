@@ -1,6 +1,6 @@
 import { compact, sumBy } from 'es-toolkit';
 import type { Weight } from '../text/face';
-import { drawLine } from '../text/runs';
+import { drawLine, widthOf } from '../text/runs';
 import { wrap } from '../text/wrap';
 import { type Block, type Mark, move, type Optional, type Tag } from './box';
 
@@ -40,6 +40,12 @@ export function text(content: string, style: TextStyle, align = style.align): Bl
     );
     return { height: marks.length * height, marks };
   };
+}
+
+/** The width of the longest line of `content`, in points. Rounded up, so that `text` does not wrap. */
+export function measureText(content: string, { size, weight = 'regular' }: TextStyle): number {
+  const lineWidths = content.split('\n').map((line) => widthOf(line, weight) * size);
+  return Math.floor(Math.max(...lineWidths)) + 1;
 }
 
 /** A band of colour across the whole width: a rule when it is thin. */

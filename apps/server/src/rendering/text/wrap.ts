@@ -6,6 +6,13 @@ interface Line {
   width: number;
 }
 
+/** Splits after each hyphen or slash, and into graphemes where a part is wider than `maxWidth`. */
+function splitWord(word: string, weight: Weight, maxWidth: number): string[] {
+  return word
+    .split(/(?<=[-/])/)
+    .flatMap((part) => (widthOf(part, weight) <= maxWidth ? [part] : graphemesOf(part)));
+}
+
 function wrapParagraph(paragraph: string, weight: Weight, room: number): Line[] {
   const spaceWidth = widthOf(' ', weight);
   const lines: Line[] = [];
@@ -27,8 +34,8 @@ function wrapParagraph(paragraph: string, weight: Weight, room: number): Line[] 
       append(word, width, ' ');
       continue;
     }
-    for (const [index, grapheme] of graphemesOf(word).entries()) {
-      append(grapheme, widthOf(grapheme, weight), index === 0 ? ' ' : '');
+    for (const [index, fragment] of splitWord(word, weight, room).entries()) {
+      append(fragment, widthOf(fragment, weight), index === 0 ? ' ' : '');
     }
   }
   return lines;
