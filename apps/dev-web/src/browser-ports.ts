@@ -9,6 +9,7 @@ import { browserImagePicker } from './browser-image-picker';
 import { browserPush } from './browser-push';
 import { browserSecrets } from './browser-secrets';
 import { browserSharing } from './browser-sharing';
+import { openBrowserSqlite } from './browser-sqlite';
 import { BrowserDatePicker, BrowserPdfView } from './browser-views';
 import { demoButton } from './demo-button';
 
@@ -19,6 +20,7 @@ export function browserPorts(serverUrl: string): Ports {
     serverUrl,
     clock,
     fetch,
+    openSqlite: openBrowserSqlite,
     secrets: browserSecrets(demoButton(serverUrl)),
     sharing: browserSharing,
     purchases: standInPurchases(serverUrl),
