@@ -3,6 +3,20 @@ import { type ReactNode, useState } from 'react';
 import { Button } from './button';
 import { Sheet } from './sheet';
 import { Text } from './text';
+import { useHasElapsed } from './use-has-elapsed';
+
+const DOUBLE_TAP_TIMEOUT_MS = 400;
+
+interface SheetAction {
+  label: string;
+  onPress(): void;
+}
+
+/** It can appear under the finger, so it starts disabled: a double tap must not confirm. */
+function DestructiveButton(action: SheetAction): ReactNode {
+  const isEnabled = useHasElapsed(DOUBLE_TAP_TIMEOUT_MS);
+  return <Button variant="danger" disabled={!isEnabled} {...action} />;
+}
 
 interface ConfirmButtonProps {
   label: string;
@@ -12,6 +26,8 @@ interface ConfirmButtonProps {
   /** What will happen, and what cannot be undone. */
   consequence: string;
   confirmLabel: string;
+  /** What to offer in place of « Ne rien changer ». */
+  alternative?: SheetAction;
   isPending?: boolean;
   onConfirm(): void;
 }
@@ -21,6 +37,7 @@ export function ConfirmButton({
   question,
   consequence,
   confirmLabel,
+  alternative,
   onConfirm,
   ...button
 }: ConfirmButtonProps): ReactNode {
@@ -31,13 +48,23 @@ export function ConfirmButton({
     onConfirm();
   }
 
+  function decline(): void {
+    setAsking(false);
+    alternative?.onPress();
+  }
+
   return (
     <>
       <Button variant="danger" {...button} onPress={() => setAsking(true)} />
       {isAsking && (
         <Sheet title={question} onClose={() => setAsking(false)}>
           <Text>{consequence}</Text>
-          <Button label={confirmLabel} variant="danger" onPress={confirm} />
+          <DestructiveButton label={confirmLabel} onPress={confirm} />
+          <Button
+            label={alternative?.label ?? 'Ne rien changer'}
+            variant="secondary"
+            onPress={decline}
+          />
         </Sheet>
       )}
     </>

@@ -1,4 +1,5 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
+import { useHasElapsed } from './use-has-elapsed';
 
 /** Renders `children` only after `delayMs`, so that a state that ends quickly does not flicker. */
 export function Delayed({
@@ -8,10 +9,5 @@ export function Delayed({
   delayMs: number;
   children: ReactNode;
 }): ReactNode {
-  const [hasElapsed, setHasElapsed] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setHasElapsed(true), delayMs);
-    return () => clearTimeout(timer);
-  }, [delayMs]);
-  return hasElapsed && children;
+  return useHasElapsed(delayMs) && children;
 }
