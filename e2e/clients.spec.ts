@@ -99,6 +99,7 @@ test('a company abroad is saved with its country, its terms and documents in Eng
   await phone.sees('Ce numéro de TVA est invalide');
 
   await phone.tap('Choisir le pays');
+  await phone.review('country-picker');
   await phone.fill({ 'Chercher un pays': 'grece' });
   await phone.tap('Grèce');
   await phone.fill({ 'Numéro de TVA': 'el 998 877 666' });

@@ -163,7 +163,7 @@ test('five taps put a hotel’s 30 rides on one invoice, without the one unticke
   await phone.sees('Aucune facture');
   await phone.tap('Facture mensuelle');
   await phone.sees('31 courses');
-  await phone.sees('Il reste aussi à facturer en janvier 2027');
+  await phone.sees('Il reste aussi des courses à facturer pour janvier 2027');
   await phone.review('monthly-clients');
   await phone.tap(/Hôtel de l’Étoile/);
   await phone.sees('à émettre au plus tard le 28 février 2027');

@@ -1,7 +1,7 @@
 import { A_HOTEL } from '@vtc/server/test/support/examples';
 import { expect, test } from './support/fixtures';
 
-test('a draft is confirmed, delayed, closed with its extras, then cancelled for a fee', async ({
+test('a draft is confirmed, delayed, closed with its extras, cancelled for a fee, then restored', async ({
   server,
   phoneOf,
 }) => {
@@ -50,6 +50,9 @@ test('a draft is confirmed, delayed, closed with its extras, then cancelled for 
     scheduledAt: '2027-03-15T11:40:00.000Z',
     previousTimes: ['2027-03-15T11:00:00.000Z'],
   });
+
+  await phone.tap(/^Rétablir la course/);
+  await expect.poll(onServer).toMatchObject({ status: 'confirmed', cancellationFee: null });
 });
 
 test('a busy day is laid out on Accueil, and Courses filters and searches it', async ({

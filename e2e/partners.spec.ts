@@ -142,7 +142,7 @@ test('the time that a partner moved stays on the sender’s ride once acknowledg
 
   await phone.tap('C’est noté');
 
-  await phone.sees(/Sur le bon de .+\sHoraire.+12:00/);
+  await phone.sees(/a modifié son bon\.\sHoraire.+12:00/);
   await phone.review('handover-copy-differences');
 });
 

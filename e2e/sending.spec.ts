@@ -15,7 +15,7 @@ test('an overdue invoice is chased for its balance in three taps', async ({ serv
   const phone = await phoneOf(driver);
 
   await phone.tap(/F-2027-0001/);
-  await phone.sees('Automatique : lun. 19 avr.');
+  await phone.sees('Relance automatique le lun. 19 avr.');
   await phone.tap(/^Relancer/);
   await phone.sees('solde de 130,00 €');
   await phone.review('reminder');
@@ -23,7 +23,7 @@ test('an overdue invoice is chased for its balance in three taps', async ({ serv
   expect(phone.taps).toBe(3);
 
   await phone.sees('Relance envoyée le jeu. 15 avr. à 11:0');
-  await phone.sees('Automatique : jeu. 22 avr.');
+  await phone.sees('Relance automatique le jeu. 22 avr.');
   await phone.review('invoice-reminded');
   expect((await server.mailTo(billingEmail))[0].text).toContain('130,00\u00a0€');
 });
@@ -52,7 +52,7 @@ test('a refused address is shown, and the corrected one is kept', async ({ serve
   await expect(phone.control('Corriger l’adresse')).toBeHidden();
   expect(await driver.records('client')).toMatchObject([{ billingEmail: 'anais@client.example' }]);
   await phone.tap(/^Envoyer au client/);
-  await phone.text(/^Refusé$/).scrollIntoViewIfNeeded();
+  await phone.text(/^Non distribué$/).scrollIntoViewIfNeeded();
   await phone.review('sending-history');
 });
 

@@ -56,16 +56,12 @@ export function Button({
   );
 }
 
-interface IconButtonProps extends Required<Pick<ButtonProps, 'label' | 'icon' | 'onPress'>> {
-  /** A smaller icon under `icon`, such as a padlock. */
-  badgeIcon?: LucideIcon;
-}
+type IconButtonProps = Required<Pick<ButtonProps, 'label' | 'icon' | 'onPress'>>;
 
-export function IconButton({ label, icon, badgeIcon, onPress }: IconButtonProps): ReactNode {
+export function IconButton({ label, icon, onPress }: IconButtonProps): ReactNode {
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.button}>
       <Icon glyph={icon} />
-      {badgeIcon && <Icon glyph={badgeIcon} color="muted" small />}
     </Touchable>
   );
 }

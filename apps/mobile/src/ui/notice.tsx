@@ -62,6 +62,6 @@ export function ProblemNotice({
 
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', gap: space.md, padding: space.md, borderRadius: radius.control },
-  action: { marginBottom: -space.md, marginTop: -space.xs },
+  action: { marginBottom: -space.md, marginTop: -space.xs, paddingVertical: space.md },
   underlined: { textDecorationLine: 'underline' },
 });

@@ -1,10 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Icon } from './icon';
 import { InputBox } from './input';
 import { Stack } from './layout';
 import { Text } from './text';
+import { space } from './tokens';
 import { Touchable } from './touchable';
 
 interface PickerBoxProps {
@@ -30,7 +32,7 @@ export function PickerBox({
     <Touchable aria-label={value ? `${label} : ${value}` : prompt} onPress={onPress}>
       <InputBox icon={icon} isInvalid={isInvalid}>
         <Stack grow>
-          <Text color={value ? 'ink' : 'muted'} numberOfLines={2}>
+          <Text color={value ? 'ink' : 'muted'} numberOfLines={2} style={styles.value}>
             {value || prompt}
           </Text>
         </Stack>
@@ -39,3 +41,5 @@ export function PickerBox({
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({ value: { marginVertical: space.sm } });

@@ -16,7 +16,7 @@ interface RouteRowProps {
   places: string[];
   amount?: ReactNode;
   badge?: ReactNode;
-  onPress(): void;
+  onPress?(): void;
 }
 
 /** A ride in a list. Each end of its route has a line, so a long pickup never hides the drop-off. */
@@ -32,7 +32,7 @@ export function RouteRow({
   const ends = places.filter((_, position) => position === 0 || position === places.length - 1);
   const route = <RouteLine places={ends} isBrief />;
   const name = (
-    <Text variant="strong" numberOfLines={1}>
+    <Text variant="strong" numberOfLines={2}>
       {title}
     </Text>
   );

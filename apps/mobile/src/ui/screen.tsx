@@ -94,6 +94,7 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     gap: space.xs,
     minHeight: size.target + 2 * space.sm,

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Inline, Stack } from './layout';
 import { Text } from './text';
+import { space } from './tokens';
 
 interface SectionProps {
   title: string;
@@ -16,9 +18,12 @@ export function Section({ title, aside, children }: SectionProps): ReactNode {
         <Text variant="heading" role="heading" aria-level={2}>
           {title}
         </Text>
-        {aside}
+        {aside && <View style={styles.aside}>{aside}</View>}
       </Inline>
       <Stack>{children}</Stack>
     </Stack>
   );
 }
+
+// A link's touch target is taller than the title, and must not push the content down.
+const styles = StyleSheet.create({ aside: { marginVertical: -space.sm } });

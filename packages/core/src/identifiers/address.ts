@@ -22,9 +22,12 @@ export const Address = z
 export type Address = z.infer<typeof Address>;
 
 /** On one line. France goes without saying. */
-export function formatAddress({ street, postcode, city, country }: Address): string {
+export function formatAddress(
+  { street, postcode, city, country }: Address,
+  separator = ', ',
+): string {
   const abroad = country === 'FR' ? [] : [countryName(country)];
-  return [street, `${postcode} ${city}`, ...abroad].join(', ');
+  return [street, `${postcode} ${city}`, ...abroad].join(separator);
 }
 
 /** Splits `1 rue Exemple, 75001 Paris` at its last five-digit number: a PO box may come before. */

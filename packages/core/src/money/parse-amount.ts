@@ -13,7 +13,7 @@ export function parseAmount(typed: string): Result<Cents, string> {
   if (/^[-−]/.test(normalizedInput)) return err('Le montant ne peut pas être négatif.');
   // `18.250` is either eighteen euros or eighteen thousand: a guess would be a wrong invoice.
   if (TOO_MANY_DECIMALS.test(normalizedInput)) {
-    return err('Deux décimales au plus : écrivez par exemple 18,25 ou 1 825.');
+    return err('Deux décimales au plus : écrivez par exemple 18,25 ou 1\u00a0825.');
   }
   const match =
     PLAIN.exec(normalizedInput) ??

@@ -29,7 +29,8 @@ const WORDING: Record<Language, Wording> = {
       `Hello, your ride on ${formatEnglishDay(day)} at ${time} is confirmed.\nPickup: ${pickup}`,
     onMyWay: ({ time, pickup }) =>
       `Hello, I am on my way for your ${time} pickup.\nPickup: ${pickup}`,
-    arrived: ({ pickup }) => `Hello, I have arrived and am waiting for you.\nPlace: ${pickup}`,
+    arrived: ({ pickup }) =>
+      `Hello, I have arrived and am waiting for you.\nMeeting point: ${pickup}`,
     vehicle: 'Car:',
   },
 };

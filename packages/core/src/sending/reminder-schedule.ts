@@ -18,7 +18,7 @@ const OPENS_AT = '09:00';
 const CLOSES_AT = '18:00';
 const FRIDAY = 5;
 
-export const SCHEDULE_IN_WORDS = `Un e-mail ${GRACE_DAYS} jours après l’échéance, puis tous les ${DAYS_APART} jours, ${MOST_PER_INVOICE} fois au plus. En semaine, et jusqu’à ${LAST_DAY_AFTER_DUE} jours de retard.`;
+export const SCHEDULE_IN_WORDS = `Un e-mail ${GRACE_DAYS}\u00a0jours après l’échéance, puis tous les ${DAYS_APART}\u00a0jours, ${MOST_PER_INVOICE}\u00a0fois au plus. En semaine, et jusqu’à ${LAST_DAY_AFTER_DUE}\u00a0jours de retard.`;
 
 interface ReminderFacts {
   client: Pick<Client, 'remindsAutomatically' | 'billingEmail' | 'email'>;

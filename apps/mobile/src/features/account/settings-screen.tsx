@@ -33,7 +33,7 @@ export function SettingsScreen(): ReactNode {
       <Section title="Vos données">
         <Rows>
           <Row
-            title="Contrôle du registre"
+            title="Intégrité des factures"
             detail="Vérifie vos factures et encaissements"
             onPress={() => navigate('LedgerCheck')}
           />

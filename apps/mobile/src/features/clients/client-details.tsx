@@ -13,6 +13,7 @@ export function ClientDetails({ client }: { client: Client }): ReactNode {
   return (
     <Section title="Fiche">
       <Card>
+        <Fact label="Nom" value={client.name} />
         <Fact label="Contact" value={client.contactName} />
         <Fact label="Téléphone" value={phone && formatPhone(phone)} />
         <Fact label="E-mail" value={client.email} />

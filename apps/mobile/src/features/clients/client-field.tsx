@@ -8,7 +8,7 @@ import { navigate } from '../../navigation/navigate';
 import { usePorts } from '../../session/contexts';
 import { Button } from '../../ui/button';
 import { Chip } from '../../ui/choice';
-import { Inline } from '../../ui/layout';
+import { Inline, Stack } from '../../ui/layout';
 import { PickerBox } from '../../ui/picker-box';
 import { Sheet } from '../../ui/sheet';
 import { ClientPicker } from './client-picker';
@@ -56,15 +56,17 @@ export function ClientField<Typed extends FieldValues, Checked>({
   }
 
   return (
-    <Field label={label} hint={hint} error={fieldState.error?.message}>
-      <PickerBox
-        icon={UserRound}
-        label={label}
-        prompt={SHEET_TITLES.picker}
-        value={chosen?.name}
-        isInvalid={fieldState.invalid}
-        onPress={() => setSheet('picker')}
-      />
+    <Stack gap="xs">
+      <Field label={label} hint={hint} error={fieldState.error?.message}>
+        <PickerBox
+          icon={UserRound}
+          label={label}
+          prompt={SHEET_TITLES.picker}
+          value={chosen?.name}
+          isInvalid={fieldState.invalid}
+          onPress={() => setSheet('picker')}
+        />
+      </Field>
       {!field.value && (
         <Inline wrap gap="xs">
           {recent.map((client) => (
@@ -87,6 +89,6 @@ export function ClientField<Typed extends FieldValues, Checked>({
           )}
         </Sheet>
       )}
-    </Field>
+    </Stack>
   );
 }

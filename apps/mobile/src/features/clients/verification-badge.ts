@@ -13,7 +13,8 @@ export function verificationBadge(client: Client): VerificationBadge | null {
     return {
       label: 'SIRET introuvable',
       tone: 'danger',
-      advice: 'Le registre des entreprises ne connaît pas ce SIRET. Corrigez-le avant de facturer.',
+      advice:
+        'Le registre des entreprises ne connaît pas le SIRET de ce client. Corrigez-le avant de facturer.',
     };
   }
   if (vatNumber === 'rejected') {
@@ -21,7 +22,7 @@ export function verificationBadge(client: Client): VerificationBadge | null {
       label: 'TVA inconnue',
       tone: 'danger',
       advice:
-        'Le registre européen (VIES) ne connaît pas ce numéro de TVA. Vérifiez-le auprès du client.',
+        'Le registre européen (VIES) ne connaît pas le numéro de TVA de ce client. Vérifiez-le auprès de lui.',
     };
   }
   if (siret === 'missing') {
@@ -35,7 +36,7 @@ export function verificationBadge(client: Client): VerificationBadge | null {
     return {
       label: 'Non vérifié',
       tone: 'warning',
-      advice: 'Vérification indisponible. Elle sera retentée automatiquement.',
+      advice: `Vérification indisponible. Le ${siret === 'pending' ? 'SIRET' : 'numéro de TVA'} sera vérifié automatiquement.`,
     };
   }
   return null;

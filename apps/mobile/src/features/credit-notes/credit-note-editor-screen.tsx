@@ -36,7 +36,7 @@ function CreditNoteEditor({ invoice, gross }: { invoice: Invoice; gross?: Cents 
         name="credit"
         kind="money"
         label={chargesVat(invoice) ? 'Montant TTC' : 'Montant'}
-        hint={`${formatMoney(creditable(invoice))} au plus, ce qui annule la facture.`}
+        hint={`Le maximum, ${formatMoney(creditable(invoice))}, annule la facture.`}
       />
       <ReasonField suggestions={USUAL_REASONS} />
       {preview && (

@@ -39,13 +39,13 @@ function CreditNoteDetail({ creditNote }: { creditNote: CreditNote }): ReactNode
           </Text>
         </Stack>
       </Sign>
-      <SendingRows document={creditNote} />
       <TransmissionStatus documentId={creditNote.id} />
+      <SendingRows document={creditNote} />
       <BillCard bill={creditNote} />
       {invoice && (
         <Section title="Facture d’origine">
           <Rows>
-            <InvoiceRow invoice={invoice} />
+            <InvoiceRow invoice={invoice} hidesClient />
           </Rows>
         </Section>
       )}

@@ -57,7 +57,7 @@ export function OutsideTakingsScreen(): ReactNode {
           <EmptyState
             icon={HandCoins}
             title="Vous roulez aussi pour une plateforme&nbsp;?"
-            hint="Ajoutez son total de chaque mois, et votre chiffre d’affaires d’avant l’application pour cette année et la précédente. Sans eux, vos déclarations et vos seuils seraient faux."
+            hint="Ajoutez chaque mois vos recettes de plateforme, ainsi que votre chiffre d’affaires d’avant l’application pour cette année et la précédente. Sans eux, vos déclarations et vos seuils seraient faux."
           />
         }
       />

@@ -35,7 +35,7 @@ function TaxSettingsEditor({ settings }: { settings: TaxSettings }): ReactNode {
           control={control}
           name="hasAcre"
           label="Je bénéficie de l’ACRE"
-          hint="Cotisations réduites le trimestre du début et les trois suivants."
+          hint="Cotisations réduites pendant le trimestre de création et les trois suivants."
         />
       )}
       {isMicro && (
@@ -56,7 +56,7 @@ function TaxSettingsEditor({ settings }: { settings: TaxSettings }): ReactNode {
             control={control}
             name="ownRate"
             label="Mon taux global"
-            hint="Remplace tous les autres, par exemple en outre-mer."
+            hint="Remplace tous les autres taux, par exemple en outre-mer."
             kind="decimal"
             unit="%"
             placeholder="Facultatif"

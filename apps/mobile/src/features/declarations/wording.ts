@@ -35,7 +35,7 @@ export function franchiseWording(
   const { limit, year, vatFrom } = crossing;
   const day = formatDay(vatFrom);
   if (limit === 'upper') {
-    return `Seuil majoré de la franchise dépassé le ${day}\u00a0: la TVA est due sur vos courses à partir de ce jour.`;
+    return `Seuil majoré de la franchise dépassé le ${day}\u00a0: la TVA est due sur vos courses à compter de cette date.`;
   }
   const due = vatFrom > today ? `sera due à partir du ${day}` : `est due depuis le ${day}`;
   return `Seuil de la franchise dépassé en ${year}\u00a0: la TVA ${due}.`;

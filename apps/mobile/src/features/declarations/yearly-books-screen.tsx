@@ -41,7 +41,10 @@ export function YearlyBooksScreen(): ReactNode {
   const [day, setDay] = useState(useToday());
   const year = yearOf(day);
   return (
-    <Screen title="Livre des recettes">
+    <Screen
+      title="Livre des recettes"
+      footer={<ShareButton kind="receiptsPdf" year={year} label="Partager le PDF" />}
+    >
       <PeriodStepper unit="year" day={day} onChange={setDay} />
       <ConnectionRequired purpose="obtenir ces fichiers" />
       <Section title="Vos recettes de l’année">
@@ -49,13 +52,12 @@ export function YearlyBooksScreen(): ReactNode {
           Chaque encaissement, par date, avec sa facture et son mode de règlement. Vos recettes de
           plateformes y figurent aussi.
         </Text>
-        <ShareButton kind="receiptsPdf" year={year} label="Partager le PDF" />
         <ShareButton kind="receiptsCsv" year={year} label="Partager le CSV" />
       </Section>
       <Section title="Archive annuelle">
         <Text color="muted">
           Le registre scellé de vos factures, avoirs et paiements, à présenter en cas de contrôle.
-          Enregistrez-la une fois l’année terminée, et gardez-la dix ans.
+          Enregistrez cette archive une fois l’année terminée, et gardez-la dix ans.
         </Text>
         <ShareButton kind="ledgerArchive" year={year} label="Partager l’archive" />
       </Section>

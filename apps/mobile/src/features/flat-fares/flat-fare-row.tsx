@@ -2,8 +2,8 @@ import type { FlatFare } from '@vtc/core/flat-fares/flat-fare';
 import { priceTotals } from '@vtc/core/vat/price-totals';
 import Tag from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
-import { Amount } from '../../ui/amount';
 import { Row } from '../../ui/row';
+import { GrossPrice } from '../orders/gross-price';
 import { routeInWords } from '../orders/rides';
 import { useTransferVatRate } from './use-flat-fares';
 
@@ -15,13 +15,13 @@ interface FlatFareRowProps {
 
 /** Like a ride's row, it shows what the client pays. */
 export function FlatFareRow({ flatFare, ...row }: FlatFareRowProps): ReactNode {
-  const { gross } = priceTotals(flatFare.fare, flatFare.priceBasis, useTransferVatRate());
+  const { gross, vat } = priceTotals(flatFare.fare, flatFare.priceBasis, useTransferVatRate());
   return (
     <Row
       {...row}
       icon={Tag}
       title={routeInWords({ ...flatFare, stops: [] })}
-      trailing={<Amount amount={gross} />}
+      trailing={<GrossPrice gross={gross} vat={vat} />}
     />
   );
 }

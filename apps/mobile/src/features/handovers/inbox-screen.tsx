@@ -14,11 +14,11 @@ import { EmptyState } from '../../ui/empty-state';
 import { Stack } from '../../ui/layout';
 import { ProblemNotice } from '../../ui/notice';
 import { PagedList } from '../../ui/paged-list';
-import { Row } from '../../ui/row';
+import { RouteRow } from '../../ui/route-row';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { NotificationsPrompt } from '../notifications/notifications-prompt';
-import { routeInWords } from '../orders/rides';
+import { placesOf } from '../orders/rides';
 import { useProfile } from '../profile/use-profile';
 import { OfferCard } from './offer-card';
 import { useClosedOffers, useOpenHandovers } from './use-handovers';
@@ -40,20 +40,16 @@ function OfferRow({
 }): ReactNode {
   const { time } = wallTimeAt(ride.scheduledAt, useProfile().timeZone);
   return (
-    <Row
-      leading={
+    <RouteRow
+      when={
         <Text variant="strong" tabular>
           {time}
         </Text>
       }
       title={partnerName}
-      detail={routeInWords(ride)}
-      trailing={
-        <>
-          <Amount amount={price} />
-          <Badge {...BADGES[status]} />
-        </>
-      }
+      places={placesOf(ride)}
+      amount={<Amount amount={price} />}
+      badge={<Badge {...BADGES[status]} />}
       onPress={orderId ? () => navigate('Order', { orderId }) : undefined}
     />
   );

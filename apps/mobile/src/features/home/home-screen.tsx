@@ -21,13 +21,12 @@ function Rides({ hasOrders, current, earlier, today, later, toInvoice }: Agenda)
     return (
       <>
         <InboxNotice />
+        <FranchiseNotice />
         <EmptyState
           icon={CarFront}
           title="Créez votre premier bon de commande"
           hint="Son justificatif s’ouvrira ici d’un geste, même sans réseau."
-        >
-          <NewOrderButton />
-        </EmptyState>
+        />
       </>
     );
   }
@@ -36,6 +35,7 @@ function Rides({ hasOrders, current, earlier, today, later, toInvoice }: Agenda)
       <VtcRegistrationNotice />
       {current && <CurrentRideSign ride={current} />}
       <InboxNotice />
+      <FranchiseNotice />
       <Timeline title="Aujourd’hui" rides={today} offersRoute />
       <Timeline
         title="À venir"
@@ -70,13 +70,8 @@ function Rides({ hasOrders, current, earlier, today, later, toInvoice }: Agenda)
 export function HomeScreen(): ReactNode {
   const agenda = useAgenda();
   return (
-    <Screen
-      title="Accueil"
-      actions={<SyncIndicator />}
-      footer={agenda.data?.hasOrders && <NewOrderButton />}
-    >
+    <Screen title="Accueil" actions={<SyncIndicator />} footer={<NewOrderButton />}>
       <Loaded query={agenda}>{(loaded) => <Rides {...loaded} />}</Loaded>
-      <FranchiseNotice />
       <Dashboard />
     </Screen>
   );

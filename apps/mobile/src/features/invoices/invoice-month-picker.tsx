@@ -28,7 +28,7 @@ export function InvoiceMonthPicker({
           tone="muted"
           action={{ label: 'Voir ce mois', onPress: () => onChange(earlierDay) }}
         >
-          {`Il reste aussi à facturer en ${formatMonth(earlierDay)}.`}
+          {`Il reste aussi des courses à facturer pour ${formatMonth(earlierDay)}.`}
         </Notice>
       )}
     </Stack>

@@ -22,7 +22,7 @@ export function InvoiceRow({
   const showsBalance = balance !== 0 && Math.abs(balance) < gross;
   const name = compact([number, kind === 'depositInvoice' && 'Acompte']).join(' · ');
   const date =
-    balance > 0 ? `Échéance ${formatNumericDay(dueOn)}` : `Du ${formatNumericDay(issuedOn)}`;
+    balance > 0 ? `Échéance ${formatNumericDay(dueOn)}` : `Émise le ${formatNumericDay(issuedOn)}`;
   return (
     <Row
       title={hidesClient ? name : clientName}

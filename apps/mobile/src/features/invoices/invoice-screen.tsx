@@ -65,8 +65,8 @@ function InvoiceDetail({ invoice }: { invoice: Invoice }): ReactNode {
       footer={<ShareDocumentButton {...document} />}
     >
       <InvoiceSign invoice={invoice} />
-      <SendingRows document={invoice} />
       <TransmissionStatus documentId={invoice.id} />
+      <SendingRows document={invoice} />
       <BillCard bill={invoice} />
       <InvoicePayments invoiceId={invoice.id} />
       <InvoiceCreditNotes invoiceId={invoice.id} />

@@ -66,7 +66,7 @@ export function IssueControls({
 
   return (
     <Stack gap="sm">
-      <ConnectionRequired purpose="numéroter la facture" />
+      {!action.problem && <ConnectionRequired purpose="numéroter la facture" />}
       <ProblemNotice problem={action.problem} />
       {missing && (
         <Notice tone="warning">{toProblem({ code: 'client_incomplete', missing }).detail}</Notice>

@@ -30,12 +30,12 @@ export function MonthlyRideRow({ order, ...checkbox }: MonthlyRideRowProps): Rea
     >
       <RowFrame {...checkbox}>
         <Stack gap="none" grow>
-          <Inline gap="none" spread wrap>
+          <Inline gap="xs" spread wrap>
             <Text variant="strong" tabular>{`${formatDayAndMonth(day)} ${time}`}</Text>
             <OrderAmount order={order} />
           </Inline>
           {compact([bookingLabel, routeInWords(order)]).map((detail) => (
-            <Text key={detail} variant="caption" color="muted" numberOfLines={1}>
+            <Text key={detail} variant="caption" color="muted" numberOfLines={2}>
               {detail}
             </Text>
           ))}

@@ -33,7 +33,7 @@ function Results({ text, onPick }: { text: string; onPick(company: Company): voi
             <Row
               key={company.siret}
               title={company.name ?? formatSiret(company.siret)}
-              detail={company.address && formatAddress(company.address)}
+              detail={company.address && formatAddress(company.address, '\n')}
               onPress={() => onPick(company)}
             />
           ))}

@@ -44,10 +44,11 @@ interface CancelSheetProps {
 
 export function CancelSheet({ order, title, onClose }: CancelSheetProps): ReactNode {
   const profile = useProfile();
-  const { control, handleSubmit, setValue } = useCheckedForm(CancellationForm, {
+  const { control, handleSubmit, setValue, watch } = useCheckedForm(CancellationForm, {
     fee: amountAsTyped(order.cancellationFee),
   });
   const depositFee = getFeeKeepingDeposits(order, profile, useDeposits([order.id]) ?? []);
+  const keepsDeposit = depositFee !== undefined && watch('fee') === amountAsTyped(depositFee);
   const agenda = useClientAgenda(order.clientId);
   const repeats = agenda ? findLaterRepeats(order, agenda) : [];
   const lastRepeat = repeats.at(-1);
@@ -80,7 +81,11 @@ export function CancelSheet({ order, title, onClose }: CancelSheetProps): ReactN
           kind="money"
           unit={priceUnit(order.priceBasis, rideVatRate(order, profile))}
           label="Frais d’annulation"
-          hint="Laissez vide pour annuler sans frais."
+          hint={
+            keepsDeposit
+              ? 'Ces frais correspondent à l’acompte, que vous gardez.'
+              : 'Laissez vide pour annuler sans frais.'
+          }
         />
       )}
       {depositFee !== undefined && (

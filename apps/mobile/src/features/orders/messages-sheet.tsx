@@ -34,9 +34,16 @@ export function MessagesSheet({ ride, onClose }: { ride: Ride; onClose(): void }
   const phone = passengerPhoneOf(ride);
   return (
     <Sheet title="Message au passager" onClose={onClose}>
-      <Choice<ReadyMessageKind> label="Message" options={KINDS} value={kind} onChange={setKind} />
+      <Choice<ReadyMessageKind>
+        label="Message"
+        layout="segmented"
+        options={KINDS}
+        value={kind}
+        onChange={setKind}
+      />
       <Choice<Language>
         label="Langue"
+        layout="segmented"
         options={LANGUAGES}
         value={language}
         onChange={setLanguage}
@@ -49,15 +56,15 @@ export function MessagesSheet({ ride, onClose }: { ride: Ride; onClose(): void }
           <>
             <Button
               variant="tile"
-              label="SMS"
-              icon={MessageSquare}
-              onPress={() => openLink(smsLink(phone, text))}
-            />
-            <Button
-              variant="tile"
               label="WhatsApp"
               icon={MessageCircle}
               onPress={() => openLink(whatsAppLink(phone, text))}
+            />
+            <Button
+              variant="tile"
+              label="SMS"
+              icon={MessageSquare}
+              onPress={() => openLink(smsLink(phone, text))}
             />
           </>
         )}

@@ -24,6 +24,8 @@ export function OrderMenu({ order }: { order: BookingOrder }): ReactNode {
   const hasStarted = order.scheduledAt <= useNow();
   const { id: orderId, status } = order;
   const canResume = status === 'done' && allows(order, 'restore') && isBookedAhead(order);
+  // Without a fee, restoring is the screen's main action.
+  const isInvoiceableCancellation = status === 'cancelled' && allows(order, 'invoice');
   return (
     <>
       <Rows>
@@ -67,6 +69,14 @@ export function OrderMenu({ order }: { order: BookingOrder }): ReactNode {
           <Row
             icon={Undo2}
             title="Rouvrir la course"
+            onPress={() => step.run({ type: 'restore' })}
+          />
+        )}
+        {isInvoiceableCancellation && allows(order, 'restore') && (
+          <Row
+            icon={Undo2}
+            title="Rétablir la course"
+            detail="Les frais d’annulation seront retirés."
             onPress={() => step.run({ type: 'restore' })}
           />
         )}

@@ -36,11 +36,16 @@ export function RemoveOrder({ order }: { order: BookingOrder }): ReactNode {
   if (order.status === 'draft') return <DeleteDraft order={order} />;
   if (!allows(order, 'cancel') || (handover && isReturnedCopy(order, handover))) return null;
   if (order.status === 'cancelled' && !isOwnToBill(order)) return null;
-  const label =
-    order.status === 'cancelled' ? 'Changer les frais d’annulation' : 'Annuler la course';
+  const editsFee = order.status === 'cancelled';
+  const feeLabel = `${order.cancellationFee ? 'Modifier les' : 'Ajouter des'} frais d’annulation`;
+  const label = editsFee ? feeLabel : 'Annuler la course';
   return (
     <>
-      <Button label={label} variant="danger" onPress={() => setAsking(true)} />
+      <Button
+        label={label}
+        variant={editsFee ? 'secondary' : 'danger'}
+        onPress={() => setAsking(true)}
+      />
       {isAsking && <CancelSheet order={order} title={label} onClose={() => setAsking(false)} />}
     </>
   );

@@ -75,24 +75,15 @@ export function RouteButton({
 }): ReactNode {
   const { isPremium, ifPremium } = usePremium();
   const [isOpen, setOpen] = useState(false);
+  const icon = isPremium ? Navigation : Lock;
   const openSheet = (): void =>
     ifPremium('L’itinéraire fait partie de Premium.', () => setOpen(true));
   return (
     <>
       {iconOnly ? (
-        <IconButton
-          label="Itinéraire"
-          icon={Navigation}
-          badgeIcon={isPremium ? undefined : Lock}
-          onPress={openSheet}
-        />
+        <IconButton label="Itinéraire" icon={icon} onPress={openSheet} />
       ) : (
-        <Button
-          variant="tile"
-          label="Itinéraire"
-          icon={isPremium ? Navigation : Lock}
-          onPress={openSheet}
-        />
+        <Button variant="tile" label="Itinéraire" icon={icon} onPress={openSheet} />
       )}
       {isOpen && <RouteSheet order={order} onClose={() => setOpen(false)} />}
     </>

@@ -29,9 +29,6 @@ export function PartnerSheet({ partnership, onClose }: PartnerSheetProps): React
       <Card>
         <PartnerFacts partnership={partnership} />
       </Card>
-      {business && (
-        <Button label="Appeler" icon={Phone} onPress={() => openLink(`tel:${business.phone}`)} />
-      )}
       {status === 'active' && (
         <Text variant="caption" color="muted">
           Mettre fin au partenariat annule les propositions en attente. Les courses déjà acceptées
@@ -45,6 +42,9 @@ export function PartnerSheet({ partnership, onClose }: PartnerSheetProps): React
         isPending={remove.isPending}
         onPress={remove.run}
       />
+      {business && (
+        <Button label="Appeler" icon={Phone} onPress={() => openLink(`tel:${business.phone}`)} />
+      )}
     </Sheet>
   );
 }

@@ -2,6 +2,7 @@ import type { Partnership } from '@vtc/core/partners/partnership';
 import { partition } from 'es-toolkit/array/partition';
 import { sortBy } from 'es-toolkit/array/sortBy';
 import Handshake from 'lucide-react-native/icons/handshake';
+import Lock from 'lucide-react-native/icons/lock';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ReactNode, useState } from 'react';
 import { Badge } from '../../ui/badge';
@@ -14,7 +15,6 @@ import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { NotificationsPrompt } from '../notifications/notifications-prompt';
-import { PremiumBadge } from '../premium/premium-badge';
 import { usePremium } from '../premium/use-premium';
 import { InvitationCard } from './invitation-card';
 import { InviteSheet } from './invite-sheet';
@@ -59,7 +59,7 @@ function PartnerList({ partnerships }: { partnerships: Partnership[] }): ReactNo
 }
 
 export function PartnersScreen(): ReactNode {
-  const { ifPremium } = usePremium();
+  const { isPremium, ifPremium } = usePremium();
   const [isInviting, setInviting] = useState(false);
   const invite = (): void =>
     ifPremium('Les partenaires font partie de Premium.', () => setInviting(true));
@@ -67,8 +67,9 @@ export function PartnersScreen(): ReactNode {
   return (
     <Screen
       title="Partenaires"
-      actions={<PremiumBadge />}
-      footer={<Button label="Inviter un confrère" icon={UserPlus} onPress={invite} />}
+      footer={
+        <Button label="Inviter un confrère" icon={isPremium ? UserPlus : Lock} onPress={invite} />
+      }
     >
       <Loaded query={usePartnerships()}>
         {({ partnerships }) =>

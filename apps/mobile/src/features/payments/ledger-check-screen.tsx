@@ -41,7 +41,7 @@ function Verdict({ intactEntries, fault, hash }: LedgerCheck): ReactNode {
 export function LedgerCheckScreen(): ReactNode {
   const check = useServerQuery(paymentRoutes.checkLedger, {});
   return (
-    <Screen title="Contrôle du registre">
+    <Screen title="Intégrité des factures">
       <Text color="muted">
         Chaque facture, avoir et paiement est scellé à la suite du précédent. En cas de contrôle
         fiscal, cet écran montre que rien n’a été changé ni retiré.

@@ -36,7 +36,7 @@ const WORDING = {
 function AllocationBadge({ allocated, balance }: { allocated?: Cents; balance: Cents }): ReactNode {
   if (!allocated) return <Badge tone="muted" label="Non réglée" />;
   if (allocated === balance) return <Badge tone="positive" label="Soldée" />;
-  return <Badge tone="warning" label={`Reste ${formatMoney(cents(balance - allocated))}`} />;
+  return <Badge tone="warning" label={`Reste\n${formatMoney(cents(balance - allocated))}`} />;
 }
 
 interface PaymentEditorProps {
@@ -76,7 +76,7 @@ export function PaymentEditor({ kind, invoices: current }: PaymentEditorProps): 
         hint={isGrouped ? 'Vérifiez sa répartition entre les factures.' : hint}
       />
       {isGrouped && (
-        <Field label="Factures réglées" error={formState.errors.invoiceIds?.message}>
+        <Field label="Factures concernées" error={formState.errors.invoiceIds?.message}>
           <Rows>
             {invoices.map(({ id, number, dueOn, balance }) => (
               <Row

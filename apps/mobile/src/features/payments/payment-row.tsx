@@ -22,11 +22,14 @@ function Movement({ amount }: { amount: Cents }): ReactNode {
 /** For a list that is grouped by day. */
 export function PaymentRow({ payment }: { payment: Payment }): ReactNode {
   const { id, method, amount, allocations } = payment;
-  const numbers = allocations.map(({ invoiceNumber }) => invoiceNumber).join(', ');
+  const invoiceLabel =
+    allocations.length === 1
+      ? allocations[0]?.invoiceNumber
+      : `${allocations.length}\u00a0factures`;
   return (
     <Row
       title={uniq(allocations.map(({ clientName }) => clientName)).join(', ')}
-      detail={`${PAYMENT_METHOD_LABELS[method]}\n${numbers}`}
+      detail={`${PAYMENT_METHOD_LABELS[method]}\n${invoiceLabel}`}
       trailing={<Movement amount={amount} />}
       onPress={() => navigate('Payment', { paymentId: id })}
     />

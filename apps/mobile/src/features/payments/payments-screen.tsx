@@ -31,7 +31,7 @@ export function PaymentsScreen({ month: initialMonth }: { month?: CalendarDay })
       scrolls={false}
       actions={
         <IconButton
-          label="Contrôler le registre"
+          label="Vérifier l’intégrité"
           icon={ShieldCheck}
           onPress={() => navigate('LedgerCheck')}
         />

@@ -26,7 +26,7 @@ export function NoPlatform(): ReactNode {
           />
           <Row
             icon={Building2}
-            title="Déposez-y vos factures aux entreprises"
+            title="Déposez-y vos factures destinées aux entreprises"
             detail="Vos PDF sont déjà au format Factur-X. Signalez ensuite chaque encaissement à la plateforme. Pour un client public, passez par Chorus Pro."
           />
           <Row

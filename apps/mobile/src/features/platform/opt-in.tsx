@@ -69,7 +69,7 @@ export function OptIn({ platformName }: { platformName: string }): ReactNode {
           <Row
             icon={Inbox}
             title="Ce qui reste à votre charge"
-            detail="Recevoir les factures de vos fournisseurs sur une plateforme, et déposer celles de vos clients publics sur Chorus Pro."
+            detail="Recevoir les factures de vos fournisseurs sur une plateforme, et déposer celles destinées à vos clients publics sur Chorus Pro."
           />
         </Rows>
       </Section>

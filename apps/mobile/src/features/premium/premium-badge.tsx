@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { Badge } from '../../ui/badge';
-import { usePremium } from './use-premium';
 
-/** Marks a locked feature. A driver who has Premium sees nothing. */
+/** Marks a locked feature. */
 export function PremiumBadge(): ReactNode {
-  return !usePremium().isPremium && <Badge label="Premium" tone="accent" />;
+  return <Badge label="Premium" tone="accent" />;
 }

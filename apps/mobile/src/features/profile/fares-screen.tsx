@@ -29,14 +29,14 @@ export function FaresScreen(): ReactNode {
       <TextField
         control={control}
         name="hourlyRate"
-        label="Heure de mise à disposition"
+        label="Tarif horaire de mise à disposition"
         kind="money"
         placeholder="Facultatif"
       />
       <TextField
         control={control}
         name="waitingRate"
-        label="Heure d’attente"
+        label="Tarif horaire d’attente"
         kind="money"
         placeholder="Facultatif"
       />

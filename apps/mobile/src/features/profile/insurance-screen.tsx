@@ -18,8 +18,8 @@ export function InsuranceScreen(): ReactNode {
   return (
     <FormScreen title="Assurance professionnelle" {...editor}>
       <Text color="muted">
-        Vos factures doivent citer votre responsabilité civile professionnelle. Tout est sur votre
-        attestation.
+        Vos factures doivent mentionner votre assurance de responsabilité civile professionnelle.
+        Tout est sur votre attestation.
       </Text>
       <TextField control={control} name="insurance.insurer" label="Assureur" kind="name" />
       <TextField control={control} name="insurance.contact" label="Adresse de l’assureur" />

@@ -18,7 +18,7 @@ export function MediatorScreen(): ReactNode {
   return (
     <FormScreen title="Médiateur" {...editor}>
       <Text color="muted">
-        Si vous transportez des particuliers, vous devez adhérer à un médiateur de la consommation.
+        Si vous transportez des particuliers, vous devez désigner un médiateur de la consommation.
         Vos documents le citeront.
       </Text>
       <TextField control={control} name="mediator.name" label="Nom du médiateur" kind="name" />

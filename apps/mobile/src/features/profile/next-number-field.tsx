@@ -12,7 +12,7 @@ export const NextNumberForm = z.object({
 export function NextNumberField(): ReactNode {
   const { control } = useFormContext<z.input<typeof NextNumberForm>>();
   const hint =
-    'Si un autre outil a déjà émis 123 factures cette année, indiquez 124. Ce choix se fige à votre première facture.';
+    'Si un autre outil a déjà émis 123 factures cette année, indiquez 124. Ce choix devient définitif dès votre première facture.';
   return (
     <TextField
       control={control}

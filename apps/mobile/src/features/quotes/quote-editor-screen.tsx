@@ -59,7 +59,7 @@ function QuoteEditor({ source }: { source?: Quote }): ReactNode {
     <FormScreen title={TITLE} form={form} action={issue} submitLabel="Créer le devis">
       <ConnectionRequired purpose="numéroter le devis" />
       <RideFields form={form} timeNotices={<ClashNotice slot={useTypedRide(form)} />} />
-      <Field label="Validité" hint="Au plus tard, jusqu’au jour de la course.">
+      <Field label="Validité" hint="Le devis expire au plus tard le jour de la course.">
         <Choice
           label="Validité"
           options={VALIDITIES}

@@ -18,7 +18,7 @@ import { Notice } from '../../ui/notice';
 import { type KnownNumbers, lastKnownNumber } from './last-known-number';
 import { LostRecordsSection } from './lost-records';
 
-const TITLE = 'Votre dernier numéro';
+const TITLE = 'Dernier numéro de facture';
 
 function ConfirmNumberingForm({ year, lastSequence, lastLost }: KnownNumbers): ReactNode {
   const tooLow = toProblem({ code: 'last_number_too_low', lastSequence }).detail;
@@ -39,8 +39,8 @@ function ConfirmNumberingForm({ year, lastSequence, lastLost }: KnownNumbers): R
   return (
     <FormScreen title={TITLE} form={form} action={action} submitLabel="Confirmer">
       <Notice tone="warning">
-        Après un incident, notre serveur est reparti d’une sauvegarde. Pour qu’aucun numéro ne serve
-        deux fois, confirmez le dernier que vous avez utilisé.
+        Après un incident, nous avons restauré une sauvegarde. Pour qu’aucun numéro de facture ne
+        serve deux fois, confirmez le dernier que vous avez utilisé.
       </Notice>
       <TextField
         control={form.control}

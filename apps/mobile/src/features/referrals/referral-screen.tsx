@@ -1,7 +1,8 @@
 import { APP_NAME } from '@vtc/core/app-name';
 import { routes } from '@vtc/core/contract/routes';
 import { formatReferralCode, MOST_REFERRAL_MONTHS } from '@vtc/core/referrals/referral';
-import Share2 from 'lucide-react-native/icons/share-2';
+import Lock from 'lucide-react-native/icons/lock';
+import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { useServerQuery } from '../../data/use-server-query';
 import { useSharing } from '../../data/use-sharing';
@@ -29,7 +30,7 @@ export function ReferralScreen(): ReactNode {
   const footer = code ? (
     <Button
       label="Partager mon code"
-      icon={Share2}
+      icon={Share}
       onPress={() => shareText(invitationWith(code))}
     />
   ) : (
@@ -37,6 +38,7 @@ export function ReferralScreen(): ReactNode {
       <ProblemNotice problem={standing.data && own.error} />
       <Button
         label="Obtenir mon code"
+        icon={isPremium ? undefined : Lock}
         isPending={own.isFetching}
         onPress={() => ifPremium('Le parrainage fait partie de Premium.', own.refetch)}
       />

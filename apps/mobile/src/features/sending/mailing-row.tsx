@@ -8,7 +8,7 @@ import { useProfile } from '../profile/use-profile';
 const BADGES: Record<Mailing['status'], BadgeProps> = {
   queued: { label: 'En cours', tone: 'accent' },
   sent: { label: 'Envoyé', tone: 'positive' },
-  refused: { label: 'Refusé', tone: 'danger' },
+  refused: { label: 'Non distribué', tone: 'danger' },
   failed: { label: 'Échec', tone: 'danger' },
   dropped: { label: 'Annulé', tone: 'muted' },
 };

@@ -25,7 +25,7 @@ function lastSending(mailings: Mailing[], purpose: MailingPurpose, zone: TimeZon
 
 function ReminderRow({ invoice, last }: { invoice: Invoice; last: string | null }): ReactNode {
   const nextDay = useNextReminderDay(invoice);
-  const next = nextDay && `Automatique\u00a0: ${formatShortDay(nextDay)}`;
+  const next = nextDay && `Relance automatique le ${formatShortDay(nextDay)}`;
   return (
     <Row
       icon={BellRing}

@@ -7,18 +7,17 @@ import { ProblemNotice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useToast } from '../../ui/toast';
-import { useEnterCode, useSendCode } from './use-sign-in';
+import { type SignInCallbacks, useEnterCode, useSendCode } from './use-sign-in';
 
-interface CodeStepProps {
+interface CodeStepProps extends SignInCallbacks {
   email: string;
   onBack(): void;
-  onSignedIn?(): void;
 }
 
-export function CodeStep({ email, onBack, onSignedIn }: CodeStepProps): ReactNode {
+export function CodeStep({ email, onBack, ...callbacks }: CodeStepProps): ReactNode {
   const toast = useToast();
   const { control, handleSubmit } = useCheckedForm(routes.signIn.body, { email, code: '' });
-  const enter = useEnterCode(onSignedIn);
+  const enter = useEnterCode(callbacks);
   const resend = useSendCode(() => toast('Un nouveau code vient de partir.'));
   const submit = handleSubmit((values) => enter.run(values));
 

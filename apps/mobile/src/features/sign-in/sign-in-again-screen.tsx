@@ -15,12 +15,16 @@ export function SignInAgainScreen(): ReactNode {
   const [isSent, setSent] = useState(false);
   const send = useSendCode(() => setSent(true));
 
-  function resume(): void {
-    void device.sync();
-    goBack();
+  if (isSent) {
+    return (
+      <CodeStep
+        email={email}
+        onBack={() => setSent(false)}
+        onDone={() => void device.sync()}
+        navigateOnDone={goBack}
+      />
+    );
   }
-
-  if (isSent) return <CodeStep email={email} onBack={() => setSent(false)} onSignedIn={resume} />;
   return (
     <Screen
       title="Se reconnecter"
@@ -33,8 +37,8 @@ export function SignInAgainScreen(): ReactNode {
       }
     >
       <Text>
-        Votre connexion a expiré. Tout ce que vous avez saisi reste sur ce téléphone, et partira dès
-        votre retour.
+        Votre connexion a expiré. Tout ce que vous avez saisi reste sur ce téléphone, et sera envoyé
+        dès votre reconnexion.
       </Text>
       <Fact label="Votre compte" value={email} />
       <ProblemNotice problem={send.problem} />

@@ -16,15 +16,17 @@ export function useSendCode(onSent: (email: string) => void): Action<{ email: st
   );
 }
 
-export function useEnterCode(onSignedIn?: () => void): Action<{ email: string; code: string }> {
+export interface SignInCallbacks {
+  onDone?(): void;
+  navigateOnDone?(): void;
+}
+
+export function useEnterCode(callbacks: SignInCallbacks): Action<{ email: string; code: string }> {
   const ports = usePorts();
   const signIn = useSetAtom(signInAtom);
-  return useAction(
-    async (body: { email: string; code: string }) => {
-      const answer = await createApiClient(ports.serverUrl, ports.fetch)(routes.signIn, { body });
-      if (answer.isErr()) return err(answer.error);
-      return signIn(ports, { ...answer.value, email: body.email });
-    },
-    { navigateOnDone: onSignedIn },
-  );
+  return useAction(async (body: { email: string; code: string }) => {
+    const answer = await createApiClient(ports.serverUrl, ports.fetch)(routes.signIn, { body });
+    if (answer.isErr()) return err(answer.error);
+    return signIn(ports, { ...answer.value, email: body.email });
+  }, callbacks);
 }

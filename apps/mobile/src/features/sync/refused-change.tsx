@@ -50,6 +50,7 @@ export function RefusedChange({ entry }: { entry: OutboxEntry }): ReactNode {
       <Button label="Renvoyer" variant="secondary" onPress={() => decide.run('retry')} />
       <ConfirmButton
         label="Abandonner"
+        variant="link"
         question={'Abandonner cette saisie\u00a0?'}
         consequence={
           entry.creates

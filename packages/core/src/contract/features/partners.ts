@@ -35,7 +35,7 @@ export const partnerRoutes = {
 export const partnerProblems = {
   partner_not_found: problemKind(
     404,
-    'Aucun chauffeur n’est inscrit avec cette adresse. Demandez-lui celle de son compte.',
+    'Aucun chauffeur n’est inscrit avec cette adresse. Demandez à votre confrère celle de son compte.',
   ),
   partnership_not_found: problemKind(404, 'Cette invitation ou ce partenariat n’existe plus.'),
   self_invitation: problemKind(422, 'C’est votre propre adresse : indiquez celle d’un confrère.'),

@@ -7,13 +7,13 @@ import { useWatch } from 'react-hook-form';
 import { useLocalQuery } from '../../../data/use-local-query';
 import { Field } from '../../../forms/field';
 import { usePorts } from '../../../session/contexts';
-import { Amount } from '../../../ui/amount';
 import { Rows } from '../../../ui/card';
 import { Stack } from '../../../ui/layout';
 import { RouteLine } from '../../../ui/route-line';
 import { RowFrame } from '../../../ui/row';
 import { FlatFareOffers } from '../../flat-fares/flat-fare-offers';
 import { useProfile } from '../../profile/use-profile';
+import { GrossPrice } from '../gross-price';
 import { placesOf, routeInWords, selectRides } from '../rides';
 import { orders } from '../tables';
 import { asTyped, type OrderForm, type StartingFields } from './order-form';
@@ -69,7 +69,7 @@ export function RecentRoutes({ form }: { form: OrderForm }): ReactNode {
                 <Stack grow>
                   <RouteLine places={placesOf(route)} isBrief />
                 </Stack>
-                <Amount amount={billOrders([route], profile).gross} />
+                <GrossPrice {...billOrders([route], profile)} />
               </RowFrame>
             ))}
           </Rows>
