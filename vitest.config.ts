@@ -11,6 +11,10 @@ const common = {
   expect: { poll: { timeout: 30_000 } },
 };
 
+const withDatabase = { ...common, globalSetup: 'apps/server/test/support/template-database.ts' };
+
+const EXTENDED_TESTS = 'apps/*/test/{faults,production}/**/*.test.ts';
+
 export default defineConfig({
   test: {
     // More workers would run out of PostgreSQL's default hundred connections.
@@ -19,12 +23,13 @@ export default defineConfig({
       { test: { ...common, name: 'rules', include: ['{apps,packages}/*/src/**/*.test.ts'] } },
       {
         test: {
-          ...common,
+          ...withDatabase,
           name: 'server',
           include: ['apps/*/test/**/*.test.ts'],
-          globalSetup: 'apps/server/test/support/template-database.ts',
+          exclude: [EXTENDED_TESTS],
         },
       },
+      { test: { ...withDatabase, name: 'extended', include: [EXTENDED_TESTS] } },
     ],
   },
 });

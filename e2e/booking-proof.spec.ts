@@ -1,4 +1,4 @@
-import { expect, test } from './support/fixtures';
+import { EXTENDED, expect, test } from './support/fixtures';
 
 test('a ride booked offline for a new client has its proof in one tap, and syncs once', async ({
   server,
@@ -53,34 +53,35 @@ test('a ride booked offline for a new client has its proof in one tap, and syncs
   expect(pdf.bytes.subarray(0, 5).toString()).toBe('%PDF-');
 });
 
-test('a missing VTC register number is asked for, and can be given offline', async ({
-  server,
-  phoneOf,
-}) => {
-  const driver = await server.aDriver({ profile: { vtcRegistration: null } });
-  const client = await driver.addClient({ phone: null });
-  await driver.addOrder({ inMinutes: 30, clientId: client.id });
-  const phone = await phoneOf(driver);
-  await expect(phone.control('Saisir mon numéro')).toBeVisible();
-  await phone.goOffline();
+test(
+  'a missing VTC register number is asked for, and can be given offline',
+  EXTENDED,
+  async ({ server, phoneOf }) => {
+    const driver = await server.aDriver({ profile: { vtcRegistration: null } });
+    const client = await driver.addClient({ phone: null });
+    await driver.addOrder({ inMinutes: 30, clientId: client.id });
+    const phone = await phoneOf(driver);
+    await expect(phone.control('Saisir mon numéro')).toBeVisible();
+    await phone.goOffline();
 
-  await phone.tap('Justificatif');
-  await phone.sees('Justificatif de réservation préalable');
-  await phone.tap('Saisir mon numéro');
-  await phone.fill({ 'Numéro au registre des VTC': 'evtc 075 27 0009' });
-  await phone.tap('Enregistrer');
+    await phone.tap('Justificatif');
+    await phone.sees('Justificatif de réservation préalable');
+    await phone.tap('Saisir mon numéro');
+    await phone.fill({ 'Numéro au registre des VTC': 'evtc 075 27 0009' });
+    await phone.tap('Enregistrer');
 
-  await phone.sees('EVTC075270009');
-  await phone.sees('vous devrez permettre à l’agent de le joindre');
-  await phone.tap('Ajouter son téléphone');
-  await phone.fill({ Téléphone: '0639980012' });
-  await phone.tap('Enregistrer');
-  await expect(phone.field('Client')).toContainText('06 39 98 00 12');
-  await phone.goOnline();
-  await expect
-    .poll(() => driver.must.getProfile())
-    .toMatchObject({ vtcRegistration: 'EVTC075270009' });
-});
+    await phone.sees('EVTC075270009');
+    await phone.sees('vous devrez permettre à l’agent de le joindre');
+    await phone.tap('Ajouter son téléphone');
+    await phone.fill({ Téléphone: '0639980012' });
+    await phone.tap('Enregistrer');
+    await expect(phone.field('Client')).toContainText('06 39 98 00 12');
+    await phone.goOnline();
+    await expect
+      .poll(() => driver.must.getProfile())
+      .toMatchObject({ vtcRegistration: 'EVTC075270009' });
+  },
+);
 
 test('the proof opens without Premium, and after the sign-in has expired', async ({
   server,

@@ -1,6 +1,7 @@
 import { UNKNOWN_SIRET } from '@vtc/server/test/stand-ins/invented-companies';
 import { A_HOTEL } from '@vtc/server/test/support/examples';
-import { expect, test } from './support/fixtures';
+import { range } from 'es-toolkit';
+import { EXTENDED, expect, test } from './support/fixtures';
 
 test('an unknown SIRET cannot be saved, and a known one fills in the name and address', async ({
   server,
@@ -41,42 +42,43 @@ test('an unknown SIRET cannot be saved, and a known one fills in the name and ad
     ]);
 });
 
-test('a company added offline with a wrong SIRET waits to be corrected, then syncs once', async ({
-  server,
-  phoneOf,
-}) => {
-  const driver = await server.aDriver();
-  const phone = await phoneOf(driver);
-  await phone.tap('Clients');
-  await phone.goOffline();
-  await phone.tap('Nouveau client');
-  await phone.tap('Entreprise');
-  await phone.fill({
-    SIRET: UNKNOWN_SIRET,
-    'Raison sociale': 'Hôtel Exemple',
-    Téléphone: '01 99 00 12 34',
-  });
-  await phone.sees('Vérification indisponible');
-  await phone.tap('Enregistrer');
-  await phone.sees('Réessayer maintenant');
-  await phone.sees('Reste dû');
-  await phone.review('client-unverified');
-  await phone.tap('Retour');
-  await phone.sees('Non vérifié');
+test(
+  'a company added offline with a wrong SIRET waits to be corrected, then syncs once',
+  EXTENDED,
+  async ({ server, phoneOf }) => {
+    const driver = await server.aDriver();
+    const phone = await phoneOf(driver);
+    await phone.tap('Clients');
+    await phone.goOffline();
+    await phone.tap('Nouveau client');
+    await phone.tap('Entreprise');
+    await phone.fill({
+      SIRET: UNKNOWN_SIRET,
+      'Raison sociale': 'Hôtel Exemple',
+      Téléphone: '01 99 00 12 34',
+    });
+    await phone.sees('Vérification indisponible');
+    await phone.tap('Enregistrer');
+    await phone.sees('Réessayer maintenant');
+    await phone.sees('Reste dû');
+    await phone.review('client-unverified');
+    await phone.tap('Retour');
+    await phone.sees('Non vérifié');
 
-  await phone.goOnline();
-  await phone.tap(/1 à vérifier/);
-  await phone.review('sync-refused');
-  await phone.sees('SIRET introuvable');
-  await phone.tap('Corriger le client');
-  await phone.fill({ SIRET: A_HOTEL.siret });
-  await phone.sees('SIRET vérifié');
-  await phone.tap('Enregistrer');
+    await phone.goOnline();
+    await phone.tap(/1 à vérifier/);
+    await phone.review('sync-refused');
+    await phone.sees('SIRET introuvable');
+    await phone.tap('Corriger le client');
+    await phone.fill({ SIRET: A_HOTEL.siret });
+    await phone.sees('SIRET vérifié');
+    await phone.tap('Enregistrer');
 
-  await expect
-    .poll(() => driver.records('client'))
-    .toMatchObject([{ siret: A_HOTEL.siret, siretVerified: true, phone: '+33199001234' }]);
-});
+    await expect
+      .poll(() => driver.records('client'))
+      .toMatchObject([{ siret: A_HOTEL.siret, siretVerified: true, phone: '+33199001234' }]);
+  },
+);
 
 test('a company abroad is saved with its country, its terms and documents in English', async ({
   server,
@@ -197,4 +199,22 @@ test('a ride’s client comes from the contacts or the register, with a warning 
 
   await expect(phone.control(/^Client.+Hôtel de l’Étoile/)).toBeVisible();
   await expect.poll(() => driver.records('client')).toHaveLength(3);
+});
+
+test('a client’s screen leads to all their rides and documents', async ({ server, phoneOf }) => {
+  const driver = await server.aDriver();
+  const oldest = await driver.invoiceRide({ pickup: 'Gare Montparnasse', inMinutes: -600 });
+  await Promise.all(range(5).map(() => driver.invoiceRide()));
+  const phone = await phoneOf(driver);
+  await phone.tap('Clients');
+  await phone.tap(/^Anaïs Exemple/);
+
+  await phone.tap('Toutes ses courses');
+  await phone.sees('Gare Montparnasse');
+  await phone.review('client-rides');
+
+  await phone.tap('Retour');
+  await phone.tap('Tous ses documents');
+  await phone.sees(oldest.number);
+  await phone.review('client-documents');
 });

@@ -1,32 +1,33 @@
 import { aBillingDriver } from '@vtc/server/test/support/billing';
-import { expect, test } from './support/fixtures';
+import { EXTENDED, expect, test } from './support/fixtures';
 
-test('after the daily job, an unpaid invoice is overdue on the dashboard for what is left', async ({
-  server,
-  phoneOf,
-}) => {
-  const driver = await aBillingDriver(server);
-  const invoice = await driver.invoiceRide({ fare: 220_00 });
-  await driver.credit(invoice, 22_00);
-  await driver.pay(invoice, 90_00);
-  await server.setClock('2027-04-14T09:00:00.000Z');
-  await server.runJobs();
-  const phone = await phoneOf(driver);
-  await phone.sees('Aucun retard de paiement');
+test(
+  'after the daily job, an unpaid invoice is overdue on the dashboard for what is left',
+  EXTENDED,
+  async ({ server, phoneOf }) => {
+    const driver = await aBillingDriver(server);
+    const invoice = await driver.invoiceRide({ fare: 220_00 });
+    await driver.credit(invoice, 22_00);
+    await driver.pay(invoice, 90_00);
+    await server.setClock('2027-04-14T09:00:00.000Z');
+    await server.runJobs();
+    const phone = await phoneOf(driver);
+    await phone.sees('Aucun retard de paiement');
 
-  await server.setClock('2027-04-15T09:00:00.000Z');
-  await server.runJobs();
-  await phone.restart();
+    await server.setClock('2027-04-15T09:00:00.000Z');
+    await server.runJobs();
+    await phone.restart();
 
-  await expect(phone.control(/1\sfacture en retard/)).toContainText('130,00 €');
-  await expect(phone.control(/F-2027-0001\sÉchéance/)).toContainText('130,00 €');
-  await phone.tap(/1\sfacture en retard/);
-  await expect(phone.control('En retard')).toBeChecked();
-  await phone.tap(/F-2027-0001\sÉchéance/);
-  await phone.sees(/^130,00/);
-  await phone.sees('Reste dû sur');
-  await phone.review('invoice-overdue');
-});
+    await expect(phone.control(/1\sfacture en retard/)).toContainText('130,00 €');
+    await expect(phone.control(/F-2027-0001\sÉchéance/)).toContainText('130,00 €');
+    await phone.tap(/1\sfacture en retard/);
+    await expect(phone.control('En retard')).toBeChecked();
+    await phone.tap(/F-2027-0001\sÉchéance/);
+    await phone.sees(/^130,00/);
+    await phone.sees('Reste dû sur');
+    await phone.review('invoice-overdue');
+  },
+);
 
 test('offline, the dashboard charts six months and ranks five clients net of credits', async ({
   server,

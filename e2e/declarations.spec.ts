@@ -2,7 +2,7 @@ import { csvRows, unzipped } from '@vtc/server/test/support/archives';
 import { aBillingDriver } from '@vtc/server/test/support/billing';
 import { saveTakings } from '@vtc/server/test/support/declarations';
 import { succeed } from '@vtc/server/test/support/test-driver';
-import { expect, test } from './support/fixtures';
+import { EXTENDED, expect, test } from './support/fixtures';
 import { seesTotals } from './support/money';
 
 const A_MICRO_ENTREPRENEUR = {
@@ -151,7 +151,7 @@ test('a company sees only its VAT, by payment or by invoice, and shares its book
   expect(csvRows(unzipped(archive.bytes)['registre.csv'])).toHaveLength(5);
 });
 
-test('the figures warn of the period’s uninvoiced rides', async ({ server, phoneOf }) => {
+test('the figures warn of the period’s uninvoiced rides', EXTENDED, async ({ server, phoneOf }) => {
   const driver = await server.aDriver(A_MICRO_ENTREPRENEUR);
   await driver.addOrder();
   const phone = await phoneOf(driver);

@@ -1,6 +1,6 @@
 import { unzipped } from '@vtc/server/test/support/archives';
 import { subscribe } from '@vtc/server/test/support/subscribers';
-import { expect, test } from './support/fixtures';
+import { EXTENDED, expect, test } from './support/fixtures';
 
 const SUBSCRIPTION_WARNING = 'résiliez-le dans l’App Store ou Google Play';
 
@@ -56,34 +56,39 @@ test('a driver takes a free copy, deletes the account and leaves nothing on the 
   expect((await driver.newSession()).driverId).not.toBe(driver.id);
 });
 
-test('a subscriber is warned that deleting the account does not cancel the subscription', async ({
-  server,
-  phoneOf,
-}) => {
-  const driver = await server.aDriver({ premium: false });
-  await subscribe(server, driver);
-  const phone = await phoneOf(driver);
+test(
+  'a subscriber is warned that deleting the account does not cancel the subscription',
+  EXTENDED,
+  async ({ server, phoneOf }) => {
+    const driver = await server.aDriver({ premium: false });
+    await subscribe(server, driver);
+    const phone = await phoneOf(driver);
 
-  await phone.tap(/^Plus/);
-  await phone.tap('Réglages');
-  await phone.tap('Supprimer le compte');
+    await phone.tap(/^Plus/);
+    await phone.tap('Réglages');
+    await phone.tap('Supprimer le compte');
 
-  await phone.sees(SUBSCRIPTION_WARNING);
-});
+    await phone.sees(SUBSCRIPTION_WARNING);
+  },
+);
 
-test('a double tap on « Supprimer mon compte » deletes nothing', async ({ server, phoneOf }) => {
-  const driver = await server.aDriver();
-  const phone = await phoneOf(driver);
-  await phone.tap(/^Plus/);
-  await phone.tap('Réglages');
-  await phone.tap('Supprimer le compte');
-  const { x, y, width, height } = await phone.control('Supprimer mon compte').boundingBox();
+test(
+  'a double tap on « Supprimer mon compte » deletes nothing',
+  EXTENDED,
+  async ({ server, phoneOf }) => {
+    const driver = await server.aDriver();
+    const phone = await phoneOf(driver);
+    await phone.tap(/^Plus/);
+    await phone.tap('Réglages');
+    await phone.tap('Supprimer le compte');
+    const { x, y, width, height } = await phone.control('Supprimer mon compte').boundingBox();
 
-  await phone.tap('Supprimer mon compte');
-  await phone.sees('Supprimer définitivement');
-  await phone.page.mouse.click(x + width / 2, y + height / 2);
+    await phone.tap('Supprimer mon compte');
+    await phone.sees('Supprimer définitivement');
+    await phone.page.mouse.click(x + width / 2, y + height / 2);
 
-  await expect(phone.page.getByRole('dialog')).toHaveCount(0);
-  await expect(phone.control('Supprimer mon compte')).toBeEnabled();
-  expect((await driver.newSession()).driverId).toBe(driver.id);
-});
+    await expect(phone.page.getByRole('dialog')).toHaveCount(0);
+    await expect(phone.control('Supprimer mon compte')).toBeEnabled();
+    expect((await driver.newSession()).driverId).toBe(driver.id);
+  },
+);

@@ -1,7 +1,7 @@
 import { csvRows, fecRows, unzipped } from '@vtc/server/test/support/archives';
 import { aBillingDriver } from '@vtc/server/test/support/billing';
 import { countBy } from 'es-toolkit';
-import { expect, test } from './support/fixtures';
+import { EXTENDED, expect, test } from './support/fixtures';
 
 async function openExport(phone) {
   await phone.tap(/^Plus/);
@@ -65,7 +65,7 @@ test('last month goes to the accountant in three taps, and options add the other
   await expect(phone.control(/^Journal des ventes au format FEC/)).toBeChecked();
 });
 
-test('a driver without Premium meets the paywall', async ({ server, phoneOf }) => {
+test('a driver without Premium meets the paywall', EXTENDED, async ({ server, phoneOf }) => {
   const phone = await phoneOf(await server.aDriver({ premium: false }));
 
   await openExport(phone);

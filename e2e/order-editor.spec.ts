@@ -1,5 +1,5 @@
 import { A_HOTEL } from '@vtc/server/test/support/examples';
-import { expect, test } from './support/fixtures';
+import { EXTENDED, expect, test } from './support/fixtures';
 
 test('the fare is prefilled from the distance, never under the minimum, until the driver sets it', async ({
   server,
@@ -94,62 +94,68 @@ test('a known route is booked in five taps, and the return trip in three', async
   ]);
 });
 
-test('an hourly hire is priced by the hour at the standard rate, and a clash is pointed out', async ({
-  server,
-  phoneOf,
-}) => {
-  const driver = await server.aDriver({ profile: { hourlyRate: 60_00 } });
-  const hotel = await driver.addClient(A_HOTEL);
-  await driver.addOrder({ scheduledAt: '2027-03-15T15:00:00.000Z' });
-  const phone = await phoneOf(driver);
+test(
+  'an hourly hire is priced by the hour at the standard rate, and a clash is pointed out',
+  EXTENDED,
+  async ({ server, phoneOf }) => {
+    const driver = await server.aDriver({ profile: { hourlyRate: 60_00 } });
+    const hotel = await driver.addClient(A_HOTEL);
+    await driver.addOrder({ scheduledAt: '2027-03-15T15:00:00.000Z' });
+    const phone = await phoneOf(driver);
 
-  await phone.tap('Nouvelle course');
-  await phone.tap('Choisir un client');
-  await phone.tap(new RegExp(hotel.name));
-  await phone.tap('Mise à disposition');
-  await phone.fill({ 'Prise en charge': '8 avenue Fictive', Durée: '2h30', Heure: '08:00' });
-  await phone.sees('Cette heure est passée');
-  await phone.fill({ Heure: '14:00' });
-  await phone.sees('chevaucher celle de 16:00 (Anaïs Exemple)');
-  await phone.tap('Enregistrer');
+    await phone.tap('Nouvelle course');
+    await phone.tap('Choisir un client');
+    await phone.tap(new RegExp(hotel.name));
+    await phone.tap('Mise à disposition');
+    await phone.fill({ 'Prise en charge': '8 avenue Fictive', Durée: '2h30', Heure: '08:00' });
+    await phone.sees('Cette heure est passée');
+    await phone.fill({ Heure: '14:00' });
+    await phone.sees('chevaucher celle de 16:00 (Anaïs Exemple)');
+    await phone.tap('Enregistrer');
 
-  await expect(phone.field('Total TTC')).toContainText('180,00');
-});
+    await expect(phone.field('Total TTC')).toContainText('180,00');
+  },
+);
 
-test('a resumed draft keeps the pickup time that was proposed', async ({ server, phoneOf }) => {
-  const driver = await server.aDriver();
-  const phone = await phoneOf(driver);
-  await phone.tap('Nouvelle course');
-  await phone.fill({ Prix: '45' });
-  const proposedTime = await phone.field('Heure').inputValue();
-  await phone.tap('Retour');
+test(
+  'a resumed draft keeps the pickup time that was proposed',
+  EXTENDED,
+  async ({ server, phoneOf }) => {
+    const driver = await server.aDriver();
+    const phone = await phoneOf(driver);
+    await phone.tap('Nouvelle course');
+    await phone.fill({ Prix: '45' });
+    const proposedTime = await phone.field('Heure').inputValue();
+    await phone.tap('Retour');
 
-  await server.setClock('2027-03-15T09:30:00Z');
-  // The sync that brings this order also sets the phone's clock.
-  await driver.addOrder({ inMinutes: 300 });
-  await phone.goOnline();
-  await phone.sees('Gare de Lyon');
-  await phone.tap('Nouvelle course');
+    await server.setClock('2027-03-15T09:30:00Z');
+    // The sync that brings this order also sets the phone's clock.
+    await driver.addOrder({ inMinutes: 300 });
+    await phone.goOnline();
+    await phone.sees('Gare de Lyon');
+    await phone.tap('Nouvelle course');
 
-  await expect(phone.field('Prix')).toHaveValue('45');
-  await expect(phone.field('Heure')).toHaveValue(proposedTime);
-});
+    await expect(phone.field('Prix')).toHaveValue('45');
+    await expect(phone.field('Heure')).toHaveValue(proposedTime);
+  },
+);
 
-test('discarding the draft of a duplicate goes back to the copied ride', async ({
-  server,
-  phoneOf,
-}) => {
-  const driver = await server.aDriver();
-  await driver.addOrder();
-  const phone = await phoneOf(driver);
-  await phone.tap(/Gare de Lyon/);
-  await phone.tap('Dupliquer');
-  await phone.fill({ Destination: 'Deauville' });
-  await phone.tap('Retour');
-  await phone.tap('Dupliquer');
-  await phone.review('order-resumed-draft');
+test(
+  'discarding the draft of a duplicate goes back to the copied ride',
+  EXTENDED,
+  async ({ server, phoneOf }) => {
+    const driver = await server.aDriver();
+    await driver.addOrder();
+    const phone = await phoneOf(driver);
+    await phone.tap(/Gare de Lyon/);
+    await phone.tap('Dupliquer');
+    await phone.fill({ Destination: 'Deauville' });
+    await phone.tap('Retour');
+    await phone.tap('Dupliquer');
+    await phone.review('order-resumed-draft');
 
-  await phone.tap('Effacer cette saisie');
+    await phone.tap('Effacer cette saisie');
 
-  await expect(phone.field('Destination')).toHaveValue('Aéroport d’Orly');
-});
+    await expect(phone.field('Destination')).toHaveValue('Aéroport d’Orly');
+  },
+);

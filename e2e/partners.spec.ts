@@ -1,5 +1,5 @@
 import { A_PARTNER_PROFILE, twoPartners } from '@vtc/server/test/support/partners';
-import { expect, test } from './support/fixtures';
+import { EXTENDED, expect, test } from './support/fixtures';
 import { holdRequest, openInvoice } from './support/money';
 import type { Phone } from './support/phone';
 
@@ -63,36 +63,37 @@ test('a driver invites a partner and hands over a ride, then is notified that it
   await partnerPhone.sees('Anaïs Exemple');
 });
 
-test('with notifications denied, the inbox fills on refresh and Settings offers them', async ({
-  server,
-  phoneOf,
-}) => {
-  const { sender, partner, offerRide } = await twoPartners(server);
-  const [senderPhone, partnerPhone] = await Promise.all([phoneOf(sender), phoneOf(partner)]);
-  await partnerPhone.tap('Plus');
-  await partnerPhone.page.evaluate(() => localStorage.setItem('pushDenied', '1'));
-  await partnerPhone.restart();
-  await tapThrough(partnerPhone, 'Plus', /^Courses reçues/);
-  await partnerPhone.sees('Aucune course reçue');
+test(
+  'with notifications denied, the inbox fills on refresh and Settings offers them',
+  EXTENDED,
+  async ({ server, phoneOf }) => {
+    const { sender, partner, offerRide } = await twoPartners(server);
+    const [senderPhone, partnerPhone] = await Promise.all([phoneOf(sender), phoneOf(partner)]);
+    await partnerPhone.tap('Plus');
+    await partnerPhone.page.evaluate(() => localStorage.setItem('pushDenied', '1'));
+    await partnerPhone.restart();
+    await tapThrough(partnerPhone, 'Plus', /^Courses reçues/);
+    await partnerPhone.sees('Aucune course reçue');
 
-  await offerRide();
-  await tapThrough(partnerPhone, 'Actualiser', 'Refuser');
-  await partnerPhone.sees('Refusée');
-  await partnerPhone.review('inbox-answered');
+    await offerRide();
+    await tapThrough(partnerPhone, 'Actualiser', 'Refuser');
+    await partnerPhone.sees('Refusée');
+    await partnerPhone.review('inbox-answered');
 
-  await senderPhone.tap('Voir la course');
-  await expect(senderPhone.control(/^Confier à un partenaire/)).toBeVisible();
-  await senderPhone.review('handover-refused');
-  await senderPhone.tap('C’est noté');
-  await expect(senderPhone.control('C’est noté')).toHaveCount(0);
+    await senderPhone.tap('Voir la course');
+    await expect(senderPhone.control(/^Confier à un partenaire/)).toBeVisible();
+    await senderPhone.review('handover-refused');
+    await senderPhone.tap('C’est noté');
+    await expect(senderPhone.control('C’est noté')).toHaveCount(0);
 
-  await tapThrough(partnerPhone, 'Retour', /^Réglages/, /^Activer les notifications/);
-  await partnerPhone.sees(/^Activées$/);
+    await tapThrough(partnerPhone, 'Retour', /^Réglages/, /^Activer les notifications/);
+    await partnerPhone.sees(/^Activées$/);
 
-  const tokenRemoval = partnerPhone.page.waitForResponse('**/v1/device-tokens/remove');
-  await tapThrough(partnerPhone, 'Se déconnecter', 'Me déconnecter');
-  expect((await tokenRemoval).status()).toBe(200);
-});
+    const tokenRemoval = partnerPhone.page.waitForResponse('**/v1/device-tokens/remove');
+    await tapThrough(partnerPhone, 'Se déconnecter', 'Me déconnecter');
+    expect((await tokenRemoval).status()).toBe(200);
+  },
+);
 
 test('a driver keeps the client, and the partner sees only the price set for them', async ({
   server,
@@ -128,61 +129,64 @@ test('a driver keeps the client, and the partner sees only the price set for the
   await senderPhone.sees(/cette course pour 85,50.€ TTC/);
 });
 
-test('the time that a partner moved stays on the sender’s ride once acknowledged', async ({
-  server,
-  phoneOf,
-}) => {
-  const { sender, partner, acceptedRide } = await twoPartners(server);
-  const { copy } = await acceptedRide();
-  await partner.must.changeOrder({ ...copy, body: { scheduledAt: '2027-03-16T11:00:00Z' } });
-  await server.runJobs();
-  const phone = await phoneOf(sender);
-  await phone.tap('Courses');
-  await phone.tap(/Gare de Lyon/);
+test(
+  'the time that a partner moved stays on the sender’s ride once acknowledged',
+  EXTENDED,
+  async ({ server, phoneOf }) => {
+    const { sender, partner, acceptedRide } = await twoPartners(server);
+    const { copy } = await acceptedRide();
+    await partner.must.changeOrder({ ...copy, body: { scheduledAt: '2027-03-16T11:00:00Z' } });
+    await server.runJobs();
+    const phone = await phoneOf(sender);
+    await phone.tap('Courses');
+    await phone.tap(/Gare de Lyon/);
 
-  await phone.tap('C’est noté');
+    await phone.tap('C’est noté');
 
-  await phone.sees(/a modifié son bon\.\sHoraire.+12:00/);
-  await phone.review('handover-copy-differences');
-});
+    await phone.sees(/a modifié son bon\.\sHoraire.+12:00/);
+    await phone.review('handover-copy-differences');
+  },
+);
 
-test('a partner who returns a ride offline is warned until the sender has it back', async ({
-  server,
-  phoneOf,
-}) => {
-  const { partner, acceptedRide } = await twoPartners(server);
-  await acceptedRide({}, { subcontractPrice: 40_00 });
-  const phone = await phoneOf(partner);
-  await phone.tap(/Gare de Lyon/);
-  await phone.goOffline();
+test(
+  'a partner who returns a ride offline is warned until the sender has it back',
+  EXTENDED,
+  async ({ server, phoneOf }) => {
+    const { partner, acceptedRide } = await twoPartners(server);
+    await acceptedRide({}, { subcontractPrice: 40_00 });
+    const phone = await phoneOf(partner);
+    await phone.tap(/Gare de Lyon/);
+    await phone.goOffline();
 
-  await tapThrough(phone, 'Annuler la course', 'Confirmer l’annulation');
+    await tapThrough(phone, 'Annuler la course', 'Confirmer l’annulation');
 
-  await phone.sees('Exemple Transport ne l’a pas reçu');
-  await phone.review('handover-unsent-change');
-  await phone.tap('Appeler Exemple Transport');
-  expect(await phone.handedOut()).toEqual(['tel:+33639980001']);
-  await phone.goOnline();
-  await phone.sees('Course rendue à Exemple Transport.');
-  await expect(phone.text('ne l’a pas reçu')).toBeHidden();
-});
+    await phone.sees('Exemple Transport ne l’a pas reçu');
+    await phone.review('handover-unsent-change');
+    await phone.tap('Appeler Exemple Transport');
+    expect(await phone.handedOut()).toEqual(['tel:+33639980001']);
+    await phone.goOnline();
+    await phone.sees('Course rendue à Exemple Transport.');
+    await expect(phone.text('ne l’a pas reçu')).toBeHidden();
+  },
+);
 
-test('a form that is saved while a notification covers it closes on the way back', async ({
-  server,
-  phoneOf,
-}) => {
-  const { partner, offerRide } = await twoPartners(server);
-  await partner.invoiceRide();
-  const phone = await phoneOf(partner);
-  await openInvoice(phone, 'F-2027-0001');
-  await phone.tap('Marquer payée');
-  const request = await holdRequest(phone, '/v1/payments', 'Enregistrer le paiement');
-  await offerRide();
-  await phone.tap(/^Notification.*Course proposée/);
-  await request.continue();
-  await phone.sees('Paiement enregistré');
+test(
+  'a form that is saved while a notification covers it closes on the way back',
+  EXTENDED,
+  async ({ server, phoneOf }) => {
+    const { partner, offerRide } = await twoPartners(server);
+    await partner.invoiceRide();
+    const phone = await phoneOf(partner);
+    await openInvoice(phone, 'F-2027-0001');
+    await phone.tap('Marquer payée');
+    const request = await holdRequest(phone, '/v1/payments', 'Enregistrer le paiement');
+    await offerRide();
+    await phone.tap(/^Notification.*Course proposée/);
+    await request.continue();
+    await phone.sees('Paiement enregistré');
 
-  await phone.tap('Retour');
+    await phone.tap('Retour');
 
-  await expect(phone.control('Facture acquittée')).toBeVisible();
-});
+    await expect(phone.control('Facture acquittée')).toBeVisible();
+  },
+);

@@ -1,6 +1,6 @@
 import { aBillingDriver } from '@vtc/server/test/support/billing';
 import { A_HOTEL } from '@vtc/server/test/support/examples';
-import { expect, test } from './support/fixtures';
+import { EXTENDED, expect, test } from './support/fixtures';
 import { holdRequest, loseNextReply, openInvoice } from './support/money';
 
 test('just after midnight in Paris, a payment keeps the day that was picked, and can be undone', async ({
@@ -93,56 +93,59 @@ test('a credit on a paid invoice is refunded, and comes off the money collected'
   await expect(phone.control(/Encaissé ce mois-ci/)).toContainText('33,00 €');
 });
 
-test('an invoice paid after it was issued can be shared as a paid copy', async ({
-  server,
-  phoneOf,
-}) => {
-  const driver = await aBillingDriver(server);
-  await driver.pay(await driver.invoiceRide(), 55_00);
-  const phone = await phoneOf(driver);
-  await openInvoice(phone, 'F-2027-0001');
+test(
+  'an invoice paid after it was issued can be shared as a paid copy',
+  EXTENDED,
+  async ({ server, phoneOf }) => {
+    const driver = await aBillingDriver(server);
+    await driver.pay(await driver.invoiceRide(), 55_00);
+    const phone = await phoneOf(driver);
+    await openInvoice(phone, 'F-2027-0001');
 
-  const copy = await phone.sharedFile(() => phone.tap('Facture acquittée'));
+    const copy = await phone.sharedFile(() => phone.tap('Facture acquittée'));
 
-  expect(copy.name).toBe('F-2027-0001-acquittee.pdf');
-  await phone.review('invoice-paid-later');
-});
+    expect(copy.name).toBe('F-2027-0001-acquittee.pdf');
+    await phone.review('invoice-paid-later');
+  },
+);
 
-test('the draft of a payment is not resumed once that payment is recorded', async ({
-  server,
-  phoneOf,
-}) => {
-  const driver = await aBillingDriver(server);
-  const invoice = await driver.invoiceRide();
-  const phone = await phoneOf(driver);
-  await openInvoice(phone, 'F-2027-0001');
-  await phone.tap('Marquer payée');
-  await phone.fill({ 'Montant reçu': '20' });
-  await phone.tap('Retour');
+test(
+  'the draft of a payment is not resumed once that payment is recorded',
+  EXTENDED,
+  async ({ server, phoneOf }) => {
+    const driver = await aBillingDriver(server);
+    const invoice = await driver.invoiceRide();
+    const phone = await phoneOf(driver);
+    await openInvoice(phone, 'F-2027-0001');
+    await phone.tap('Marquer payée');
+    await phone.fill({ 'Montant reçu': '20' });
+    await phone.tap('Retour');
 
-  await driver.pay(invoice, 20_00);
-  await phone.goOnline();
-  await phone.sees('Reste dû sur');
-  await phone.tap('Marquer payée');
+    await driver.pay(invoice, 20_00);
+    await phone.goOnline();
+    await phone.sees('Reste dû sur');
+    await phone.tap('Marquer payée');
 
-  await expect(phone.field('Montant reçu')).toHaveValue('35,00');
-});
+    await expect(phone.field('Montant reçu')).toHaveValue('35,00');
+  },
+);
 
-test('a slow reply does not close the screen that the driver has opened since', async ({
-  server,
-  phoneOf,
-}) => {
-  const driver = await server.aDriver();
-  await driver.invoiceRide();
-  const phone = await phoneOf(driver);
-  await openInvoice(phone, 'F-2027-0001');
-  await phone.tap('Marquer payée');
-  const request = await holdRequest(phone, '/v1/payments', 'Enregistrer le paiement');
-  await phone.tap('Retour');
-  await phone.tap(/^Envoyer au client/);
+test(
+  'a slow reply does not close the screen that the driver has opened since',
+  EXTENDED,
+  async ({ server, phoneOf }) => {
+    const driver = await server.aDriver();
+    await driver.invoiceRide();
+    const phone = await phoneOf(driver);
+    await openInvoice(phone, 'F-2027-0001');
+    await phone.tap('Marquer payée');
+    const request = await holdRequest(phone, '/v1/payments', 'Enregistrer le paiement');
+    await phone.tap('Retour');
+    await phone.tap(/^Envoyer au client/);
 
-  await request.continue();
+    await request.continue();
 
-  await phone.sees('Paiement enregistré');
-  await expect(phone.control('Envoyer l’e-mail')).toBeVisible();
-});
+    await phone.sees('Paiement enregistré');
+    await expect(phone.control('Envoyer l’e-mail')).toBeVisible();
+  },
+);

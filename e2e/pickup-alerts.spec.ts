@@ -1,4 +1,4 @@
-import { expect, test } from './support/fixtures';
+import { EXTENDED, expect, test } from './support/fixtures';
 import type { Phone } from './support/phone';
 
 /** In UTC, an hour behind the driver's clock. */
@@ -9,35 +9,36 @@ const pendingTimes = ({ page }: Phone) =>
     ),
   );
 
-test('alerts follow an edit made offline and a cancellation made elsewhere, then open the ride', async ({
-  server,
-  phoneOf,
-}) => {
-  const driver = await server.aDriver({ premium: false });
-  await driver.addOrder({ scheduledAt: '2027-03-15T13:00:00Z' });
-  const { id } = await driver.addOrder({ scheduledAt: '2027-03-15T18:00:00Z' });
-  const phone = await phoneOf(driver);
-  await phone.tap('Courses');
-  await pendingTimes(phone).toEqual(['12:00', '17:00']);
+test(
+  'alerts follow an edit made offline and a cancellation made elsewhere, then open the ride',
+  EXTENDED,
+  async ({ server, phoneOf }) => {
+    const driver = await server.aDriver({ premium: false });
+    await driver.addOrder({ scheduledAt: '2027-03-15T13:00:00Z' });
+    const { id } = await driver.addOrder({ scheduledAt: '2027-03-15T18:00:00Z' });
+    const phone = await phoneOf(driver);
+    await phone.tap('Courses');
+    await pendingTimes(phone).toEqual(['12:00', '17:00']);
 
-  await phone.goOffline();
-  await phone.tap(/14:00/);
-  await phone.tap('Modifier');
-  await phone.fill({ Heure: '15:30' });
-  await phone.tap('Enregistrer');
-  await pendingTimes(phone).toEqual(['13:30', '17:00']);
-  await phone.sees('Auparavant prévue');
-  await phone.tap('Retour');
+    await phone.goOffline();
+    await phone.tap(/14:00/);
+    await phone.tap('Modifier');
+    await phone.fill({ Heure: '15:30' });
+    await phone.tap('Enregistrer');
+    await pendingTimes(phone).toEqual(['13:30', '17:00']);
+    await phone.sees('Auparavant prévue');
+    await phone.tap('Retour');
 
-  await driver.must.advanceOrder({ params: { id }, body: { type: 'cancel' } });
-  await phone.goOnline();
-  await pendingTimes(phone).toEqual(['13:30']);
+    await driver.must.advanceOrder({ params: { id }, body: { type: 'cancel' } });
+    await phone.goOnline();
+    await pendingTimes(phone).toEqual(['13:30']);
 
-  await server.setClock('2027-03-15T13:30:00Z');
-  await phone.goOnline();
-  await phone.tap(/Prise en charge à 15:30. Anaïs Exemple · Gare de Lyon/);
-  await phone.sees('BC-2027-0001');
-});
+    await server.setClock('2027-03-15T13:30:00Z');
+    await phone.goOnline();
+    await phone.tap(/Prise en charge à 15:30. Anaïs Exemple · Gare de Lyon/);
+    await phone.sees('BC-2027-0001');
+  },
+);
 
 test('alerts need the permission, take the chosen lead time, and end at sign-out', async ({
   server,

@@ -1,4 +1,4 @@
-import { expect, test } from './support/fixtures';
+import { EXTENDED, expect, test } from './support/fixtures';
 
 test('recent places are offered offline, and a suggested place brings the distance', async ({
   server,
@@ -22,21 +22,22 @@ test('recent places are offered offline, and a suggested place brings the distan
   await phone.sees(/^Estimation à vérifier/);
 });
 
-test('offline, a recent route loses its metered price when its destination changes', async ({
-  server,
-  phoneOf,
-}) => {
-  const driver = await server.aDriver();
-  await driver.addOrder({ distanceMeters: 50_000, fare: 100_00 });
-  const phone = await phoneOf(driver);
-  await phone.tap('Nouvelle course');
-  await phone.goOffline();
-  await phone.tap('Anaïs Exemple');
-  await phone.tap(/Gare de Lyon/);
-  await phone.sees('Trajet non mesuré');
-  await expect(phone.field('Prix')).toHaveValue('100,00');
+test(
+  'offline, a recent route loses its metered price when its destination changes',
+  EXTENDED,
+  async ({ server, phoneOf }) => {
+    const driver = await server.aDriver();
+    await driver.addOrder({ distanceMeters: 50_000, fare: 100_00 });
+    const phone = await phoneOf(driver);
+    await phone.tap('Nouvelle course');
+    await phone.goOffline();
+    await phone.tap('Anaïs Exemple');
+    await phone.tap(/Gare de Lyon/);
+    await phone.sees('Trajet non mesuré');
+    await expect(phone.field('Prix')).toHaveValue('100,00');
 
-  await phone.fill({ Destination: 'Versailles' });
+    await phone.fill({ Destination: 'Versailles' });
 
-  await expect(phone.field('Prix')).toHaveValue('');
-});
+    await expect(phone.field('Prix')).toHaveValue('');
+  },
+);

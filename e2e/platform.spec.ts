@@ -1,5 +1,5 @@
 import { A_HOTEL } from '@vtc/server/test/support/examples';
-import { expect, test } from './support/fixtures';
+import { EXTENDED, expect, test } from './support/fixtures';
 
 test('a driver opts in, sees why an invoice was refused, sends a rejected report again, and opts out', async ({
   server,
@@ -66,23 +66,24 @@ test('a driver opts in, sees why an invoice was refused, sends a rejected report
   await phone.review('platform-past');
 });
 
-test('where no platform is offered, the driver is told what to do instead', async ({
-  server,
-  phoneOf,
-}) => {
-  const phone = await phoneOf(await server.aDriver());
-  // The dev server always has a platform.
-  await phone.page.route('**/v1/platform', async (route) =>
-    route.fulfill({
-      response: await route.fetch(),
-      json: { platformName: null, connection: null },
-    }),
-  );
+test(
+  'where no platform is offered, the driver is told what to do instead',
+  EXTENDED,
+  async ({ server, phoneOf }) => {
+    const phone = await phoneOf(await server.aDriver());
+    // The dev server always has a platform.
+    await phone.page.route('**/v1/platform', async (route) =>
+      route.fulfill({
+        response: await route.fetch(),
+        json: { platformName: null, connection: null },
+      }),
+    );
 
-  await phone.tap('Plus');
-  await phone.tap(/Facturation électronique/);
+    await phone.tap('Plus');
+    await phone.tap(/Facturation électronique/);
 
-  await phone.sees('Choisissez une plateforme');
-  await expect(phone.control('Activer la transmission')).toBeHidden();
-  await phone.review('platform-none');
-});
+    await phone.sees('Choisissez une plateforme');
+    await expect(phone.control('Activer la transmission')).toBeHidden();
+    await phone.review('platform-none');
+  },
+);

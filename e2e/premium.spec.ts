@@ -1,5 +1,5 @@
 import { subscribe } from '@vtc/server/test/support/subscribers';
-import { expect, test } from './support/fixtures';
+import { EXTENDED, expect, test } from './support/fixtures';
 import type { Phone } from './support/phone';
 
 async function openSubscription(phone: Phone) {
@@ -40,31 +40,32 @@ test('the fourth invoice of the month opens the paywall and takes no number, unt
   await phone.sees('F-2027-0004');
 });
 
-test('a purchase that never reached the server is completed at the next launch, for its buyer alone', async ({
-  server,
-  phoneOf,
-}) => {
-  const phone = await phoneOf(await server.aDriver({ premium: false }));
-  await openSubscription(phone);
-  await phone.sees('Offre gratuite');
-  await phone.review('subscription-free');
+test(
+  'a purchase that never reached the server is completed at the next launch, for its buyer alone',
+  EXTENDED,
+  async ({ server, phoneOf }) => {
+    const phone = await phoneOf(await server.aDriver({ premium: false }));
+    await openSubscription(phone);
+    await phone.sees('Offre gratuite');
+    await phone.review('subscription-free');
 
-  await phone.tap('Voir l’offre Premium');
-  await phone.page.route('**/v1/subscription/receipts', (route) => route.abort(), { times: 1 });
-  await phone.tap('S’abonner');
-  await phone.sees('Connexion impossible, réessayez');
+    await phone.tap('Voir l’offre Premium');
+    await phone.page.route('**/v1/subscription/receipts', (route) => route.abort(), { times: 1 });
+    await phone.tap('S’abonner');
+    await phone.sees('Connexion impossible, réessayez');
 
-  await phone.restart();
-  await openSubscription(phone);
-  await phone.sees('Prochain renouvellement le 15 avril 2027');
-  await phone.tap('Gérer sur l’App Store');
-  expect(await phone.handedOut()).toEqual(['https://apps.apple.com/account/subscriptions']);
+    await phone.restart();
+    await openSubscription(phone);
+    await phone.sees('Prochain renouvellement le 15 avril 2027');
+    await phone.tap('Gérer sur l’App Store');
+    expect(await phone.handedOut()).toEqual(['https://apps.apple.com/account/subscriptions']);
 
-  const other = await phoneOf(await server.aDriver({ premium: false }));
-  await openSubscription(other);
-  await other.tap('Restaurer mes achats');
-  await other.sees('Cet abonnement a été souscrit pour un autre compte');
-});
+    const other = await phoneOf(await server.aDriver({ premium: false }));
+    await openSubscription(other);
+    await other.tap('Restaurer mes achats');
+    await other.sees('Cet abonnement a été souscrit pour un autre compte');
+  },
+);
 
 test('a driver whose payment failed is warned, and keeps Premium after a restart with no network', async ({
   server,

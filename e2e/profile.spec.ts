@@ -1,4 +1,5 @@
-import { expect, test } from './support/fixtures';
+import { EXTENDED, expect, test } from './support/fixtures';
+import { pauseLocalDatabase } from './support/local-database';
 
 const EDITS = {
   Entreprise: { 'Nom commercial': 'Prestige Exemple' },
@@ -95,25 +96,46 @@ test('signing out warns of unsent work, and the next account inherits nothing', 
   expect((await next.must.getProfile()).carriageTerms).not.toBe('Jamais envoyées.');
 });
 
-test('another SIREN is refused beside its field once an invoice exists', async ({
-  server,
-  phoneOf,
-}) => {
-  const driver = await server.aDriver();
-  await driver.invoiceRide();
-  const phone = await phoneOf(driver);
-  await phone.tap('Plus');
-  await phone.tap(/^Profil/);
-  await phone.tap(/^Entreprise/);
+test(
+  'another SIREN is refused beside its field once an invoice exists',
+  EXTENDED,
+  async ({ server, phoneOf }) => {
+    const driver = await server.aDriver();
+    await driver.invoiceRide();
+    const phone = await phoneOf(driver);
+    await phone.tap('Plus');
+    await phone.tap(/^Profil/);
+    await phone.tap(/^Entreprise/);
 
-  await phone.fill({ SIRET: '987 654 324 00019' });
-  await phone.tap('Enregistrer');
+    await phone.fill({ SIRET: '987 654 324 00019' });
+    await phone.tap('Enregistrer');
 
-  await phone.sees('Vos factures portent un autre SIREN.');
-  await phone.review('business-other-siren');
-});
+    await phone.sees('Vos factures portent un autre SIREN.');
+    await phone.review('business-other-siren');
+  },
+);
 
-test('a switch to VAT can be moved to a later date', async ({ server, phoneOf }) => {
+test(
+  'the SIREN cannot be edited before the invoices are read',
+  EXTENDED,
+  async ({ server, phoneOf }) => {
+    const phone = await phoneOf(await server.aDriver());
+    await phone.tap('Plus');
+    await phone.tap(/^Profil/);
+    await expect(phone.control(/^Entreprise/)).toBeVisible();
+    const resumeLocalDatabase = await pauseLocalDatabase(phone.page);
+
+    await phone.tap(/^Entreprise/);
+    await expect(phone.field('Chargement')).toBeVisible();
+    await expect(phone.field('SIRET')).toBeHidden();
+    await phone.review('loading');
+
+    await resumeLocalDatabase();
+    await expect(phone.field('SIRET')).toBeVisible();
+  },
+);
+
+test('a switch to VAT can be moved to a later date', EXTENDED, async ({ server, phoneOf }) => {
   const driver = await server.aDriver({ profile: { vatRate: 0 } });
   await driver.must.changeVatRegime({ body: { since: '2027-03-10', vatRate: 10_00 } });
   const phone = await phoneOf(driver);

@@ -1,6 +1,6 @@
 import { wallTimeAt } from '@vtc/core/calendar/time-zone';
 import { sortBy } from 'es-toolkit';
-import { expect, test } from './support/fixtures';
+import { EXTENDED, expect, test } from './support/fixtures';
 
 test('a ride is repeated a hundred times offline, at the same hour in summer, and only once', async ({
   server,
@@ -39,53 +39,55 @@ test('a ride is repeated a hundred times offline, at the same hour in summer, an
   await expect.poll(pickupTimes, { timeout: 60_000 }).toEqual(Array(101).fill('06:30'));
 });
 
-test('cancelling a ride can also cancel its later repeats, without a fee on them', async ({
-  server,
-  phoneOf,
-}) => {
-  const driver = await server.aDriver();
-  const { id: clientId } = await driver.addClient();
-  for (const day of ['16', '17', '18'])
-    await driver.addOrder({ clientId, scheduledAt: `2027-03-${day}T05:30:00Z` });
-  const phone = await phoneOf(driver);
-  await phone.tap('Courses');
-  await phone.fill({ 'Rechercher une course': 'BC-2027-0001' });
-  await expect(phone.control(/Anaïs Exemple/)).toHaveCount(1);
-  await phone.tap(/Anaïs Exemple/);
+test(
+  'cancelling a ride can also cancel its later repeats, without a fee on them',
+  EXTENDED,
+  async ({ server, phoneOf }) => {
+    const driver = await server.aDriver();
+    const { id: clientId } = await driver.addClient();
+    for (const day of ['16', '17', '18'])
+      await driver.addOrder({ clientId, scheduledAt: `2027-03-${day}T05:30:00Z` });
+    const phone = await phoneOf(driver);
+    await phone.tap('Courses');
+    await phone.fill({ 'Rechercher une course': 'BC-2027-0001' });
+    await expect(phone.control(/Anaïs Exemple/)).toHaveCount(1);
+    await phone.tap(/Anaïs Exemple/);
 
-  await phone.tap('Annuler la course');
-  await phone.fill({ 'Frais d’annulation': '20' });
-  await phone.tap(/Annuler aussi 2\scourses identiques/);
-  await phone.review('cancel-repeats');
-  await phone.tap('Confirmer l’annulation');
+    await phone.tap('Annuler la course');
+    await phone.fill({ 'Frais d’annulation': '20' });
+    await phone.tap(/Annuler aussi 2\scourses identiques/);
+    await phone.review('cancel-repeats');
+    await phone.tap('Confirmer l’annulation');
 
-  const readOrders = async () => sortBy(await driver.records('order'), ['scheduledAt']);
-  await expect.poll(readOrders).toMatchObject([
-    { status: 'cancelled', cancellationFee: 20_00 },
-    { status: 'cancelled', cancellationFee: null },
-    { status: 'cancelled', cancellationFee: null },
-  ]);
-});
+    const readOrders = async () => sortBy(await driver.records('order'), ['scheduledAt']);
+    await expect.poll(readOrders).toMatchObject([
+      { status: 'cancelled', cancellationFee: 20_00 },
+      { status: 'cancelled', cancellationFee: null },
+      { status: 'cancelled', cancellationFee: null },
+    ]);
+  },
+);
 
-test('Courses collapses a long series of future rides, so that today’s come first', async ({
-  server,
-  phoneOf,
-}) => {
-  const driver = await server.aDriver();
-  await driver.addOrder({ inMinutes: 90 });
-  for (const day of ['16', '17', '18', '19'])
-    await driver.addOrder({ scheduledAt: `2027-03-${day}T05:30:00Z` });
-  const phone = await phoneOf(driver);
+test(
+  'Courses collapses a long series of future rides, so that today’s come first',
+  EXTENDED,
+  async ({ server, phoneOf }) => {
+    const driver = await server.aDriver();
+    await driver.addOrder({ inMinutes: 90 });
+    for (const day of ['16', '17', '18', '19'])
+      await driver.addOrder({ scheduledAt: `2027-03-${day}T05:30:00Z` });
+    const phone = await phoneOf(driver);
 
-  await phone.tap('Courses');
-  await expect(phone.control(/Anaïs Exemple/)).toHaveCount(1);
-  await phone.review('orders-collapsed');
-  await phone.tap(/4\scourses à partir de demain/);
+    await phone.tap('Courses');
+    await expect(phone.control(/Anaïs Exemple/)).toHaveCount(1);
+    await phone.review('orders-collapsed');
+    await phone.tap(/4\scourses à partir de demain/);
 
-  await expect(phone.control(/Anaïs Exemple/)).toHaveCount(5);
-});
+    await expect(phone.control(/Anaïs Exemple/)).toHaveCount(5);
+  },
+);
 
-test('a cancelled repeat can be booked again', async ({ server, phoneOf }) => {
+test('a cancelled repeat can be booked again', EXTENDED, async ({ server, phoneOf }) => {
   const driver = await server.aDriver();
   const { clientId } = await driver.addOrder({ scheduledAt: '2027-03-16T05:30:00Z' });
   const { id } = await driver.addOrder({ clientId, scheduledAt: '2027-03-23T05:30:00Z' });

@@ -1,6 +1,6 @@
 import { aBillingDriver } from '@vtc/server/test/support/billing';
 import { A_HOTEL } from '@vtc/server/test/support/examples';
-import { expect, test } from './support/fixtures';
+import { EXTENDED, expect, test } from './support/fixtures';
 import { openInvoice } from './support/money';
 
 test('an overdue invoice is chased for its balance in three taps', async ({ server, phoneOf }) => {
@@ -28,33 +28,39 @@ test('an overdue invoice is chased for its balance in three taps', async ({ serv
   expect((await server.mailTo(billingEmail))[0].text).toContain('130,00\u00a0€');
 });
 
-test('a refused address is shown, and the corrected one is kept', async ({ server, phoneOf }) => {
-  const driver = await aBillingDriver(server);
-  await driver.invoiceRide();
-  const phone = await phoneOf(driver);
-  async function sendTo(address: string) {
-    await phone.fill({ 'E-mail du client': address });
-    await expect(phone.control(/Retenir cette adresse/)).toBeChecked();
+test(
+  'a refused address is shown, and the corrected one is kept',
+  EXTENDED,
+  async ({ server, phoneOf }) => {
+    const driver = await aBillingDriver(server);
+    await driver.invoiceRide();
+    const phone = await phoneOf(driver);
+    async function sendTo(address: string) {
+      await phone.fill({ 'E-mail du client': address });
+      await expect(phone.control(/Retenir cette adresse/)).toBeChecked();
+      await phone.tap('Envoyer l’e-mail');
+    }
+    await openInvoice(phone, 'F-2027-0001');
+    await phone.tap(/^Envoyer au client/);
     await phone.tap('Envoyer l’e-mail');
-  }
-  await openInvoice(phone, 'F-2027-0001');
-  await phone.tap(/^Envoyer au client/);
-  await phone.tap('Envoyer l’e-mail');
-  await phone.sees('Indiquez une adresse e-mail.');
+    await phone.sees('Indiquez une adresse e-mail.');
 
-  await sendTo('anais@client.invalid');
-  await phone.sees('l’adresse anais@client.invalid a été refusée');
-  await phone.review('invoice-refused');
-  await phone.tap('Corriger l’adresse');
-  await sendTo(' Anais@Client.example ');
+    await sendTo('anais@client.invalid');
+    await phone.sees('l’adresse anais@client.invalid a été refusée');
+    await phone.review('invoice-refused');
+    await phone.tap('Corriger l’adresse');
+    await sendTo(' Anais@Client.example ');
 
-  await phone.sees('Envoyé le lun. 15 mars');
-  await expect(phone.control('Corriger l’adresse')).toBeHidden();
-  expect(await driver.records('client')).toMatchObject([{ billingEmail: 'anais@client.example' }]);
-  await phone.tap(/^Envoyer au client/);
-  await phone.text(/^Non distribué$/).scrollIntoViewIfNeeded();
-  await phone.review('sending-history');
-});
+    await phone.sees('Envoyé le lun. 15 mars');
+    await expect(phone.control('Corriger l’adresse')).toBeHidden();
+    expect(await driver.records('client')).toMatchObject([
+      { billingEmail: 'anais@client.example' },
+    ]);
+    await phone.tap(/^Envoyer au client/);
+    await phone.text(/^Non distribué$/).scrollIntoViewIfNeeded();
+    await phone.review('sending-history');
+  },
+);
 
 test('a credit note goes by WhatsApp or SMS in the client’s language, with a link that can be revoked', async ({
   server,

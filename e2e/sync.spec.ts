@@ -1,5 +1,5 @@
 import { chunk } from 'es-toolkit';
-import { expect, test } from './support/fixtures';
+import { EXTENDED, expect, test } from './support/fixtures';
 
 test('an expired sign-in hides no proof and keeps unsent work until the driver is back', async ({
   server,
@@ -87,28 +87,29 @@ test('after a restore, invoicing first asks for the last number used', async ({
   await phone.sees('F-2027-0004');
 });
 
-test('signing in to a different account does not erase unsent work', async ({
-  server,
-  phoneOf,
-}) => {
-  const driver = await server.aDriver();
-  await driver.addOrder({ inMinutes: 90 });
-  const phone = await phoneOf(driver);
-  await phone.tap('Courses');
-  await phone.tap(/Anaïs Exemple/);
-  await driver.must.deleteAccount();
-  await phone.tap('Terminer la course');
-  await phone.tap('Retour');
+test(
+  'signing in to a different account does not erase unsent work',
+  EXTENDED,
+  async ({ server, phoneOf }) => {
+    const driver = await server.aDriver();
+    await driver.addOrder({ inMinutes: 90 });
+    const phone = await phoneOf(driver);
+    await phone.tap('Courses');
+    await phone.tap(/Anaïs Exemple/);
+    await driver.must.deleteAccount();
+    await phone.tap('Terminer la course');
+    await phone.tap('Retour');
 
-  await phone.tap('Connexion expirée');
-  await phone.tap('Se reconnecter');
-  await phone.tap('Recevoir un code');
-  await phone.sees('Votre code');
-  await phone.fill({ 'Code à 6 chiffres': await server.lastCodeFor(driver.email) });
-  await phone.tap('Se connecter');
+    await phone.tap('Connexion expirée');
+    await phone.tap('Se reconnecter');
+    await phone.tap('Recevoir un code');
+    await phone.sees('Votre code');
+    await phone.fill({ 'Code à 6 chiffres': await server.lastCodeFor(driver.email) });
+    await phone.tap('Se connecter');
 
-  await phone.sees('des modifications n’existent que sur ce téléphone');
-  await phone.restart();
-  await phone.tap('Connexion expirée');
-  await phone.sees(/1\smodification attend/);
-});
+    await phone.sees('des modifications n’existent que sur ce téléphone');
+    await phone.restart();
+    await phone.tap('Connexion expirée');
+    await phone.sees(/1\smodification attend/);
+  },
+);

@@ -8,6 +8,9 @@ import { openPhone, type Phone } from './phone';
 // The browser reports each refused request, and React Navigation still uses a deprecated prop.
 const NOT_OURS = /Failed to load resource|props\.pointerEvents is deprecated/;
 
+/** Marks an edge case of a screen that another test covers. `npm run test:extended` runs it. */
+export const EXTENDED = { tag: '@extended' };
+
 interface PerTest {
   /** Opens the app on a new phone, signed in as `driver` if one is given. */
   phoneOf(driver?: TestDriver, beforeLaunch?: (context: BrowserContext) => unknown): Promise<Phone>;

@@ -7,7 +7,7 @@ import { stallWrites } from '@vtc/server/test/support/stall-writes';
 import { testServer } from '@vtc/server/test/support/test-server';
 import { countBy, range } from 'es-toolkit';
 import { expect, test } from 'vitest';
-import { noNetwork, testPhone } from './support/test-phone';
+import { noNetwork, testPhone } from '../support/test-phone';
 
 let now = A_MONDAY_MORNING;
 const server = await testServer({

@@ -6,10 +6,10 @@ import { restorableServer } from '@vtc/server/test/support/restorable-server';
 import { refusalOf, succeed } from '@vtc/server/test/support/test-driver';
 import { keyBy } from 'es-toolkit';
 import { afterAll, expect, test } from 'vitest';
-import { lastKnownNumber } from '../src/features/recovery/last-known-number';
-import { readNote } from '../src/sync/notes';
-import { LOST_RECORDS } from '../src/sync/recover';
-import { noNetwork, testPhone } from './support/test-phone';
+import { lastKnownNumber } from '../../src/features/recovery/last-known-number';
+import { readNote } from '../../src/sync/notes';
+import { LOST_RECORDS } from '../../src/sync/recover';
+import { noNetwork, testPhone } from '../support/test-phone';
 
 const server = await restorableServer();
 afterAll(() => server.close());

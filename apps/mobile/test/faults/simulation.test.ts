@@ -1,7 +1,7 @@
 import { testServer } from '@vtc/server/test/support/test-server';
 import { omit, range } from 'es-toolkit';
 import { expect, test } from 'vitest';
-import { simulate } from './simulation/simulate';
+import { simulate } from '../simulation/simulate';
 
 const server = await testServer();
 
