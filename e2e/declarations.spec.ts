@@ -143,7 +143,7 @@ test('a company sees only its VAT, by payment or by invoice, and shares its book
 
   await phone.tap(/^Livre des recettes/);
   await phone.review('yearly-books');
-  const pdf = await phone.sharedFile(() => phone.tap('Partager le PDF'));
+  const pdf = await phone.sharedFile(() => phone.tap('Partager le livre en PDF'));
   const csv = await phone.sharedFile(() => phone.tap('Partager le CSV'));
   const archive = await phone.sharedFile(() => phone.tap('Partager l’archive'));
   expect(pdf.name).toBe('livre-des-recettes-2027.pdf');

@@ -1,22 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { type ReactNode, useState } from 'react';
 import { Button } from './button';
+import { DestructiveButton } from './destructive-button';
 import { Sheet } from './sheet';
 import { Text } from './text';
-import { useHasElapsed } from './use-has-elapsed';
-
-const DOUBLE_TAP_TIMEOUT_MS = 400;
-
-interface SheetAction {
-  label: string;
-  onPress(): void;
-}
-
-/** It can appear under the finger, so it starts disabled: a double tap must not confirm. */
-function DestructiveButton(action: SheetAction): ReactNode {
-  const isEnabled = useHasElapsed(DOUBLE_TAP_TIMEOUT_MS);
-  return <Button variant="danger" disabled={!isEnabled} {...action} />;
-}
 
 interface ConfirmButtonProps {
   label: string;
@@ -27,7 +14,7 @@ interface ConfirmButtonProps {
   consequence: string;
   confirmLabel: string;
   /** What to offer in place of « Ne rien changer ». */
-  alternative?: SheetAction;
+  alternative?: { label: string; onPress(): void };
   isPending?: boolean;
   onConfirm(): void;
 }
@@ -48,7 +35,7 @@ export function ConfirmButton({
     onConfirm();
   }
 
-  function decline(): void {
+  function declineConfirmation(): void {
     setAsking(false);
     alternative?.onPress();
   }
@@ -63,7 +50,7 @@ export function ConfirmButton({
           <Button
             label={alternative?.label ?? 'Ne rien changer'}
             variant="secondary"
-            onPress={decline}
+            onPress={declineConfirmation}
           />
         </Sheet>
       )}

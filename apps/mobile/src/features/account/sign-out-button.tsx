@@ -6,7 +6,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { useAction } from '../../data/use-action';
 import { navigate } from '../../navigation/navigate';
 import { signOutAtom } from '../../session/atoms';
-import { usePorts } from '../../session/contexts';
+import { usePorts, useWorkspace } from '../../session/contexts';
 import { ConfirmButton } from '../../ui/confirm-button';
 import { Loaded } from '../../ui/loaded';
 import { useOutbox } from '../sync/use-outbox';
@@ -16,7 +16,7 @@ type Warning = Pick<
   'consequence' | 'confirmLabel' | 'alternative'
 >;
 
-function getWarning(unsentCount: number): Warning {
+function getWarning(unsentCount: number, startSync: () => void): Warning {
   if (unsentCount === 0) {
     return {
       consequence:
@@ -27,14 +27,21 @@ function getWarning(unsentCount: number): Warning {
   return {
     consequence: `${countOf(unsentCount, 'modification n’existe', 'modifications n’existent')} que sur ce téléphone. Synchronisez d’abord pour ne rien perdre.`,
     confirmLabel: 'Me déconnecter quand même',
-    alternative: { label: 'Synchroniser d’abord', onPress: () => navigate('Sync') },
+    alternative: { label: 'Synchroniser d’abord', onPress: startSync },
   };
 }
 
 export function SignOutButton(): ReactNode {
   const ports = usePorts();
+  const { device } = useWorkspace();
   const endSession = useSetAtom(signOutAtom);
   const signOut = useAction(async () => ok(await endSession(ports)));
+
+  function startSync(): void {
+    void device.sync();
+    navigate('Sync');
+  }
+
   return (
     <Loaded query={useOutbox()}>
       {({ queued, refused }) => (
@@ -42,7 +49,7 @@ export function SignOutButton(): ReactNode {
           label="Se déconnecter"
           icon={LogOut}
           question={'Se déconnecter\u00a0?'}
-          {...getWarning(queued + refused.length)}
+          {...getWarning(queued + refused.length, startSync)}
           isPending={signOut.isPending}
           onConfirm={signOut.run}
         />

@@ -43,7 +43,7 @@ export function YearlyBooksScreen(): ReactNode {
   return (
     <Screen
       title="Livre des recettes"
-      footer={<ShareButton kind="receiptsPdf" year={year} label="Partager le PDF" />}
+      footer={<ShareButton kind="receiptsPdf" year={year} label="Partager le livre en PDF" />}
     >
       <PeriodStepper unit="year" day={day} onChange={setDay} />
       <ConnectionRequired purpose="obtenir ces fichiers" />

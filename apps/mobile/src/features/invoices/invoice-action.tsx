@@ -42,7 +42,7 @@ export function InvoiceOrders({ orders, isBrief, openInvoice }: InvoiceOrdersPro
     { navigateOnDone: openInvoice },
   );
 
-  if (!bill) return null;
+  if (!bill || !carried) return null;
   if (bill.isErr() && orders.length === 1)
     return <DepositMismatchNotice problem={bill.error} deposits={deposits} />;
   if (bill.isErr()) return <ProblemNotice problem={bill.error} />;

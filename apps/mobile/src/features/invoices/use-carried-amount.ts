@@ -12,11 +12,12 @@ export interface CarriedAmount {
   coversOtherRides: boolean;
 }
 
-/** What was paid on cancelled invoices of `orders`, which moves to their next invoice. */
-export function useCarriedAmount(orders: BookingOrder[]): CarriedAmount {
-  const { data: overpaid = [] } = useLocalQuery(['overpaid invoices'], (db) =>
+/** What was paid on cancelled invoices of `orders`, which moves to their next invoice. Undefined while pending. */
+export function useCarriedAmount(orders: BookingOrder[]): CarriedAmount | undefined {
+  const { data: overpaid } = useLocalQuery(['overpaid invoices'], (db) =>
     oldestInvoices(db, IS_OVERPAID),
   );
+  if (!overpaid) return undefined;
   const clientId = orders[0]?.clientId;
   if (!clientId) return { amount: ZERO, coversOtherRides: false };
   const orderIds = orders.map(({ id }) => id);

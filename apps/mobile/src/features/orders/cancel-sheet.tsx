@@ -17,6 +17,7 @@ import { useCheckedForm } from '../../forms/use-draft-form';
 import { Button } from '../../ui/button';
 import { Rows } from '../../ui/card';
 import { Chip } from '../../ui/choice';
+import { DestructiveButton } from '../../ui/destructive-button';
 import { Inline } from '../../ui/layout';
 import { Notice, ProblemNotice } from '../../ui/notice';
 import { Row } from '../../ui/row';
@@ -68,6 +69,7 @@ export function CancelSheet({ order, title, onClose }: CancelSheetProps): ReactN
     },
     { onDone: onClose },
   );
+  const submitForm = handleSubmit(({ fee }) => cancellation.run(fee || null));
 
   return (
     <Sheet title={title} onClose={onClose}>
@@ -107,12 +109,15 @@ export function CancelSheet({ order, title, onClose }: CancelSheetProps): ReactN
         </Rows>
       )}
       <ProblemNotice problem={cancellation.problem} />
-      <Button
-        label="Confirmer l’annulation"
-        variant="danger"
-        isPending={cancellation.isPending}
-        onPress={handleSubmit(({ fee }) => cancellation.run(fee || null))}
-      />
+      {order.status === 'cancelled' ? (
+        <Button label="Enregistrer" isPending={cancellation.isPending} onPress={submitForm} />
+      ) : (
+        <DestructiveButton
+          label="Confirmer l’annulation"
+          isPending={cancellation.isPending}
+          onPress={submitForm}
+        />
+      )}
     </Sheet>
   );
 }

@@ -6,6 +6,7 @@ import { useServerAction } from '../../data/use-server-action';
 import { useSharing } from '../../data/use-sharing';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
+import { DestructiveButton } from '../../ui/destructive-button';
 import { ProblemNotice } from '../../ui/notice';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
@@ -36,9 +37,8 @@ export function PartnerSheet({ partnership, onClose }: PartnerSheetProps): React
         </Text>
       )}
       <ProblemNotice problem={remove.problem} />
-      <Button
+      <DestructiveButton
         label={status === 'active' ? 'Mettre fin au partenariat' : 'Retirer l’invitation'}
-        variant="danger"
         isPending={remove.isPending}
         onPress={remove.run}
       />

@@ -5,6 +5,7 @@ import type { Connection, VatReturns } from '@vtc/core/platform/connection';
 import { type ReactNode, useState } from 'react';
 import { useServerAction } from '../../data/use-server-action';
 import { Button } from '../../ui/button';
+import { DestructiveButton } from '../../ui/destructive-button';
 import { Stack } from '../../ui/layout';
 import { Notice, ProblemNotice } from '../../ui/notice';
 import { Sheet } from '../../ui/sheet';
@@ -32,9 +33,8 @@ function SettingsSheet({
         transmettre la suite vous-même.
       </Notice>
       <ProblemNotice problem={stop.problem ?? change.problem} />
-      <Button
+      <DestructiveButton
         label="Arrêter la transmission"
-        variant="danger"
         isPending={stop.isPending}
         onPress={stop.run}
       />
