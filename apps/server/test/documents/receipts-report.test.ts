@@ -22,7 +22,7 @@ test('a report with no cash receipt has no cash note', async () => {
 test('an empty report states that the year has no receipt', async () => {
   const { text } = await readReport([]);
 
-  expect(text).toContain('Aucune recette encaissée en 2027.');
+  expect(text).toContain('Aucune recette inscrite à ce livre pour 2027.');
 });
 
 test('a row states the date, method, reference, client, nature and amounts', async () => {

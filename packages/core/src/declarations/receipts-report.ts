@@ -17,7 +17,7 @@ const WITH_VAT: AmountColumn[] = [
 ];
 
 function buildNotes(receipts: Receipt[], year: number): string[] {
-  if (receipts.length === 0) return [`Aucune recette encaissée en ${year}.`];
+  if (receipts.length === 0) return [`Aucune recette inscrite à ce livre pour ${year}.`];
   const cashTotal = sumTotals(receipts.filter(({ method }) => method === 'cash')).gross;
   return cashTotal === 0 ? [] : [`Dont ${formatMoney(cashTotal)} encaissés en espèces.`];
 }

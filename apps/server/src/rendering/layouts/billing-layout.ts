@@ -1,5 +1,9 @@
 import { formatNumericDay } from '@vtc/core/calendar/format-dates';
-import { awaitsPayment, type BillingSnapshot } from '@vtc/core/documents/billing-snapshot';
+import {
+  amountDue,
+  awaitsPayment,
+  type BillingSnapshot,
+} from '@vtc/core/documents/billing-snapshot';
 import {
   DOCUMENT_TITLES,
   describeReplacement,
@@ -8,7 +12,6 @@ import {
 } from '@vtc/core/documents/billing-wording';
 import { sepaTransferOf } from '@vtc/core/documents/sepa-transfer';
 import { formatIban } from '@vtc/core/identifiers/iban';
-import { cents } from '@vtc/core/money/cents';
 import { formatMoney } from '@vtc/core/money/format-money';
 import { panel, row, stack, text } from '../page/blocks';
 import type { Block } from '../page/box';
@@ -44,10 +47,9 @@ function paymentPanel(snapshot: BillingSnapshot, say: Say): Block {
         en: 'Deducted from the invoice, or refunded if it is already paid',
       }
     : settlementOf(snapshot);
-  // Repeated from the totals, which may be on the previous page.
-  const amountDue = formatMoney(cents(snapshot.gross - snapshot.prepaid));
   const account = [
-    isDue && labelled(say('Montant', 'Amount'), amountDue),
+    // Repeated from the totals, which may be on the previous page.
+    isDue && labelled(say('Montant', 'Amount'), formatMoney(amountDue(snapshot))),
     labelled('IBAN', formatIban(snapshot.seller.iban)),
     isDue && labelled(say('Référence du virement', 'Reference'), snapshot.number),
   ];

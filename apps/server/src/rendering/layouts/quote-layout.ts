@@ -24,7 +24,7 @@ export function quoteLayout(quote: QuoteSnapshot, logo: Uint8Array | null): Layo
     say('Devis gratuit', 'Free quote'),
   ];
   // Repeated from the totals, which may be on the previous page.
-  const price = formatMoney(quote.gross) + (chargesVat(quote) ? ' TTC' : '');
+  const price = formatMoney(quote.gross) + (chargesVat(quote) ? ` ${say('TTC', 'incl. VAT')}` : '');
   const agreement = stack([
     text(labelled(say('Bon pour accord', 'Agreed and accepted'), price), TYPE.strong),
     text(say('Date et signature du client', 'Date and signature'), TYPE.detail),
