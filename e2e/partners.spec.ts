@@ -190,3 +190,16 @@ test(
     await expect(phone.control('Facture acquittée')).toBeVisible();
   },
 );
+
+test('a partnership ends only after a confirmation', EXTENDED, async ({ server, phoneOf }) => {
+  const { sender } = await twoPartners(server);
+  const countPartnerships = async () => (await sender.must.listPartnerships()).partnerships.length;
+  const phone = await phoneOf(sender);
+
+  await tapThrough(phone, /^Plus/, /^Partenaires/, /^Karim Exemple/, 'Mettre fin au partenariat');
+  await phone.review('partnership-end');
+  expect(await countPartnerships()).toBe(1);
+
+  await phone.tap('Confirmer la fin du partenariat');
+  await expect.poll(countPartnerships).toBe(0);
+});

@@ -44,6 +44,7 @@ test('a driver opts in, sees why an invoice was refused, sends a rejected report
   await phone.tap(/Facture F-2027-0001/);
   await phone.text(/Motif\s: Numéro de commande incorrect ou manquant/).scrollIntoViewIfNeeded();
   await phone.sees('Annulez la facture par un avoir total');
+  await expect(phone.control('Corriger la facture')).toBeVisible();
   await phone.review('platform-refused-invoice');
   await phone.tap('Retour');
 

@@ -14,7 +14,7 @@ import { Text } from '../ui/text';
 import { Field, type FieldProps } from './field';
 
 /** Offered before anything is typed. */
-const FREQUENT_COUNTRIES = ['FR', 'BE', 'CH', 'GB', 'DE', 'US', 'IT', 'ES', 'MC', 'LU'];
+const FREQUENT_COUNTRIES = ['BE', 'CH', 'GB', 'DE', 'US', 'IT', 'ES', 'MC', 'LU', 'FR'];
 
 function countriesMatching(typed: string): string[] {
   const words = searchWords(typed);

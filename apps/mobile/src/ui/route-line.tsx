@@ -8,14 +8,14 @@ const LOOKS = {
   full: { mark: 12, text: { variant: 'strong' }, gap: space.sm },
   brief: {
     mark: 9,
-    text: { variant: 'caption', color: 'muted', numberOfLines: 2 },
+    text: { variant: 'caption', color: 'muted', numberOfLines: 3 },
     gap: space.none,
   },
 } as const;
 
 interface RouteLineProps {
   places: string[];
-  /** For a list: small, with two lines at most to a place. */
+  /** For a list: small, with three lines at most to a place. */
   isBrief?: boolean;
 }
 

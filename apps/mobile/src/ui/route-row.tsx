@@ -56,7 +56,7 @@ export function RouteRow({
     <RowFrame onPress={onPress}>
       <View style={styles.when}>{when}</View>
       <Stack gap="xs" grow>
-        <Inline>
+        <Inline align="flex-start">
           <Stack grow>{name}</Stack>
           {amount}
         </Inline>

@@ -9,6 +9,7 @@ import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
 import { useRecord } from '../../data/use-local-query';
 import { navigate } from '../../navigation/navigate';
+import { Button } from '../../ui/button';
 import { Rows } from '../../ui/card';
 import { Loaded } from '../../ui/loaded';
 import { Row } from '../../ui/row';
@@ -16,6 +17,7 @@ import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { ShareDocumentButton } from '../documents/share-document-button';
 import { UnsyncedDocument } from '../documents/unsynced-document';
+import { transmissionCollection } from '../platform/tables';
 import { TransmissionStatus } from '../platform/transmission-status';
 import { SendingRows } from '../sending/sending-rows';
 import { BillCard } from './bill-card';
@@ -56,13 +58,25 @@ function InvoiceMenu({ invoice }: { invoice: Invoice }): ReactNode {
   );
 }
 
+function MainAction({ invoice: { id, number, status } }: { invoice: Invoice }): ReactNode {
+  const isRefused = useRecord(transmissionCollection, id).data?.status === 'refused';
+  return isRefused && status !== 'credited_full' ? (
+    <Button
+      label="Corriger la facture"
+      icon={Undo2}
+      onPress={() => navigate('Correction', { invoiceId: id })}
+    />
+  ) : (
+    <ShareDocumentButton documentId={id} name={number} />
+  );
+}
+
 function InvoiceDetail({ invoice }: { invoice: Invoice }): ReactNode {
-  const document = { documentId: invoice.id, name: invoice.number };
   return (
     <Screen
       title={invoice.number}
       subtitle={`${DOCUMENT_TITLES[invoice.kind].fr} du ${formatDay(invoice.issuedOn)}`}
-      footer={<ShareDocumentButton {...document} />}
+      footer={<MainAction invoice={invoice} />}
     >
       <InvoiceSign invoice={invoice} />
       <TransmissionStatus documentId={invoice.id} />

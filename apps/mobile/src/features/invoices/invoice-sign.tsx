@@ -23,7 +23,9 @@ function describeBalance(invoice: Invoice, canInvoiceAgain: boolean): string | n
     return `${formatMoney(refundable(invoice))} à rembourser${carryOverHint}`;
   }
   const deadline = `${overdue ? 'Échue depuis le' : 'Échéance le'} ${formatDay(dueOn)}`;
-  return balance === gross ? deadline : `Reste dû sur ${formatMoney(gross)}\n${deadline}`;
+  return balance === gross
+    ? deadline
+    : `Reste dû sur un total de ${formatMoney(gross)}\n${deadline}`;
 }
 
 export function InvoiceSign({ invoice }: { invoice: Invoice }): ReactNode {

@@ -1,7 +1,7 @@
 import { routes } from '@vtc/core/contract/routes';
 import type { Partnership } from '@vtc/core/partners/partnership';
 import Phone from 'lucide-react-native/icons/phone';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useServerAction } from '../../data/use-server-action';
 import { useSharing } from '../../data/use-sharing';
 import { Button } from '../../ui/button';
@@ -18,30 +18,55 @@ interface PartnerSheetProps {
   onClose(): void;
 }
 
-export function PartnerSheet({ partnership, onClose }: PartnerSheetProps): ReactNode {
-  const { id, status, business } = partnership;
-  const { openLink } = useSharing();
+function RemovePartnershipButton({ partnership, onClose }: PartnerSheetProps): ReactNode {
+  const { id, status } = partnership;
   const remove = useServerAction(routes.removePartnership, () => ({ params: { id } }), {
     onDone: onClose,
   });
+  return (
+    <>
+      <ProblemNotice problem={remove.problem} />
+      <DestructiveButton
+        label={status === 'active' ? 'Confirmer la fin du partenariat' : 'Retirer l’invitation'}
+        isPending={remove.isPending}
+        onPress={remove.run}
+      />
+    </>
+  );
+}
 
+export function PartnerSheet({ partnership, onClose }: PartnerSheetProps): ReactNode {
+  const { status, business } = partnership;
+  const { openLink } = useSharing();
+  const [isAsking, setAsking] = useState(false);
+  const removeButton = <RemovePartnershipButton partnership={partnership} onClose={onClose} />;
+
+  // `ConfirmButton` would open a second modal over this one.
+  if (isAsking) {
+    return (
+      <Sheet title={'Mettre fin au partenariat\u00a0?'} onClose={onClose}>
+        <Text>
+          Les propositions en attente seront annulées. Les courses déjà acceptées sont maintenues.
+        </Text>
+        {removeButton}
+        <Button label="Ne rien changer" variant="secondary" onPress={onClose} />
+      </Sheet>
+    );
+  }
   return (
     <Sheet title={partnerName(partnership)} onClose={onClose}>
       <Card>
         <PartnerFacts partnership={partnership} />
       </Card>
-      {status === 'active' && (
-        <Text variant="caption" color="muted">
-          Mettre fin au partenariat annule les propositions en attente. Les courses déjà acceptées
-          sont maintenues.
-        </Text>
+      {status === 'active' ? (
+        <Button
+          label="Mettre fin au partenariat"
+          variant="danger"
+          onPress={() => setAsking(true)}
+        />
+      ) : (
+        removeButton
       )}
-      <ProblemNotice problem={remove.problem} />
-      <DestructiveButton
-        label={status === 'active' ? 'Mettre fin au partenariat' : 'Retirer l’invitation'}
-        isPending={remove.isPending}
-        onPress={remove.run}
-      />
       {business && (
         <Button label="Appeler" icon={Phone} onPress={() => openLink(`tel:${business.phone}`)} />
       )}
