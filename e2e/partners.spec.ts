@@ -76,7 +76,7 @@ test(
     await partnerPhone.sees('Aucune course reçue');
 
     await offerRide();
-    await tapThrough(partnerPhone, 'Actualiser', 'Refuser');
+    await tapThrough(partnerPhone, 'Actualiser', 'Refuser', 'Refuser la course');
     await partnerPhone.sees('Refusée');
     await partnerPhone.review('inbox-answered');
 

@@ -23,6 +23,8 @@ interface ButtonProps {
   icon?: LucideIcon;
   isPending?: boolean;
   disabled?: boolean;
+  /** Ignores presses without being dimmed, for a state so short that dimming would flicker. */
+  isInert?: boolean;
 }
 
 export function Button({
@@ -32,13 +34,14 @@ export function Button({
   icon,
   isPending,
   disabled,
+  isInert,
 }: ButtonProps): ReactNode {
   const colors = useColors();
   const { fill, ink, shape } = LOOKS[variant];
   return (
     <Touchable
       onPress={onPress}
-      disabled={disabled || isPending}
+      disabled={disabled || isInert || isPending}
       aria-busy={isPending}
       style={[
         styles.button,

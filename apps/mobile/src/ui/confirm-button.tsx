@@ -1,14 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { type ReactNode, useState } from 'react';
 import { Button } from './button';
-import { DestructiveButton } from './destructive-button';
+import { IrreversibleButton } from './irreversible-button';
 import { Sheet } from './sheet';
 import { Text } from './text';
 
 interface ConfirmButtonProps {
   label: string;
   icon?: LucideIcon;
-  variant?: 'danger' | 'link';
+  variant?: 'danger' | 'secondary' | 'link';
   question: string;
   /** What will happen, and what cannot be undone. */
   consequence: string;
@@ -16,6 +16,7 @@ interface ConfirmButtonProps {
   /** What to offer in place of « Ne rien changer ». */
   alternative?: { label: string; onPress(): void };
   isPending?: boolean;
+  disabled?: boolean;
   onConfirm(): void;
 }
 
@@ -46,7 +47,7 @@ export function ConfirmButton({
       {isAsking && (
         <Sheet title={question} onClose={() => setAsking(false)}>
           <Text>{consequence}</Text>
-          <DestructiveButton label={confirmLabel} onPress={confirm} />
+          <IrreversibleButton label={confirmLabel} onPress={confirm} />
           <Button
             label={alternative?.label ?? 'Ne rien changer'}
             variant="secondary"

@@ -11,6 +11,7 @@ import { useServerAction } from '../../data/use-server-action';
 import { navigate } from '../../navigation/navigate';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
+import { ConfirmButton } from '../../ui/confirm-button';
 import { ConnectionRequired } from '../../ui/connection-required';
 import { AmountRow } from '../../ui/fact';
 import { Inline, Stack } from '../../ui/layout';
@@ -63,12 +64,15 @@ function Answer({ offer: { id } }: { offer: Handover }): ReactNode {
       <ProblemNotice problem={accept.problem ?? refuse.problem} />
       <Inline wrap>
         <Stack grow minWidth={110}>
-          <Button
+          <ConfirmButton
             label="Refuser"
             variant="secondary"
             disabled={accept.isPending}
             isPending={refuse.isPending}
-            onPress={refuse.run}
+            question={'Refuser cette course\u00a0?'}
+            consequence="Votre partenaire sera prévenu. Un refus est définitif."
+            confirmLabel="Refuser la course"
+            onConfirm={refuse.run}
           />
         </Stack>
         <Stack grow minWidth={110}>
@@ -111,7 +115,7 @@ export function OfferCard({ offer }: { offer: Handover }): ReactNode {
       <FreeInvoicesLeft />
       <Answer offer={offer} />
       <Text variant="caption" color="muted" align="center">
-        {`Répondez avant le ${formatInstant(expiresAt, timeZone)}.\nUn refus est définitif.`}
+        {`Répondez avant le ${formatInstant(expiresAt, timeZone)}.`}
       </Text>
     </Card>
   );

@@ -11,8 +11,8 @@ import type { ReactNode } from 'react';
 import { useRecord } from '../../data/use-local-query';
 import type { ServerAction } from '../../data/use-server-action';
 import { navigate } from '../../navigation/navigate';
-import { Button } from '../../ui/button';
 import { ConnectionRequired } from '../../ui/connection-required';
+import { IrreversibleButton } from '../../ui/irreversible-button';
 import { Stack } from '../../ui/layout';
 import { Notice, ProblemNotice } from '../../ui/notice';
 import { Text } from '../../ui/text';
@@ -84,7 +84,12 @@ export function IssueControls({
         </Text>
         <FreeInvoicesLeft />
       </Stack>
-      <Button label={label} isPending={action.isPending} onPress={issue} />
+      <IrreversibleButton
+        variant="primary"
+        label={label}
+        isPending={action.isPending}
+        onPress={issue}
+      />
     </Stack>
   );
 }

@@ -17,7 +17,7 @@ import { useCheckedForm } from '../../forms/use-draft-form';
 import { Button } from '../../ui/button';
 import { Rows } from '../../ui/card';
 import { Chip } from '../../ui/choice';
-import { DestructiveButton } from '../../ui/destructive-button';
+import { IrreversibleButton } from '../../ui/irreversible-button';
 import { Inline } from '../../ui/layout';
 import { Notice, ProblemNotice } from '../../ui/notice';
 import { Row } from '../../ui/row';
@@ -112,7 +112,7 @@ export function CancelSheet({ order, title, onClose }: CancelSheetProps): ReactN
       {order.status === 'cancelled' ? (
         <Button label="Enregistrer" isPending={cancellation.isPending} onPress={submitForm} />
       ) : (
-        <DestructiveButton
+        <IrreversibleButton
           label="Confirmer l’annulation"
           isPending={cancellation.isPending}
           onPress={submitForm}

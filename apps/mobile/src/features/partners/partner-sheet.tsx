@@ -6,7 +6,7 @@ import { useServerAction } from '../../data/use-server-action';
 import { useSharing } from '../../data/use-sharing';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
-import { DestructiveButton } from '../../ui/destructive-button';
+import { IrreversibleButton } from '../../ui/irreversible-button';
 import { ProblemNotice } from '../../ui/notice';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
@@ -26,7 +26,7 @@ function RemovePartnershipButton({ partnership, onClose }: PartnerSheetProps): R
   return (
     <>
       <ProblemNotice problem={remove.problem} />
-      <DestructiveButton
+      <IrreversibleButton
         label={status === 'active' ? 'Confirmer la fin du partenariat' : 'Retirer l’invitation'}
         isPending={remove.isPending}
         onPress={remove.run}
@@ -46,7 +46,8 @@ export function PartnerSheet({ partnership, onClose }: PartnerSheetProps): React
     return (
       <Sheet title={'Mettre fin au partenariat\u00a0?'} onClose={onClose}>
         <Text>
-          Les propositions en attente seront annulées. Les courses déjà acceptées sont maintenues.
+          Les propositions en attente seront retirées ou refusées. Les courses déjà acceptées sont
+          maintenues.
         </Text>
         {removeButton}
         <Button label="Ne rien changer" variant="secondary" onPress={onClose} />
