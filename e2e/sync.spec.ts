@@ -113,3 +113,25 @@ test(
     await phone.sees(/1\smodification attend/);
   },
 );
+
+test(
+  '« Synchroniser d’abord » keeps the work that a sign-out would lose',
+  EXTENDED,
+  async ({ server, phoneOf }) => {
+    const driver = await server.aDriver();
+    const phone = await phoneOf(driver);
+    await phone.tap('Plus');
+    await phone.tap('Réglages');
+    await phone.goOffline();
+    await phone.tap('Conditions de transport');
+    await phone.fill({ 'Vos conditions générales': 'Bagages compris.' });
+    await phone.tap('Enregistrer');
+    await phone.tap('Se déconnecter');
+
+    await phone.tap('Synchroniser d’abord');
+    await phone.goOnline();
+
+    await phone.sees('Tout est à jour');
+    expect((await driver.must.getProfile()).carriageTerms).toBe('Bagages compris.');
+  },
+);

@@ -96,6 +96,8 @@ export async function openPhone(context: BrowserContext, serverUrl: string, driv
               animation.effect?.getTiming().iterations === Infinity,
           ),
       );
+      // React Native Web gives a modal its role in a render that follows the animation.
+      await expect(page.locator('[aria-modal]:not([role="dialog"])')).toHaveCount(0);
       if (process.env.SCREENSHOTS)
         await saveScreenshots(page, `${process.env.SCREENSHOTS}/${name}`);
       expect(await accessibilityFaults(page), `accessibility of ${name}`).toEqual([]);

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { type FieldValues, FormProvider, useFormState } from 'react-hook-form';
 import type { Action } from '../data/use-action';
-import { Button } from '../ui/button';
+import { GuardedButton } from '../ui/guarded-button';
 import { ProblemNotice } from '../ui/notice';
 import { Screen } from '../ui/screen';
 import { DraftNotice } from './draft-notice';
@@ -33,7 +33,7 @@ export function FormScreen<Typed extends FieldValues, Checked>({
   const footer = (
     <>
       <ProblemNotice problem={problem} />
-      <Button
+      <GuardedButton
         label={submitLabel}
         isPending={action.isPending}
         onPress={form.handleSubmit((values) => action.run(values))}

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { type ReactNode, useState } from 'react';
 import { Button } from './button';
-import { IrreversibleButton } from './irreversible-button';
+import { GuardedButton } from './guarded-button';
 import { Sheet } from './sheet';
 import { Text } from './text';
 
@@ -47,7 +47,7 @@ export function ConfirmButton({
       {isAsking && (
         <Sheet title={question} onClose={() => setAsking(false)}>
           <Text>{consequence}</Text>
-          <IrreversibleButton label={confirmLabel} onPress={confirm} />
+          <GuardedButton variant="danger" label={confirmLabel} onPress={confirm} />
           <Button
             label={alternative?.label ?? 'Ne rien changer'}
             variant="secondary"

@@ -12,7 +12,7 @@ import { useRecord } from '../../data/use-local-query';
 import type { ServerAction } from '../../data/use-server-action';
 import { navigate } from '../../navigation/navigate';
 import { ConnectionRequired } from '../../ui/connection-required';
-import { IrreversibleButton } from '../../ui/irreversible-button';
+import { GuardedButton } from '../../ui/guarded-button';
 import { Stack } from '../../ui/layout';
 import { Notice, ProblemNotice } from '../../ui/notice';
 import { Text } from '../../ui/text';
@@ -84,12 +84,7 @@ export function IssueControls({
         </Text>
         <FreeInvoicesLeft />
       </Stack>
-      <IrreversibleButton
-        variant="primary"
-        label={label}
-        isPending={action.isPending}
-        onPress={issue}
-      />
+      <GuardedButton label={label} isPending={action.isPending} onPress={issue} />
     </Stack>
   );
 }

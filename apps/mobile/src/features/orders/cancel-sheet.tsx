@@ -17,7 +17,7 @@ import { useCheckedForm } from '../../forms/use-draft-form';
 import { Button } from '../../ui/button';
 import { Rows } from '../../ui/card';
 import { Chip } from '../../ui/choice';
-import { IrreversibleButton } from '../../ui/irreversible-button';
+import { GuardedButton } from '../../ui/guarded-button';
 import { Inline } from '../../ui/layout';
 import { Notice, ProblemNotice } from '../../ui/notice';
 import { Row } from '../../ui/row';
@@ -112,7 +112,8 @@ export function CancelSheet({ order, title, onClose }: CancelSheetProps): ReactN
       {order.status === 'cancelled' ? (
         <Button label="Enregistrer" isPending={cancellation.isPending} onPress={submitForm} />
       ) : (
-        <IrreversibleButton
+        <GuardedButton
+          variant="danger"
           label="Confirmer l’annulation"
           isPending={cancellation.isPending}
           onPress={submitForm}

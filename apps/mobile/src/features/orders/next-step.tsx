@@ -6,6 +6,7 @@ import { useNow } from '../../data/use-now';
 import { navigate } from '../../navigation/navigate';
 import { usePorts } from '../../session/contexts';
 import { Button } from '../../ui/button';
+import { GuardedButton } from '../../ui/guarded-button';
 import { ProblemNotice } from '../../ui/notice';
 import { InvoiceAction } from '../invoices/invoice-action';
 import { useOrderStep } from './use-order-step';
@@ -30,7 +31,8 @@ function StepButton({ order }: { order: BookingOrder }): ReactNode {
   return (
     <>
       <ProblemNotice problem={step.problem} />
-      <Button
+      <GuardedButton
+        key={type}
         label={STEP_LABELS[type]}
         variant={type === 'confirm' ? 'primary' : 'secondary'}
         isPending={step.isPending}

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useServerAction } from '../../data/use-server-action';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
+import { ConfirmButton } from '../../ui/confirm-button';
 import { ProblemNotice } from '../../ui/notice';
 import { Text } from '../../ui/text';
 import { PartnerFacts } from './partner-facts';
@@ -22,7 +23,15 @@ export function InvitationCard({ partnership }: { partnership: Partnership }): R
       </Text>
       <ProblemNotice problem={accept.problem ?? decline.problem} />
       <Button label="Accepter l’invitation" isPending={accept.isPending} onPress={accept.run} />
-      <Button label="Décliner" variant="link" isPending={decline.isPending} onPress={decline.run} />
+      <ConfirmButton
+        label="Décliner"
+        variant="link"
+        question={'Décliner cette invitation\u00a0?'}
+        consequence="Ce confrère ne pourra pas vous proposer de courses."
+        confirmLabel="Décliner l’invitation"
+        isPending={decline.isPending}
+        onConfirm={decline.run}
+      />
     </Card>
   );
 }

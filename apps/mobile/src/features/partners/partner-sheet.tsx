@@ -6,7 +6,7 @@ import { useServerAction } from '../../data/use-server-action';
 import { useSharing } from '../../data/use-sharing';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
-import { IrreversibleButton } from '../../ui/irreversible-button';
+import { GuardedButton } from '../../ui/guarded-button';
 import { ProblemNotice } from '../../ui/notice';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
@@ -26,7 +26,8 @@ function RemovePartnershipButton({ partnership, onClose }: PartnerSheetProps): R
   return (
     <>
       <ProblemNotice problem={remove.problem} />
-      <IrreversibleButton
+      <GuardedButton
+        variant="danger"
         label={status === 'active' ? 'Confirmer la fin du partenariat' : 'Retirer l’invitation'}
         isPending={remove.isPending}
         onPress={remove.run}

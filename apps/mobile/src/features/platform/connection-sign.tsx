@@ -5,7 +5,7 @@ import type { Connection, VatReturns } from '@vtc/core/platform/connection';
 import { type ReactNode, useState } from 'react';
 import { useServerAction } from '../../data/use-server-action';
 import { Button } from '../../ui/button';
-import { IrreversibleButton } from '../../ui/irreversible-button';
+import { GuardedButton } from '../../ui/guarded-button';
 import { Stack } from '../../ui/layout';
 import { Notice, ProblemNotice } from '../../ui/notice';
 import { Sheet } from '../../ui/sheet';
@@ -33,7 +33,8 @@ function SettingsSheet({
         transmettre la suite vous-même.
       </Notice>
       <ProblemNotice problem={stop.problem ?? change.problem} />
-      <IrreversibleButton
+      <GuardedButton
+        variant="danger"
         label="Arrêter la transmission"
         isPending={stop.isPending}
         onPress={stop.run}
