@@ -143,7 +143,7 @@ test(
 
     await phone.tap('C’est noté');
 
-    await phone.sees(/a modifié son bon\.\sHoraire.+12:00/);
+    await phone.sees(/Sur le bon de .+\sHoraire.+12:00/);
     await phone.review('handover-copy-differences');
   },
 );

@@ -59,7 +59,7 @@ function Upset({ handover }: { handover: Handover }): ReactNode {
 function CopyDifferences({ handover }: { handover: Handover }): ReactNode {
   const { side, changeSummary, partnerName } = handover;
   if (side !== 'sender' || !changeSummary) return null;
-  return <Notice tone="muted">{`${partnerName} a modifié son bon.\n${changeSummary}`}</Notice>;
+  return <Notice tone="muted">{`Sur le bon de ${partnerName}\n${changeSummary}`}</Notice>;
 }
 
 /** For an order's screen: where the ride stands with a partner, if it has been with one. */
