@@ -210,11 +210,13 @@ test('a client’s screen leads to all their rides and documents', async ({ serv
   await phone.tap(/^Anaïs Exemple/);
 
   await phone.tap('Toutes ses courses');
+  await expect(phone.control('Toutes ses courses')).toBeHidden();
   await phone.sees('Gare Montparnasse');
   await phone.review('client-rides');
 
   await phone.tap('Retour');
   await phone.tap('Tous ses documents');
+  await expect(phone.control('Tous ses documents')).toBeHidden();
   await phone.sees(oldest.number);
   await phone.review('client-documents');
 });

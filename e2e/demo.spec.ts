@@ -22,5 +22,8 @@ test(
       await phone.sees(row);
       await phone.review(`demo-${tab.toLowerCase()}`);
     }
+
+    await phone.tap(/^Marc Fictif/);
+    await phone.sees('Reste dû');
   },
 );

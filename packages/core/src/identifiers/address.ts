@@ -21,7 +21,7 @@ export const Address = z
   });
 export type Address = z.infer<typeof Address>;
 
-/** On one line. France goes without saying. */
+/** Street, town and country, joined by `separator`. France is omitted. */
 export function formatAddress(
   { street, postcode, city, country }: Address,
   separator = ', ',

@@ -3,6 +3,7 @@ import type { Id } from '@vtc/core/identifiers/id';
 import { type Cents, sumCents } from '@vtc/core/money/cents';
 import type { Payment } from '@vtc/core/payments/payment';
 import { PAYMENT_METHOD_LABELS } from '@vtc/core/payments/payment-method-labels';
+import { countOf } from '@vtc/core/text/count-of';
 import { uniq } from 'es-toolkit/array/uniq';
 import type { ReactNode } from 'react';
 import { navigate } from '../../navigation/navigate';
@@ -25,7 +26,7 @@ export function PaymentRow({ payment }: { payment: Payment }): ReactNode {
   const invoiceLabel =
     allocations.length === 1
       ? allocations[0]?.invoiceNumber
-      : `${allocations.length}\u00a0factures`;
+      : countOf(allocations.length, 'facture');
   return (
     <Row
       title={uniq(allocations.map(({ clientName }) => clientName)).join(', ')}

@@ -88,9 +88,10 @@ export function SendingScreen({
   documentId,
   ...intent
 }: MailingIntent & { documentId: Id }): ReactNode {
-  const query = useLocalQuery(['addressed', documentId], async (db) => {
+  const query = useLocalQuery(['addressed', documentId, intent.purpose], async (db) => {
     const addressed = await findAddressed(db, documentId);
-    const creditedInvoices = await oldestInvoices(db, IS_FULLY_CREDITED);
+    const creditedInvoices =
+      intent.purpose === 'reminder' ? [] : await oldestInvoices(db, IS_FULLY_CREDITED);
     return addressed && { ...addressed, creditedInvoices };
   });
   return (
